@@ -1,0 +1,24 @@
+// Modules without JSX need only their imports converted, which keeps them fast under Jest.
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+  // Global look-ups cross Jest's sandbox boundary, which slows numeric loops severely.
+  sandboxInjectedGlobals: ['Math'],
+}
+
+module.exports = {
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/test/(acceptance|browser|native|clients)/'],
+      setupFiles: ['<rootDir>/test/support/seedPropertyTests.js'],
+    },
+  ],
+}
