@@ -5,7 +5,7 @@ const colorsByRole = Object.fromEntries(
 )
 
 module.exports = {
-  content: { relative: true, files: ['./App.js', './{components,screens}/**/*.js'] },
+  content: { relative: true, files: ['./App.js', './{components,navigation,screens}/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Replacing Tailwind's colors makes a class that ignores night mode impossible to write.

@@ -1,0 +1,54 @@
+import { Portal } from '@rn-primitives/portal'
+import { useEffect, useId } from 'react'
+import { BackHandler, Platform, Pressable, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import AppText from './AppText'
+import ScrollArea from './ScrollArea'
+
+const SCREEN_MARGIN = 16
+
+/**
+ * A modal dialog, shown for as long as it is mounted. It is drawn inside the app's own window
+ * because a native Modal on Android brings the system bars back in night mode.
+ * `children` render outside the navigator, so they cannot use navigation hooks.
+ */
+export default function Dialog({ title, onClose, actions, children }) {
+  const portalName = useId()
+  const insets = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose()
+      return true
+    })
+    return () => subscription.remove()
+  }, [onClose])
+
+  return (
+    <Portal name={portalName}>
+      <View
+        className='absolute inset-0 items-center justify-center bg-backdrop px-4'
+        style={{
+          paddingTop: insets.top + SCREEN_MARGIN,
+          paddingBottom: insets.bottom + SCREEN_MARGIN,
+        }}
+      >
+        <Pressable aria-hidden focusable={false} className='absolute inset-0' onPress={onClose} />
+        <View
+          role='dialog'
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className='w-full max-w-md shrink gap-3 rounded-[20px] border border-hairline bg-dialog py-5'
+        >
+          <AppText role='heading' variant='title' className='px-5'>
+            {title}
+          </AppText>
+          <ScrollArea className='gap-3 px-5'>{children}</ScrollArea>
+          {actions && <View className='flex-row gap-2 px-5 pt-1'>{actions}</View>}
+        </View>
+      </View>
+    </Portal>
+  )
+}

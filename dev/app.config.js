@@ -1,0 +1,14 @@
+const createAppConfig = require('../app.config')
+
+module.exports = () => {
+  const { name, slug, scheme, version, userInterfaceStyle, backgroundColor } = createAppConfig()
+  return {
+    name,
+    slug,
+    scheme,
+    version,
+    userInterfaceStyle,
+    backgroundColor,
+    platforms: ['android', 'ios', 'web'],
+  }
+}

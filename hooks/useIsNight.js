@@ -1,0 +1,5 @@
+import { useAppStore } from './useAppStore'
+
+export function useIsNight() {
+  return useAppStore('settings', (settings) => settings.nightMode === 'on')
+}

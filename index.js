@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import App from './App'
+import { createRuntime } from './runtime/createRuntime'
+import { clock } from './services/clock'
+import { lifecycle } from './services/lifecycle'
+import { system } from './services/system'
+
+// Created outside React: Android remounts the root while background solving keeps running.
+const runtimePromise = createRuntime({
+  clock,
+  lifecycle,
+  storage: AsyncStorage,
+  system,
+})
+
+registerRootComponent(function Root() {
+  return <App runtimePromise={runtimePromise} />
+})

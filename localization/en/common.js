@@ -1,0 +1,37 @@
+import align from './align'
+import camera from './camera'
+import catalog from './catalog'
+import connections from './connections'
+import firstRun from './firstRun'
+import forms from './forms'
+import general from './general'
+import guide from './guide'
+import log from './log'
+import navigation from './navigation'
+import premium from './premium'
+import settings from './settings'
+import storage from './storage'
+import targetDetail from './targetDetail'
+import telescopes from './telescopes'
+import tonight from './tonight'
+import userObjects from './userObjects'
+
+export default {
+  align,
+  camera,
+  catalog,
+  connections,
+  firstRun,
+  forms,
+  general,
+  guide,
+  log,
+  navigation,
+  premium,
+  settings,
+  storage,
+  targetDetail,
+  telescopes,
+  tonight,
+  userObjects,
+}

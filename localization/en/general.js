@@ -1,0 +1,12 @@
+export default {
+  back: 'Back',
+  busy: 'Working',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+}

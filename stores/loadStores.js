@@ -1,0 +1,14 @@
+import { createRepository } from './repository'
+import { loadSettingsStore } from './settingsStore'
+import { loadTelescopesStore } from './telescopesStore'
+
+/** Reads persisted state and creates every store. The app paints only after this resolves. */
+export async function loadStores(services) {
+  const repository = createRepository(services)
+
+  return {
+    repository,
+    settings: await loadSettingsStore(repository),
+    telescopes: await loadTelescopesStore(repository, services),
+  }
+}
