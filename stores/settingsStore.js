@@ -10,7 +10,7 @@ const settingsSchema = z.object({
   gpsClockOffsetMs: z.number().default(0),
   nightMode: z.enum(['off', 'on', 'auto']).default('auto'),
   angleUnit: z.enum(['decimal', 'sexagesimal']).default('decimal'),
-  lengthUnit: z.enum(['metres', 'feet']).default('metres'),
+  lengthUnit: z.enum(['meters', 'feet']).default('meters'),
   screenOrientation: z.enum(['auto', 'portrait', 'landscape']).default('auto'),
   magLimit: z.number().default(10),
   exposurePreset: z.enum(['darkSite', 'suburb', 'city', 'auto']).default('suburb'),
@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   serverPorts: z
     .object({ lx200: z.int(), alpaca: z.int(), indi: z.int() })
     .default({ lx200: 10001, alpaca: 11111, indi: 7624 }),
+  billingSource: z.string().nullable().default(null),
   hasCompletedFirstRun: z.boolean().default(false),
 })
 

@@ -6,6 +6,7 @@ import firstRun from './firstRun'
 import forms from './forms'
 import general from './general'
 import guide from './guide'
+import input from './input'
 import log from './log'
 import navigation from './navigation'
 import premium from './premium'
@@ -25,6 +26,7 @@ export default {
   forms,
   general,
   guide,
+  input,
   log,
   navigation,
   premium,

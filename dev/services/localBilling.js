@@ -1,0 +1,68 @@
+const STORAGE_KEY = 'skytiller-dev/entitlement'
+const REPLY_DELAY_MS = 300
+const DAY_MS = 24 * 60 * 60 * 1000
+const OFFER = { productId: 'local.premium', price: '$14.99', period: 'P1Y' }
+const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null }
+
+export const SUBSCRIPTION_STATES = ['free', 'premium', 'expired']
+export const BILLING_BEHAVIORS = ['succeed', 'cancel', 'pending', 'fail', 'timeout']
+
+/** An app store that sells nothing: it keeps the entitlement in `storage` and does as it is told. */
+export function createLocalBilling({ clock, storage, behavior: initialBehavior = 'succeed' }) {
+  const listeners = new Set()
+  let behavior = initialBehavior
+
+  function saveSubscription(state) {
+    const expiresAt = clock.getTimeMs() + (state === 'premium' ? 365 : -1) * DAY_MS
+    const entitlement =
+      state === 'free'
+        ? FREE_ENTITLEMENT
+        : { premium: state === 'premium', productId: OFFER.productId, expiresAt }
+    return storage.setItem(STORAGE_KEY, JSON.stringify(entitlement))
+  }
+
+  async function loadEntitlement() {
+    const [[, text]] = await storage.multiGet([STORAGE_KEY])
+    return text === null ? FREE_ENTITLEMENT : JSON.parse(text)
+  }
+
+  function waitForReply() {
+    return new Promise((resolve, reject) => {
+      if (behavior === 'timeout') return
+      const settle = behavior === 'fail' ? () => reject(new Error('The store refused')) : resolve
+      clock.setTimeout(settle, REPLY_DELAY_MS)
+    })
+  }
+
+  return {
+    getOffer: () => waitForReply().then(() => OFFER),
+    getEntitlement: () => waitForReply().then(loadEntitlement),
+    restore: () => waitForReply().then(loadEntitlement),
+
+    async purchase() {
+      await waitForReply()
+      if (behavior === 'cancel') return { status: 'cancelled' }
+      if (behavior === 'pending') return { status: 'pending' }
+      await saveSubscription('premium')
+      return { status: 'purchased', entitlement: await loadEntitlement() }
+    },
+
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+
+    /** Sets one of SUBSCRIPTION_STATES, as a change made outside the app would. */
+    async setSubscription(state) {
+      await saveSubscription(state)
+      for (const listener of listeners) listener()
+    },
+
+    getBehavior: () => behavior,
+
+    /** Sets one of BILLING_BEHAVIORS for later requests. */
+    setBehavior(nextBehavior) {
+      behavior = nextBehavior
+    },
+  }
+}
