@@ -33,14 +33,14 @@ function ThemedApp() {
   )
 }
 
-/** The entry point builds the runtime from its own services and passes the pending result. */
-export default function App({ runtimePromise }) {
+/** The entry point supplies `loadRuntime`, which builds the runtime from that entry's services. */
+export default function App({ loadRuntime }) {
   const [areFontsLoaded] = useFonts(FONTS)
   const [runtime, setRuntime] = useState(null)
 
   useEffect(() => {
-    runtimePromise.then(setRuntime)
-  }, [runtimePromise])
+    loadRuntime().then(setRuntime)
+  }, [loadRuntime])
 
   if (!runtime || !areFontsLoaded) return null
   return (

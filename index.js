@@ -1,19 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import App from './App'
-import { createRuntime } from './runtime/createRuntime'
+import storeBillingModule from './modules/store-billing'
+import { createRuntimeLoader } from './runtime/runtimeLoader'
+import { buildConfig } from './services/buildConfig'
 import { clock } from './services/clock'
+import { display } from './services/display'
 import { lifecycle } from './services/lifecycle'
+import { network } from './services/network'
+import { createStoreBilling } from './services/storeBilling'
 import { system } from './services/system'
 
 // Created outside React: Android remounts the root while background solving keeps running.
-const runtimePromise = createRuntime({
+const loadRuntime = createRuntimeLoader({
+  billing: { store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId) },
   clock,
+  display,
   lifecycle,
+  network,
   storage: AsyncStorage,
   system,
 })
 
 registerRootComponent(function Root() {
-  return <App runtimePromise={runtimePromise} />
+  return <App loadRuntime={loadRuntime} />
 })

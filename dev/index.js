@@ -1,18 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import App from '../App'
-import { createRuntime } from '../runtime/createRuntime'
+import storeBillingModule from '../modules/store-billing'
+import { createRuntimeLoader } from '../runtime/runtimeLoader'
+import { buildConfig } from '../services/buildConfig'
 import { clock } from '../services/clock'
 import { lifecycle } from '../services/lifecycle'
+import { createStoreBilling } from '../services/storeBilling'
 import { system } from '../services/system'
+import { createLocalBilling } from './services/localBilling'
+import { createLocalDisplay } from './services/localDisplay'
+import { createLocalNetwork } from './services/localNetwork'
 
-const runtimePromise = createRuntime({
+const loadRuntime = createRuntimeLoader({
+  billing: {
+    local: createLocalBilling({ clock, storage: AsyncStorage }),
+    store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId),
+  },
   clock,
+  display: createLocalDisplay(),
   lifecycle,
+  network: createLocalNetwork(),
   storage: AsyncStorage,
   system,
 })
 
 registerRootComponent(function Root() {
-  return <App runtimePromise={runtimePromise} />
+  return <App loadRuntime={loadRuntime} />
 })

@@ -1,14 +1,20 @@
 import { loadStores } from '../stores/loadStores'
 import { createObserver } from './observer'
+import { createOrientation } from './orientation'
+import { createPremium } from './premium'
 
 /** Builds everything that runs outside React, so that it outlives any screen. */
 export async function createRuntime(services) {
   const stores = await loadStores(services)
   const observer = createObserver({ services, stores })
+  const premium = createPremium({ services, stores })
+  const orientation = createOrientation({ services, stores })
 
   return {
     services,
     stores,
     observer,
+    premium,
+    orientation,
   }
 }

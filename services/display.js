@@ -47,7 +47,9 @@ async function restoreBrightness() {
 
 async function applyOrientationLock(name) {
   const isCurrent = name === 'current'
-  await lockAsync(isCurrent ? LOCKS_BY_ORIENTATION[await getOrientationAsync()] : LOCKS_BY_NAME[name])
+  await lockAsync(
+    isCurrent ? LOCKS_BY_ORIENTATION[await getOrientationAsync()] : LOCKS_BY_NAME[name]
+  )
 }
 
 export const display = {

@@ -18,7 +18,10 @@ export function createStoreBilling(nativeModule, premiumProductId) {
     if (!purchase) return FREE_ENTITLEMENT
 
     // Google Play refunds a purchase left unacknowledged for 3 days. The next check tries again.
-    if (!purchase.isFinished) await getModule().finishPurchaseAsync(purchase.token).catch(() => {})
+    if (!purchase.isFinished)
+      await getModule()
+        .finishPurchaseAsync(purchase.token)
+        .catch(() => {})
     return { premium: true, productId: purchase.productId, expiresAt: purchase.expiresAt ?? null }
   }
 

@@ -1,3 +1,4 @@
+import { loadEntitlementStore } from './entitlementStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
 import { loadTelescopesStore } from './telescopesStore'
@@ -8,6 +9,7 @@ export async function loadStores(services) {
 
   return {
     repository,
+    entitlement: await loadEntitlementStore(repository, services),
     settings: await loadSettingsStore(repository),
     telescopes: await loadTelescopesStore(repository, services),
   }

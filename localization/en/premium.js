@@ -8,7 +8,8 @@ export default {
     },
     servers: {
       title: 'Planetarium connections',
-      description: 'See the telescope in other apps and send it targets, over LX200, Alpaca or INDI.',
+      description:
+        'See the telescope in other apps and send it targets, over LX200, Alpaca or INDI.',
       locked: 'Connections are part of Premium',
     },
     background: {

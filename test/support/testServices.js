@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { createLocalBilling } from '../../dev/services/localBilling'
+import { createLocalDisplay } from '../../dev/services/localDisplay'
+import { createLocalNetwork } from '../../dev/services/localNetwork'
 import { createMemoryStorage } from './memoryStorage'
 import { createVirtualClock } from './virtualClock'
 
@@ -7,8 +10,11 @@ export function createTestServices(overrides = {}) {
   const clock = overrides.clock ?? createVirtualClock()
 
   return {
+    billing: { local: createLocalBilling({ clock, storage: createMemoryStorage() }) },
     clock,
+    display: createLocalDisplay(),
     lifecycle: { isForeground: () => true, subscribe: () => () => {} },
+    network: createLocalNetwork(),
     storage: createMemoryStorage(),
     system: { createUuid: randomUUID, getAppVersion: () => '1.0.0', openSettings() {} },
     ...overrides,
