@@ -1,3 +1,4 @@
+import { createObserverFrame } from '../sky/observerFrame'
 import { selectSite } from '../stores/settingsStore'
 
 /** Where and when the user observes, according to Settings. */
@@ -11,5 +12,11 @@ export function createObserver({ services, stores }) {
     return services.clock.getTimeMs() + (timeSource === 'gps' ? gpsClockOffsetMs : 0)
   }
 
-  return { getSite, getTimeMs }
+  /** Returns null when no location has been saved. */
+  function getObserverFrame(timeMs = getTimeMs()) {
+    const site = getSite()
+    return site && createObserverFrame(site, timeMs)
+  }
+
+  return { getSite, getTimeMs, getObserverFrame }
 }

@@ -1,0 +1,62 @@
+import { GeoVector, Illumination, ObserverVector } from 'astronomy-engine'
+import { vec3 } from 'gl-matrix'
+import { MS_PER_DAY } from '../utils/units'
+import { RADIANS_PER_DEGREE, wrapDegrees360 } from './angles'
+import { getCometMagnitude, getCometPositionAu } from './comet'
+import { convertJ2000ToHorizontal, convertSiteToObserver } from './observerFrame'
+import { isPlanetOrMoon, isSolarSystemBody } from './targetTypes'
+import { convertRaDecToVector, convertVectorToAltAz, convertVectorToRaDec } from './vectors'
+
+const J2000_TIME_MS = Date.UTC(2000, 0, 1, 12)
+const MS_PER_JULIAN_YEAR = 365.25 * MS_PER_DAY
+const MAS_PER_DEGREE = 3.6e6
+
+function convertToArray({ x, y, z }) {
+  return [x, y, z]
+}
+
+/**
+ * Returns a solar-system body's J2000 position in au from `site`, or from the Earth's center when
+ * `site` is null. Aberration is left out, as it is for the stars that a plate solve measures.
+ */
+export function getBodyPositionAu(target, site, timeMs) {
+  const date = new Date(timeMs)
+  const geocentric = target.orbit
+    ? getCometPositionAu(target.orbit, timeMs)
+    : convertToArray(GeoVector(target.id, date, false))
+  if (site === null) return geocentric
+  const sitePosition = convertToArray(ObserverVector(date, convertSiteToObserver(site), false))
+  return vec3.subtract([], geocentric, sitePosition)
+}
+
+/** Returns the J2000 `{ raDeg, decDeg }` with proper motion. `site` may be null. */
+export function getTargetRaDec(target, site, timeMs) {
+  if (isSolarSystemBody(target)) {
+    return convertVectorToRaDec(getBodyPositionAu(target, site, timeMs))
+  }
+  const { raDeg, decDeg, properMotion } = target
+  if (!properMotion) return { raDeg, decDeg }
+
+  const years = (timeMs - J2000_TIME_MS) / MS_PER_JULIAN_YEAR
+  const eastDeg = (properMotion.eastMasPerYear * years) / MAS_PER_DEGREE
+  return {
+    raDeg: wrapDegrees360(raDeg + eastDeg / Math.cos(decDeg * RADIANS_PER_DEGREE)),
+    decDeg: decDeg + (properMotion.northMasPerYear * years) / MAS_PER_DEGREE,
+  }
+}
+
+/** Returns the topocentric J2000 unit vector. */
+export function getTargetVector(target, frame) {
+  return convertRaDecToVector(getTargetRaDec(target, frame.site, frame.timeMs))
+}
+
+/** Returns the apparent (refracted) `{ altitudeDeg, azimuthDeg }`. */
+export function getTargetAltAz(target, frame) {
+  return convertVectorToAltAz(convertJ2000ToHorizontal(getTargetVector(target, frame), frame))
+}
+
+/** Returns the visual magnitude, or null when it is unknown. */
+export function getTargetMagnitude(target, timeMs) {
+  if (isPlanetOrMoon(target)) return Illumination(target.id, new Date(timeMs)).mag
+  return target.orbit ? getCometMagnitude(target, timeMs) : target.magnitude
+}

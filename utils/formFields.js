@@ -1,0 +1,54 @@
+import { z } from 'zod'
+import { parseDecimal, parseInteger } from './parseNumber'
+
+// Other ways of typing a unit that a form shows as a symbol.
+const UNIT_SPELLINGS = [
+  ['′', "'", '’', 'arcmin'],
+  ['°', 'º', 'deg', 'degrees'],
+  ['ft', 'feet'],
+  ['m', 'meters', 'metres'],
+]
+
+/**
+ * Returns a zod field that turns typed text into the value of `parseText`, which returns
+ * `{ value }` or `{ error, ...interpolation values }`. With `isOptional`, blank text gives null.
+ */
+export function createParsedField(t, parseText, { isOptional = false } = {}) {
+  return z.string().transform((text, context) => {
+    if (isOptional && text.trim() === '') return null
+    const { value, error, ...messageValues } = parseText(text)
+    if (!error) return value
+    context.addIssue({ code: 'custom', message: t(`forms.${error}`, messageValues) })
+    return z.NEVER
+  })
+}
+
+function removeUnit(text, unit) {
+  const normalized = text.trim().toLowerCase()
+  const spellings = UNIT_SPELLINGS.find((group) => group.includes(unit)) ?? [unit.toLowerCase()]
+  const suffix = spellings.find((spelling) => normalized.endsWith(spelling)) ?? ''
+  return normalized.slice(0, normalized.length - suffix.length)
+}
+
+/** Returns a zod field for a number from `min` to `max`, which may be typed with its `unit`. */
+export function createNumberField(t, { min, max, isInteger = false, unit = '', isOptional }) {
+  // A symbol such as ° touches its number; a word such as mm does not.
+  const unitSuffix = /^[a-z]/i.test(unit) ? ` ${unit}` : unit
+
+  function parseText(text) {
+    const result = (isInteger ? parseInteger : parseDecimal)(removeUnit(text, unit))
+    const isOutOfRange = result.value < min || result.value > max
+    return isOutOfRange ? { error: 'numberRange', min, max, unit: unitSuffix } : result
+  }
+
+  return createParsedField(t, parseText, { isOptional })
+}
+
+/** Returns a zod field for a trimmed name of 1 to `maxLength` characters. */
+export function createNameField(t, maxLength) {
+  return z
+    .string()
+    .trim()
+    .min(1, t('forms.nameRequired'))
+    .max(maxLength, t('forms.tooLong', { maxLength }))
+}
