@@ -4,6 +4,7 @@ import App from './App'
 import storeBillingModule from './modules/store-billing'
 import { createRuntimeLoader } from './runtime/runtimeLoader'
 import { buildConfig } from './services/buildConfig'
+import { camera } from './services/camera'
 import { clock } from './services/clock'
 import { display } from './services/display'
 import { lifecycle } from './services/lifecycle'
@@ -14,6 +15,7 @@ import { system } from './services/system'
 // Created outside React: Android remounts the root while background solving keeps running.
 const loadRuntime = createRuntimeLoader({
   billing: { store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId) },
+  camera,
   clock,
   display,
   lifecycle,

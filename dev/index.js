@@ -17,6 +17,7 @@ const loadRuntime = createRuntimeLoader({
     local: createLocalBilling({ clock, storage: AsyncStorage }),
     store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId),
   },
+  camera: { getPermission: async () => 'denied' },
   clock,
   display: createLocalDisplay(),
   lifecycle,

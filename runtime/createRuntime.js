@@ -1,4 +1,5 @@
 import { loadStores } from '../stores/loadStores'
+import { createFrameSource } from './frameSource'
 import { createObserver } from './observer'
 import { createOrientation } from './orientation'
 import { createPremium } from './premium'
@@ -7,6 +8,7 @@ import { createPremium } from './premium'
 export async function createRuntime(services) {
   const stores = await loadStores(services)
   const observer = createObserver({ services, stores })
+  const frameSource = await createFrameSource({ services, stores })
   const premium = createPremium({ services, stores })
   const orientation = createOrientation({ services, stores })
 
@@ -14,6 +16,7 @@ export async function createRuntime(services) {
     services,
     stores,
     observer,
+    frameSource,
     premium,
     orientation,
   }

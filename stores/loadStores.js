@@ -1,3 +1,4 @@
+import { createCameraStore, loadCameraFocusStore } from './cameraStore'
 import { loadEntitlementStore } from './entitlementStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
@@ -9,6 +10,8 @@ export async function loadStores(services) {
 
   return {
     repository,
+    camera: createCameraStore(),
+    cameraFocus: await loadCameraFocusStore(repository),
     entitlement: await loadEntitlementStore(repository, services),
     settings: await loadSettingsStore(repository),
     telescopes: await loadTelescopesStore(repository, services),

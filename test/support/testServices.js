@@ -11,6 +11,7 @@ export function createTestServices(overrides = {}) {
 
   return {
     billing: { local: createLocalBilling({ clock, storage: createMemoryStorage() }) },
+    camera: { getPermission: async () => 'denied' },
     clock,
     display: createLocalDisplay(),
     lifecycle: { isForeground: () => true, subscribe: () => () => {} },
