@@ -20,5 +20,12 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/(acceptance|browser|native|clients)/'],
       setupFiles: ['<rootDir>/test/support/seedPropertyTests.js'],
     },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/{acceptance,browser}/**/*.test.js'],
+      globalSetup: '<rootDir>/test/browser/support/globalSetup.js',
+      globalTeardown: '<rootDir>/test/browser/support/globalTeardown.js',
+    },
   ],
 }

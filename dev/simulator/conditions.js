@@ -23,6 +23,7 @@ export const DEFAULT_CONDITIONS = {
   isLensCapped: false,
   isCameraInterrupted: false,
   isForeground: true,
+  isOnline: true,
   hasGpsFix: true,
   cameraPermission: 'granted',
   locationPermission: 'granted',

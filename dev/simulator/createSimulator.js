@@ -25,7 +25,12 @@ const REPORTED_FOV_RATIO = 1.03
  */
 export function createSimulator({ clock, seed = 1, ...initialConditions }) {
   const store = createStore(() => mergeConditions(DEFAULT_CONDITIONS, initialConditions))
-  const outputStore = createStore(() => ({ hapticCount: 0, isKeptAwake: false, frameCount: 0 }))
+  const outputStore = createStore(() => ({
+    hapticCount: 0,
+    isKeptAwake: false,
+    frameCount: 0,
+    systemSettingsOpenCount: 0,
+  }))
   const getConditions = store.getState
   const tube = createTube({ clock, getConditions })
   const pixelRandom = createRandom(seed)
@@ -94,6 +99,12 @@ export function createSimulator({ clock, seed = 1, ...initialConditions }) {
     pointAt(object, { durationMs = 0, pierSide } = {}) {
       const direction = getSky(clock.getTimeMs() + durationMs).getDirection(object)
       tube.turnToDirection(direction, { durationMs, pierSide })
+    },
+
+    async openSystemSettings() {
+      outputStore.setState({
+        systemSettingsOpenCount: outputStore.getState().systemSettingsOpenCount + 1,
+      })
     },
 
     /** Tilts the phone in its holder, which invalidates the alignment by `angleDeg`. */

@@ -1,0 +1,37 @@
+import App from '../../App'
+import { system } from '../../services/system'
+import { createSimulator } from '../simulator/createSimulator'
+import { loadWorld, saveWorld } from './savedWorld'
+import { createShortcuts } from './shortcuts'
+import { createSimulatedClock } from './simulatedClock'
+
+/** Runs the app in a browser, with the simulator in place of the phone's hardware. */
+export function createBrowserHost() {
+  const { timeMs, axisAngles, conditions } = loadWorld()
+  const clock = createSimulatedClock(timeMs)
+  const simulator = createSimulator({ clock, ...conditions })
+  simulator.tube.setAxisAngles(axisAngles)
+  window.addEventListener('pagehide', () => saveWorld({ clock, simulator }))
+
+  function createRoot({ services, loadRuntime }) {
+    const shortcuts = createShortcuts({ simulator, loadRuntime })
+    // Tests and the browser's console act on the world through this.
+    window.skytillerDev = { ...services, simulator, shortcuts }
+
+    services.network.setOnline(simulator.getConditions().isOnline)
+    simulator.store.subscribe(({ isOnline }) => services.network.setOnline(isOnline))
+
+    return function BrowserRoot() {
+      return <App loadRuntime={loadRuntime} />
+    }
+  }
+
+  return {
+    createRoot,
+    services: {
+      ...simulator.services,
+      clock,
+      system: { ...system, openSettings: simulator.openSystemSettings },
+    },
+  }
+}
