@@ -10,6 +10,7 @@ import { createPhoneHost } from './phoneHost'
 import { createLocalBilling } from './services/localBilling'
 import { createLocalDisplay } from './services/localDisplay'
 import { createLocalNetwork } from './services/localNetwork'
+import { servedStarIndex } from './services/servedStarIndex'
 
 // The host supplies the hardware: simulated in a browser, real on a phone.
 const host = Platform.OS === 'web' ? createBrowserHost() : createPhoneHost()
@@ -23,6 +24,7 @@ const services = {
   },
   display: createLocalDisplay(),
   network: createLocalNetwork(),
+  starIndex: servedStarIndex,
   storage: AsyncStorage,
 }
 

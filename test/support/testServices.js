@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { createLocalBilling } from '../../dev/services/localBilling'
 import { createLocalDisplay } from '../../dev/services/localDisplay'
 import { createLocalNetwork } from '../../dev/services/localNetwork'
+import { readStarIndexBytes } from '../../scripts/starIndex/starIndexFile'
 import { createMemoryStorage } from './memoryStorage'
 import { createVirtualClock } from './virtualClock'
 
@@ -16,6 +17,7 @@ export function createTestServices(overrides = {}) {
     display: createLocalDisplay(),
     lifecycle: { isForeground: () => true, subscribe: () => () => {} },
     network: createLocalNetwork(),
+    starIndex: { loadBytes: async () => readStarIndexBytes() },
     storage: createMemoryStorage(),
     system: { createUuid: randomUUID, getAppVersion: () => '1.0.0', openSettings() {} },
     ...overrides,

@@ -1,0 +1,62 @@
+import { getQuantile } from '../statistics'
+import { CELL_SCALE, processRows } from './binning'
+import { measurePeak, PEAK_MARGIN } from './measurePeak'
+
+const NOISE_SAMPLE_COUNT = 400
+// A low quantile still measures the sky when foliage fills half of the frame.
+const NOISE_QUANTILE = 0.4
+// That quantile of the absolute difference between two Gaussian samples, in sigmas.
+const NOISE_QUANTILE_SIGMAS = 0.742
+// In gray levels per pixel. Denoised or clipped skies measure as noiseless, but are still quantized.
+const MIN_PIXEL_NOISE = 0.8
+const THRESHOLD_SIGMAS = 3
+
+/** Returns the star-like peaks of a binned image, each `{x, y, binSize, score}` in frame pixels. */
+export function* findPeaks(image) {
+  const noise = estimateCellNoise(image)
+  const peaks = []
+  yield* processRows(image, 2 * image.width, (startRow, endRow) => {
+    const threshold = Math.ceil(THRESHOLD_SIGMAS * noise)
+    for (const index of findLocalMaxima(image, threshold, startRow, endRow)) {
+      const peak = measurePeak(image, index, noise)
+      if (peak) peaks.push(peak)
+    }
+  })
+  return peaks
+}
+
+function estimateCellNoise({ cells, binSize }) {
+  const differences = []
+  for (let sample = 0; sample < NOISE_SAMPLE_COUNT; sample++) {
+    // Multiples of the golden ratio spread evenly and cannot lock onto a column.
+    const index = Math.floor(((sample * 0.6180339887) % 1) * (cells.length - 2))
+    differences.push(Math.abs(cells[index] - cells[index + 2]))
+  }
+  const noise = getQuantile(differences, NOISE_QUANTILE) / NOISE_QUANTILE_SIGMAS
+  return Math.max(noise, (MIN_PIXEL_NOISE * CELL_SCALE) / Math.sqrt(binSize))
+}
+
+// This loop visits every cell, so its first test is a single comparison that rejects nearly all.
+function findLocalMaxima({ cells, width, height }, threshold, startRow, endRow) {
+  const margin = PEAK_MARGIN
+  const sideThreshold = (3 * threshold) >> 2
+  const lastRow = Math.min(endRow, height - margin) - 1
+  const indices = []
+  for (let row = Math.max(startRow, margin); row <= lastRow; row++) {
+    const endIndex = (row + 1) * width - margin
+    for (let index = row * width + margin; index < endIndex; index++) {
+      const value = cells[index]
+      if (value - cells[index - 2] < sideThreshold) continue
+      if (value <= cells[index + 1] || value < cells[index - 1]) continue
+      const above = index - width
+      const below = index + width
+      if (value < cells[above] || value <= cells[below]) continue
+      const surround =
+        cells[index - 2] + cells[index + 2] + cells[above - width] + cells[below + width]
+      if (4 * (value - threshold) < surround) continue
+      if (value < cells[above - 1] || value < cells[above + 1]) continue
+      if (value > cells[below - 1] && value > cells[below + 1]) indices.push(index)
+    }
+  }
+  return indices
+}

@@ -1,0 +1,39 @@
+// The solver is a generator that yields after each step of at most about a millisecond on Hermes.
+// Both runners return `{done, value}`, where `done` is false if the time limit came first.
+
+// With the step that overruns it, a slice stays within half of a 60 Hz display frame.
+const SLICE_MS = 4
+// The longest slice that still leaves 30 display frames a second.
+const MAX_SLICE_MS = 24
+// Past this share of the time limit, finishing matters more than the frame rate.
+const URGENT_FRACTION = 0.25
+
+/** Runs `steps` until they finish or `getMonotonicMs()` reaches `deadlineMs`. */
+export function runStepsUntil(steps, deadlineMs, getMonotonicMs) {
+  let state = steps.next()
+  while (!state.done && getMonotonicMs() < deadlineMs) state = steps.next()
+  return state
+}
+
+/** Runs `steps` in slices, and lets the event loop run between them. */
+export async function runStepsInSlices(steps, timeLimitMs, clock) {
+  const getMonotonicMs = () => clock.getMonotonicMs()
+  const startMs = getMonotonicMs()
+  const deadlineMs = startMs + timeLimitMs
+  let sliceEndMs = startMs + SLICE_MS
+
+  for (;;) {
+    const state = runStepsUntil(steps, Math.min(sliceEndMs, deadlineMs), getMonotonicMs)
+    const pauseMs = getMonotonicMs()
+    if (state.done || pauseMs >= deadlineMs) return state
+
+    await new Promise((resolve) => clock.setTimeout(resolve, 0))
+    const resumeMs = getMonotonicMs()
+    if (resumeMs >= deadlineMs) return state
+    // On React Native a zero timeout can last a whole display frame, so short slices would spend
+    // most of the time limit waiting. A late solve therefore works twice as long as it waits.
+    const isUrgent = resumeMs - startMs > URGENT_FRACTION * timeLimitMs
+    const urgentSliceMs = Math.min(Math.max(2 * (resumeMs - pauseMs), SLICE_MS), MAX_SLICE_MS)
+    sliceEndMs = resumeMs + (isUrgent ? urgentSliceMs : SLICE_MS)
+  }
+}
