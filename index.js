@@ -9,6 +9,7 @@ import { clock } from './services/clock'
 import { display } from './services/display'
 import { lifecycle } from './services/lifecycle'
 import { network } from './services/network'
+import { skyData } from './services/skyData'
 import { starIndex } from './services/starIndex'
 import { createStoreBilling } from './services/storeBilling'
 import { system } from './services/system'
@@ -21,6 +22,7 @@ const loadRuntime = createRuntimeLoader({
   display,
   lifecycle,
   network,
+  skyData,
   starIndex,
   storage: AsyncStorage,
   system,

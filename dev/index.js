@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import storeBillingModule from '../modules/store-billing'
 import { createRuntimeLoader } from '../runtime/runtimeLoader'
 import { buildConfig } from '../services/buildConfig'
+import { skyData } from '../services/skyData'
 import { createStoreBilling } from '../services/storeBilling'
 import { createBrowserHost } from './browser/browserHost'
 import { createPhoneHost } from './phoneHost'
@@ -24,6 +25,7 @@ const services = {
   },
   display: createLocalDisplay(),
   network: createLocalNetwork(),
+  skyData,
   starIndex: servedStarIndex,
   storage: AsyncStorage,
 }

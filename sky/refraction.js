@@ -24,7 +24,8 @@ export function getAirlessAltitudeDeg(apparentAltitudeDeg) {
   return altitudeDeg
 }
 
-function getApparentAltitudeDeg(airlessAltitudeDeg) {
+/** Returns the altitude at which a direction at `airlessAltitudeDeg` is seen. */
+export function getApparentAltitudeDeg(airlessAltitudeDeg) {
   return airlessAltitudeDeg + getRefractionDeg(airlessAltitudeDeg)
 }
 

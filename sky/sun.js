@@ -1,6 +1,5 @@
-import { getTargetVector } from './targetPosition'
+import { getTargetAirlessAltitudeDeg, getTargetVector } from './targetPosition'
 import { createTarget } from './targetTypes'
-import { getSeparationDeg } from './vectors'
 
 /** The Sun in the shape of a target. It is never in the catalog, so it cannot be chosen. */
 export const SUN = createTarget({ id: 'Sun', name: 'Sun', type: 'star' })
@@ -12,5 +11,5 @@ export function getSunVector(frame) {
 
 /** Returns the airless altitude of the Sun's center, by which twilight is defined. */
 export function getSunAltitudeDeg(frame) {
-  return 90 - getSeparationDeg(getSunVector(frame), frame.zenith)
+  return getTargetAirlessAltitudeDeg(SUN, frame)
 }

@@ -5,7 +5,12 @@ import { RADIANS_PER_DEGREE, wrapDegrees360 } from './angles'
 import { getCometMagnitude, getCometPositionAu } from './comet'
 import { convertJ2000ToHorizontal, convertSiteToObserver } from './observerFrame'
 import { isPlanetOrMoon, isSolarSystemBody } from './targetTypes'
-import { convertRaDecToVector, convertVectorToAltAz, convertVectorToRaDec } from './vectors'
+import {
+  convertRaDecToVector,
+  convertVectorToAltAz,
+  convertVectorToRaDec,
+  getSeparationDeg,
+} from './vectors'
 
 const J2000_TIME_MS = Date.UTC(2000, 0, 1, 12)
 const MS_PER_JULIAN_YEAR = 365.25 * MS_PER_DAY
@@ -53,6 +58,11 @@ export function getTargetVector(target, frame) {
 /** Returns the apparent (refracted) `{ altitudeDeg, azimuthDeg }`. */
 export function getTargetAltAz(target, frame) {
   return convertVectorToAltAz(convertJ2000ToHorizontal(getTargetVector(target, frame), frame))
+}
+
+/** Returns the altitude without refraction, by which almanacs define events. */
+export function getTargetAirlessAltitudeDeg(target, frame) {
+  return 90 - getSeparationDeg(getTargetVector(target, frame), frame.zenith)
 }
 
 /** Returns the visual magnitude, or null when it is unknown. */

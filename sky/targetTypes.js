@@ -12,6 +12,10 @@ export const TARGET_TYPES = [
   'custom',
 ]
 
+// Fainter stars are hard to identify by eye from a suburb.
+const MAX_ALIGNMENT_STAR_MAGNITUDE = 3.5
+const NAKED_EYE_PLANET_IDS = ['Mercury', 'Venus', 'Mars', 'Jupiter', 'Saturn']
+
 /** The id of such a target is also its name in astronomy-engine. */
 export function isPlanetOrMoon({ type }) {
   return type === 'planet' || type === 'moon'
@@ -20,6 +24,13 @@ export function isPlanetOrMoon({ type }) {
 /** Solar-system bodies move, so they have no stored coordinates. */
 export function isSolarSystemBody({ raDeg }) {
   return raDeg === null
+}
+
+/** Whether the target is a naked-eye planet or a bright star with a proper name. */
+export function isAlignmentTarget({ id, name, designations, type, magnitude }) {
+  if (type === 'planet') return NAKED_EYE_PLANET_IDS.includes(id)
+  const isStar = type === 'star' || type === 'doubleStar'
+  return isStar && magnitude <= MAX_ALIGNMENT_STAR_MAGNITUDE && name !== designations[0]
 }
 
 /** Returns a target with every field that `fields` omits set to its unknown value. */

@@ -3,6 +3,7 @@ import { loadEntitlementStore } from './entitlementStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
 import { loadTelescopesStore } from './telescopesStore'
+import { loadUserObjectsStore } from './userObjectsStore'
 
 /** Reads persisted state and creates every store. The app paints only after this resolves. */
 export async function loadStores(services) {
@@ -15,5 +16,6 @@ export async function loadStores(services) {
     entitlement: await loadEntitlementStore(repository, services),
     settings: await loadSettingsStore(repository),
     telescopes: await loadTelescopesStore(repository, services),
+    userObjects: await loadUserObjectsStore(repository, services),
   }
 }

@@ -3,6 +3,7 @@ import { createLocalBilling } from '../../dev/services/localBilling'
 import { createLocalDisplay } from '../../dev/services/localDisplay'
 import { createLocalNetwork } from '../../dev/services/localNetwork'
 import { readStarIndexBytes } from '../../scripts/starIndex/starIndexFile'
+import { skyData } from '../../services/skyData'
 import { createMemoryStorage } from './memoryStorage'
 import { createVirtualClock } from './virtualClock'
 
@@ -17,6 +18,7 @@ export function createTestServices(overrides = {}) {
     display: createLocalDisplay(),
     lifecycle: { isForeground: () => true, subscribe: () => () => {} },
     network: createLocalNetwork(),
+    skyData,
     starIndex: { loadBytes: async () => readStarIndexBytes() },
     storage: createMemoryStorage(),
     system: { createUuid: randomUUID, getAppVersion: () => '1.0.0', openSettings() {} },

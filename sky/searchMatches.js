@@ -1,0 +1,69 @@
+import { lookUpCategories } from './searchCategories'
+import { lookUpPrefix, lookUpTerm } from './searchIndex'
+import { listLikelySpellings } from './searchSpelling'
+
+/** How well a target matches a query. Higher is better, and 0 is no match. */
+export const MATCH_QUALITY = { category: 1, catalogPrefix: 2, words: 3, prefix: 4, exact: 5 }
+// The catalogs in which observers use a number alone: "7331".
+const IMPLIED_CATALOGS = ['m', 'ngc', 'ic']
+
+function raiseQualities(qualities, targetIndexes, quality) {
+  for (let position = 0; position < targetIndexes.length; position++) {
+    const index = targetIndexes[position]
+    if (qualities[index] < quality) qualities[index] = quality
+  }
+}
+
+/** Rates each target against one query word, of which any of `spellings` may be meant. */
+function rateWord({ targets, searchIndex, indexesByCategory }, spellings) {
+  const qualities = new Uint8Array(targets.length)
+  for (const spelling of spellings) {
+    const numberQuality = /\d/.test(spelling) ? MATCH_QUALITY.prefix : MATCH_QUALITY.catalogPrefix
+    raiseQualities(qualities, lookUpPrefix(searchIndex.numbers, spelling), numberQuality)
+    raiseQualities(qualities, lookUpPrefix(searchIndex.words, spelling), MATCH_QUALITY.words)
+  }
+  const categories = new Set(spellings.flatMap(lookUpCategories).map(({ category }) => category))
+  for (const category of categories) {
+    raiseQualities(qualities, indexesByCategory.get(category) ?? [], MATCH_QUALITY.category)
+  }
+  return qualities
+}
+
+/** Rates each target by the query word that it matches worst, so word order does not matter. */
+function rateAllWords(collection, spellingsByWord) {
+  const [qualities, ...others] = spellingsByWord.map((spellings) => rateWord(collection, spellings))
+  const count = qualities.length
+  for (const wordQualities of others) {
+    for (let index = 0; index < count; index++) {
+      if (wordQualities[index] < qualities[index]) qualities[index] = wordQualities[index]
+    }
+  }
+  return qualities
+}
+
+/** Returns the MATCH_QUALITY of each target in `collection` for the query `words`. */
+export function rateMatches(collection, words) {
+  const { names, numbers } = collection.searchIndex
+  const qualities = rateAllWords(
+    collection,
+    words.map((word) => [word])
+  )
+  const term = words.join('')
+  raiseQualities(qualities, lookUpPrefix(names, term), MATCH_QUALITY.prefix)
+  raiseQualities(qualities, lookUpTerm(names, term), MATCH_QUALITY.exact)
+  raiseQualities(qualities, lookUpTerm(numbers, term), MATCH_QUALITY.exact)
+
+  for (const catalog of /^\d/.test(term) ? IMPLIED_CATALOGS : []) {
+    raiseQualities(qualities, lookUpPrefix(numbers, catalog + term), MATCH_QUALITY.catalogPrefix)
+    raiseQualities(qualities, lookUpTerm(numbers, catalog + term), MATCH_QUALITY.exact)
+  }
+  return qualities
+}
+
+/** Like `rateMatches`, but allows a small typing error in each word. */
+export function rateMisspelledMatches(collection, words) {
+  return rateAllWords(
+    collection,
+    words.map((word) => listLikelySpellings(word, collection.searchIndex))
+  )
+}
