@@ -1,5 +1,6 @@
 import App from '../../App'
 import { system } from '../../services/system'
+import SimulatorPage from '../panel/SimulatorPage'
 import { createSimulator } from '../simulator/createSimulator'
 import { loadWorld, saveWorld } from './savedWorld'
 import { createShortcuts } from './shortcuts'
@@ -21,8 +22,17 @@ export function createBrowserHost() {
     services.network.setOnline(simulator.getConditions().isOnline)
     simulator.store.subscribe(({ isOnline }) => services.network.setOnline(isOnline))
 
+    const hasPanel = new URLSearchParams(location.search).get('panel') !== 'off'
     return function BrowserRoot() {
-      return <App loadRuntime={loadRuntime} />
+      if (!hasPanel) return <App loadRuntime={loadRuntime} />
+      return (
+        <SimulatorPage
+          simulator={simulator}
+          clock={clock}
+          shortcuts={shortcuts}
+          loadRuntime={loadRuntime}
+        />
+      )
     }
   }
 

@@ -19,3 +19,13 @@ export function saveWorld({ clock, simulator }) {
   }
   localStorage.setItem(WORLD_STORAGE_KEY, JSON.stringify(world))
 }
+
+/** Reloads the page as a fresh install. */
+export function eraseAppData() {
+  // Added last, this listener runs after the one that saves the world.
+  window.addEventListener('pagehide', () => {
+    const appKeys = Object.keys(localStorage).filter((key) => key.startsWith('skytiller'))
+    for (const key of appKeys) localStorage.removeItem(key)
+  })
+  location.reload()
+}

@@ -5,7 +5,7 @@ const SAMPLE_TELESCOPES = {
   altaz: { name: '8-inch Dobsonian', type: 'dobsonian', focalLengthMm: 1200 },
   eq: { name: '6-inch Newtonian', type: 'reflector', focalLengthMm: 750 },
 }
-const SAMPLE_EYEPIECE_FOV_ARCMIN = 60
+export const SAMPLE_EYEPIECE_FOV_ARCMIN = 60
 const ALIGNMENT_ALTITUDE_RANGE_DEG = { min: 35, max: 75 }
 
 /** The steps that a user would take before guiding, done without the screens. */

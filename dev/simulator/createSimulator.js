@@ -73,6 +73,7 @@ export function createSimulator({ clock, seed = 1, ...initialConditions }) {
     setConditions,
     getSky,
     getOutputs: outputStore.getState,
+    hasPhoto: () => photo !== null,
 
     services: {
       ...createDeviceServices({ clock, store, outputStore }),
@@ -99,6 +100,12 @@ export function createSimulator({ clock, seed = 1, ...initialConditions }) {
     pointAt(object, { durationMs = 0, pierSide } = {}) {
       const direction = getSky(clock.getTimeMs() + durationMs).getDirection(object)
       tube.turnToDirection(direction, { durationMs, pierSide })
+    },
+
+    /** Leaves the app, applies `changes` and returns, as a visit to system settings would. */
+    setConditionsInBackground(changes) {
+      setConditions({ ...changes, isForeground: false })
+      setConditions({ isForeground: true })
     },
 
     async openSystemSettings() {

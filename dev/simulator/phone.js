@@ -33,10 +33,11 @@ export function createLens({ width, height, fovDeg, distortion, mirrored }) {
     focalLengthPx,
     fieldRadiusDeg: Math.atan(cornerTangent * (1 + Math.abs(distortion))) / RADIANS_PER_DEG,
 
-    /** Returns the pixel of a camera vector, or null when it is far outside the picture. */
+    /** Returns the pixel of a camera vector, or null when the lens cannot image it. */
     projectVector([x, y, z]) {
       const tangentSquared = (x * x + y * y) / (z * z)
-      if (z <= 0 || tangentSquared > 2 * cornerTangent ** 2) return null
+      // Barrel distortion would fold directions far outside the field back into the picture.
+      if (z <= 0 || 3 * distortion * tangentSquared < -1) return null
       const scale = (focalLengthPx * (1 + distortion * tangentSquared)) / z
       return { x: centerX + xSign * x * scale, y: centerY + y * scale }
     },

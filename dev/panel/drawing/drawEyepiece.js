@@ -1,0 +1,39 @@
+import { dayPalette } from '../../../theme/palettes'
+import { getCloudOpacity } from '../../simulator/lighting'
+import { listDeepSkyObjects } from '../deepSkyObjects'
+import { drawDeepSkyObject } from './drawDeepSkyObject'
+import { drawSkyColor, getDaylight } from './drawSkyColor'
+import { fillCircle, fillGlow } from './shapes'
+import { createViewProjection } from './viewProjection'
+
+const MOON_RADIUS_DEG = 0.26
+const MOON_COLOR = '#e4e4dc'
+
+function drawSource(context, center, { name, magnitude }, pixelsPerDeg) {
+  const isMoon = name === 'Moon'
+  const radiusPx = isMoon ? MOON_RADIUS_DEG * pixelsPerDeg : Math.max(1, 3.4 - magnitude * 0.35)
+  fillGlow(context, center, { radiusPx: radiusPx * 4, opacity: 0.6 })
+  fillCircle(context, center, radiusPx, isMoon ? MOON_COLOR : dayPalette.foreground)
+}
+
+/** Draws what the tube truly shows. */
+export function drawEyepiece(context, size, { simulator, runtime, fovDeg }) {
+  const view = createViewProjection(simulator.tube, { ...size, fovDeg })
+  const sky = simulator.getSky()
+  const axis = simulator.tube.getDirection()
+  const { cloudCover } = simulator.getConditions()
+  const daylight = getDaylight(sky)
+  drawSkyColor(context, view, { daylight, cloudCover })
+  if (axis[2] < 0) return
+
+  const clearness = 1 - getCloudOpacity(axis, cloudCover)
+  context.globalAlpha = clearness * (1 - daylight)
+  for (const object of listDeepSkyObjects(runtime, sky.convertToJ2000(axis), view.radiusDeg)) {
+    const center = view.projectDirection(sky.getDirection(object))
+    drawDeepSkyObject(context, center, object, view.pixelsPerDeg)
+  }
+  context.globalAlpha = clearness
+  for (const source of sky.listSources(axis, view.radiusDeg)) {
+    drawSource(context, view.projectDirection(source.direction), source, view.pixelsPerDeg)
+  }
+}
