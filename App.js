@@ -4,13 +4,19 @@ import Ionicons from '@expo/vector-icons/Ionicons'
 import { PortalHost } from '@rn-primitives/portal'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import KeyboardProvider from './components/KeyboardProvider'
+import StorageNotice from './components/StorageNotice'
+import SystemBars from './components/SystemBars'
 import ThemeProvider from './components/ThemeProvider'
 import ViewportProvider from './components/ViewportProvider'
 import { useIsNight } from './hooks/useIsNight'
 import { RuntimeContext } from './hooks/useRuntime'
+import { useScreenDimming } from './hooks/useScreenDimming'
+import { useStorageProblem } from './hooks/useStorageProblem'
 import RootNavigator from './navigation/RootNavigator'
+import LoadFailureScreen from './screens/LoadFailureScreen'
 import { BRAND_FONT_FAMILY } from './theme/sizes'
 
 // The black splash stays up until night mode is known.
@@ -18,18 +24,33 @@ SplashScreen.preventAutoHideAsync()
 
 const FONTS = { ...Ionicons.font, [BRAND_FONT_FAMILY]: require('./assets/fonts/Baumans.ttf') }
 
-function ThemedApp() {
-  const isNight = useIsNight()
-
+function AppShell({ isNight, children }) {
   return (
     <ThemeProvider isNight={isNight}>
       <SafeAreaProvider>
         <ViewportProvider>
-          <RootNavigator onReady={SplashScreen.hide} />
-          <PortalHost />
+          <KeyboardProvider>
+            {children}
+            <PortalHost />
+          </KeyboardProvider>
+          <SystemBars />
         </ViewportProvider>
       </SafeAreaProvider>
     </ThemeProvider>
+  )
+}
+
+function LoadedApp() {
+  const isNight = useIsNight()
+  const storageProblem = useStorageProblem()
+  useScreenDimming(isNight)
+
+  return (
+    <AppShell isNight={isNight}>
+      <StorageNotice {...storageProblem}>
+        <RootNavigator onReady={SplashScreen.hide} />
+      </StorageNotice>
+    </AppShell>
   )
 }
 
@@ -37,15 +58,31 @@ function ThemedApp() {
 export default function App({ loadRuntime }) {
   const [areFontsLoaded] = useFonts(FONTS)
   const [runtime, setRuntime] = useState(null)
+  const [hasLoadFailed, setHasLoadFailed] = useState(false)
 
-  useEffect(() => {
-    loadRuntime().then(setRuntime)
+  const startLoading = useCallback(() => {
+    loadRuntime().then(setRuntime, (error) => {
+      if (error.name !== 'StorageReadError') throw error
+      setHasLoadFailed(true)
+      SplashScreen.hide()
+    })
   }, [loadRuntime])
 
-  if (!runtime || !areFontsLoaded) return null
+  useEffect(startLoading, [startLoading])
+
+  if (!areFontsLoaded) return null
+  if (runtime) {
+    return (
+      <RuntimeContext value={runtime}>
+        <LoadedApp />
+      </RuntimeContext>
+    )
+  }
+  if (!hasLoadFailed) return null
+  // Settings are unreadable, and red is the safe guess.
   return (
-    <RuntimeContext value={runtime}>
-      <ThemedApp />
-    </RuntimeContext>
+    <AppShell isNight>
+      <LoadFailureScreen onRetry={startLoading} />
+    </AppShell>
   )
 }

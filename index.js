@@ -6,8 +6,10 @@ import { createRuntimeLoader } from './runtime/runtimeLoader'
 import { buildConfig } from './services/buildConfig'
 import { camera } from './services/camera'
 import { clock } from './services/clock'
+import { createHttpDiagnostics } from './services/diagnostics'
 import { display } from './services/display'
 import { lifecycle } from './services/lifecycle'
+import { location } from './services/location'
 import { network } from './services/network'
 import { skyData } from './services/skyData'
 import { starIndex } from './services/starIndex'
@@ -16,11 +18,13 @@ import { system } from './services/system'
 
 // Created outside React: Android remounts the root while background solving keeps running.
 const loadRuntime = createRuntimeLoader({
-  billing: { store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId) },
+  billing: { store: createStoreBilling(storeBillingModule, buildConfig) },
   camera,
   clock,
+  diagnostics: createHttpDiagnostics(buildConfig.diagnosticsUrl),
   display,
   lifecycle,
+  location,
   network,
   skyData,
   starIndex,

@@ -1,11 +1,14 @@
 import { Portal } from '@rn-primitives/portal'
 import { useEffect, useId } from 'react'
-import { BackHandler, Platform, Pressable, View } from 'react-native'
+import { Keyboard, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useKeyboard } from '../theme/useKeyboard'
 import AppText from './AppText'
 import ScrollArea from './ScrollArea'
+import { useAndroidBackButton } from './useAndroidBackButton'
 
 const SCREEN_MARGIN = 16
+const COMPACT_SCREEN_MARGIN = 4
 
 /**
  * A modal dialog, shown for as long as it is mounted. It is drawn inside the app's own window
@@ -15,23 +18,19 @@ const SCREEN_MARGIN = 16
 export default function Dialog({ title, onClose, actions, children }) {
   const portalName = useId()
   const insets = useSafeAreaInsets()
+  const { isCompact } = useKeyboard()
+  const margin = isCompact ? COMPACT_SCREEN_MARGIN : SCREEN_MARGIN
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onClose])
+  useAndroidBackButton(onClose)
+  useEffect(() => Keyboard.dismiss(), [])
 
   return (
     <Portal name={portalName}>
       <View
         className='absolute inset-0 items-center justify-center bg-backdrop px-4'
         style={{
-          paddingTop: insets.top + SCREEN_MARGIN,
-          paddingBottom: insets.bottom + SCREEN_MARGIN,
+          paddingTop: insets.top + margin,
+          paddingBottom: insets.bottom + margin,
         }}
       >
         <Pressable aria-hidden focusable={false} className='absolute inset-0' onPress={onClose} />
@@ -40,11 +39,13 @@ export default function Dialog({ title, onClose, actions, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className='w-full max-w-md shrink gap-3 rounded-[20px] border border-hairline bg-dialog py-5'
+          className={`w-full max-w-md shrink rounded-[20px] border border-hairline bg-dialog ${isCompact ? 'gap-1 py-2' : 'gap-3 py-5'}`}
         >
-          <AppText role='heading' variant='title' className='px-5'>
-            {title}
-          </AppText>
+          {!isCompact && (
+            <AppText role='heading' variant='title' className='px-5'>
+              {title}
+            </AppText>
+          )}
           <ScrollArea className='gap-3 px-5'>{children}</ScrollArea>
           {actions && <View className='flex-row gap-2 px-5 pt-1'>{actions}</View>}
         </View>

@@ -4,12 +4,14 @@ import TextField from './TextField'
 /** A TextField bound to the field `name` of a react-hook-form `control`. */
 export default function FormTextField({ control, name, ...textFieldProps }) {
   const { field, fieldState } = useController({ control, name })
+  const { ref, value, onChange, onBlur } = field
 
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
       {...textFieldProps}
     />

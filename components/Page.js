@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sharedStyles } from '../theme/sharedStyles'
+import { useKeyboard } from '../theme/useKeyboard'
 import AppText from './AppText'
 import Button from './Button'
 
@@ -12,6 +13,7 @@ import Button from './Button'
 export default function Page({ title, onBack, headerActions, footer, background, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const { isCompact } = useKeyboard()
 
   return (
     <View className='flex-1 bg-page'>
@@ -29,7 +31,7 @@ export default function Page({ title, onBack, headerActions, footer, background,
         ]}
       >
         {/* Header */}
-        {title && (
+        {title && !isCompact && (
           <View className='min-h-[60px] flex-row items-center gap-2 px-3 pt-3'>
             {onBack && (
               <Button label={t('general.back')} icon='chevron-back' isIconOnly onPress={onBack} />

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import AppText from './AppText'
 import Button from './Button'
-import Icon from './Icon'
+import IconRow from './IconRow'
 import Panel from './Panel'
 
 /** A panel that says what a locked `feature` does and leads to the Paywall. */
@@ -11,17 +9,11 @@ export default function PremiumPrompt({ feature, onOpenPaywall }) {
 
   return (
     <Panel className='gap-3'>
-      <View className='flex-row items-center gap-3'>
-        <View className='h-12 w-12 items-center justify-center rounded-full bg-accentTint'>
-          <Icon name='lock-closed-outline' size={24} color='accent' />
-        </View>
-        <View className='flex-1'>
-          <AppText variant='heading'>{t(`premium.features.${feature}.locked`)}</AppText>
-          <AppText variant='detail' color='muted'>
-            {t(`premium.features.${feature}.description`)}
-          </AppText>
-        </View>
-      </View>
+      <IconRow
+        icon='lock-closed-outline'
+        title={t(`premium.features.${feature}.locked`)}
+        detail={t(`premium.features.${feature}.description`)}
+      />
       <Button
         label={t('premium.seePremium')}
         icon='sparkles-outline'

@@ -9,6 +9,7 @@ import { createStoreBilling } from '../services/storeBilling'
 import { createBrowserHost } from './browser/browserHost'
 import { createPhoneHost } from './phoneHost'
 import { createLocalBilling } from './services/localBilling'
+import { createLocalDiagnostics } from './services/localDiagnostics'
 import { createLocalDisplay } from './services/localDisplay'
 import { createLocalNetwork } from './services/localNetwork'
 import { servedStarIndex } from './services/servedStarIndex'
@@ -21,8 +22,9 @@ const services = {
   ...host.services,
   billing: {
     local: createLocalBilling({ clock, storage: AsyncStorage }),
-    store: createStoreBilling(storeBillingModule, buildConfig.premiumProductId),
+    store: createStoreBilling(storeBillingModule, buildConfig),
   },
+  diagnostics: createLocalDiagnostics(),
   display: createLocalDisplay(),
   network: createLocalNetwork(),
   skyData,

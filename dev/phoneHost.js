@@ -1,6 +1,7 @@
 import App from '../App'
 import { clock } from '../services/clock'
 import { lifecycle } from '../services/lifecycle'
+import { location } from '../services/location'
 import { system } from '../services/system'
 
 /** Runs the app in a development build, on the phone's own hardware. */
@@ -11,5 +12,5 @@ export function createPhoneHost() {
     }
   }
 
-  return { createRoot, services: { clock, lifecycle, system } }
+  return { createRoot, services: { clock, lifecycle, location, system } }
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import RailStop from '../components/RailStop'
+import { useKeyboard } from '../theme/useKeyboard'
 import { useViewport } from '../theme/useViewport'
 import TabScenes from './TabScenes'
 
@@ -15,6 +16,7 @@ export default function RailNavigator(navigatorProps) {
     navigatorProps
   )
   const { isLandscape } = useViewport()
+  const { isKeyboardOpen } = useKeyboard()
   const insets = useSafeAreaInsets()
   const sceneInsets = useMemo(
     () => (isLandscape ? { ...insets, left: 0 } : { ...insets, bottom: 0 }),
@@ -22,7 +24,7 @@ export default function RailNavigator(navigatorProps) {
   )
   const railStyle = isLandscape
     ? { width: RAIL_THICKNESS + insets.left, paddingLeft: insets.left, paddingTop: insets.top }
-    : { height: RAIL_THICKNESS + insets.bottom }
+    : { height: RAIL_THICKNESS + insets.bottom, display: isKeyboardOpen ? 'none' : 'flex' }
 
   return (
     <NavigationContent>

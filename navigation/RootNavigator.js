@@ -2,12 +2,17 @@ import { createNavigatorFactory, DarkTheme, NavigationContainer } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { useAppStore } from '../hooks/useAppStore'
 import AlignScreen from '../screens/AlignScreen'
 import BestTonightScreen from '../screens/BestTonightScreen'
 import CatalogScreen from '../screens/CatalogScreen'
 import ConnectionsScreen from '../screens/ConnectionsScreen'
+import FirstRunScreen from '../screens/FirstRunScreen'
 import GuideScreen from '../screens/GuideScreen'
+import LocationFormScreen from '../screens/LocationFormScreen'
 import LogScreen from '../screens/LogScreen'
+import PaywallScreen from '../screens/PaywallScreen'
 import SettingsScreen from '../screens/SettingsScreen'
 import TelescopesScreen from '../screens/TelescopesScreen'
 import { useTheme } from '../theme/useTheme'
@@ -19,7 +24,7 @@ const SetupStack = createNativeStackNavigator()
 const Rail = createNavigatorFactory(RailNavigator)()
 const Tabs = createNavigatorFactory(FolderTabsNavigator)()
 
-const STACK_OPTIONS = { headerShown: false, animation: 'fade' }
+const STACK_OPTIONS = { headerShown: false, animation: 'fade', autoHideHomeIndicator: true }
 
 function SetupTabRoutes() {
   const { t } = useTranslation()
@@ -56,9 +61,10 @@ function SetupRoutes() {
 
 function MainRoutes() {
   const { t } = useTranslation()
+  const hasTelescope = useAppStore('telescopes', ({ telescopes }) => telescopes.length > 0)
 
   return (
-    <Rail.Navigator backBehavior='history'>
+    <Rail.Navigator backBehavior='history' initialRouteName={hasTelescope ? 'Guide' : 'Setup'}>
       <Rail.Screen
         name='Guide'
         component={GuideScreen}
@@ -91,6 +97,7 @@ function MainRoutes() {
 /** Every route of the app. `useOpenScreen` knows how they nest. */
 export default function RootNavigator({ onReady }) {
   const { colors } = useTheme()
+  const isFirstRun = useAppStore('settings', (settings) => !settings.hasCompletedFirstRun)
   const navigationTheme = useMemo(
     () => ({
       ...DarkTheme,
@@ -103,10 +110,14 @@ export default function RootNavigator({ onReady }) {
     <NavigationContainer
       theme={navigationTheme}
       onReady={onReady}
+      onStateChange={Keyboard.dismiss}
       documentTitle={{ enabled: false }}
     >
       <RootStack.Navigator screenOptions={STACK_OPTIONS}>
+        {isFirstRun && <RootStack.Screen name='FirstRun' component={FirstRunScreen} />}
         <RootStack.Screen name='Main' component={MainRoutes} />
+        <RootStack.Screen name='LocationForm' component={LocationFormScreen} />
+        <RootStack.Screen name='Paywall' component={PaywallScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   )

@@ -1,5 +1,7 @@
 import { loadStores } from '../stores/loadStores'
 import { createFrameSource } from './frameSource'
+import { createGps } from './gps'
+import { createNightMode } from './nightMode'
 import { createObserver } from './observer'
 import { createOrientation } from './orientation'
 import { createPremium } from './premium'
@@ -12,6 +14,8 @@ export async function createRuntime(services) {
   const targets = createTargets({ services, stores, observer })
   const frameSource = await createFrameSource({ services, stores })
   const premium = createPremium({ services, stores })
+  const gps = createGps({ services, stores })
+  const nightMode = createNightMode({ stores, observer })
   const orientation = createOrientation({ services, stores })
 
   return {
@@ -21,6 +25,8 @@ export async function createRuntime(services) {
     targets,
     frameSource,
     premium,
+    gps,
+    nightMode,
     orientation,
   }
 }

@@ -1,6 +1,6 @@
+import { PREMIUM_FEATURES } from '../stores/entitlementStore'
 import { withTimeout } from '../utils/withTimeout'
 
-const PREMIUM_FEATURES = ['bestTonight', 'servers', 'background', 'unlimitedUserObjects']
 const CHECK_TIMEOUT_MS = 5000
 
 /**
@@ -40,7 +40,7 @@ export function createPremium({ services, stores }) {
       const entitlement = await queryBilling((billing) => billing.getEntitlement())
       if (requestId === latestRequestId) recordCheck(entitlement)
     } catch {
-      evaluateCache()
+      if (requestId === latestRequestId) evaluateCache({ hasCheckFailed: true })
     }
   }
 
@@ -50,14 +50,18 @@ export function createPremium({ services, stores }) {
 
   return {
     getBillingSource,
-    refreshEntitlement,
+
+    selectBillingSource(billingSource) {
+      stores.settings.getState().updateFields({ billingSource })
+      refreshEntitlement()
+    },
 
     canUse(feature) {
       if (!PREMIUM_FEATURES.includes(feature)) throw new Error(`Unknown feature: ${feature}`)
       return stores.entitlement.getState().isPremium
     },
 
-    /** Resolves to `{ productId, price, period }`. Rejects when the app store is unreachable. */
+    /** Resolves to `{ productId, price, period, legalLinks }`, or rejects without an answer. */
     getOffer() {
       return queryBilling((billing) => billing.getOffer())
     },

@@ -5,7 +5,12 @@ const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null }
  * verified purchases that are neither expired nor refunded. Every method rejects unless the store
  * gives a definite answer.
  */
-export function createStoreBilling(nativeModule, premiumProductId) {
+export function createStoreBilling(nativeModule, { premiumProductId, termsUrl, privacyUrl }) {
+  const legalLinks = [
+    { name: 'terms', url: termsUrl },
+    { name: 'privacy', url: privacyUrl },
+  ].filter(({ url }) => url)
+
   function getModule() {
     if (!nativeModule) throw new Error('This build has no StoreBilling module')
     return nativeModule
@@ -34,7 +39,7 @@ export function createStoreBilling(nativeModule, premiumProductId) {
 
     async getOffer() {
       const { price, period } = await getModule().getProductAsync(premiumProductId)
-      return { productId: premiumProductId, price, period }
+      return { productId: premiumProductId, price, period, legalLinks }
     },
 
     async purchase(productId) {

@@ -6,4 +6,5 @@ export const system = {
   createUuid: () => randomUUID(),
   getAppVersion: () => Application.nativeApplicationVersion,
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
 }

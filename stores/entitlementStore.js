@@ -1,8 +1,10 @@
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
+import { MS_PER_DAY } from '../utils/units'
 
+export const PREMIUM_FEATURES = ['bestTonight', 'servers', 'background', 'unlimitedUserObjects']
 const RECORD_PATH = 'entitlement'
-const CACHE_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000
+const CACHE_LIFETIME_MS = 30 * MS_PER_DAY
 
 const entitlementSchema = z.object({
   premium: z.boolean().default(false),
@@ -15,7 +17,7 @@ const entitlementSchema = z.object({
 })
 
 /** Returns the device time after which the cached entitlement is no longer honored. */
-export function selectCacheExpiryMs({ entitlement }) {
+function getCacheExpiryMs(entitlement) {
   return entitlement.lastCheckedAt + CACHE_LIFETIME_MS - entitlement.clockRollbackMs
 }
 
@@ -24,36 +26,48 @@ export async function loadEntitlementStore(repository, { clock }) {
   const cached = await repository.loadRecord(RECORD_PATH, entitlementSchema)
 
   const store = createStore((set, get) => {
-    function saveEntitlement(fields) {
+    function saveEntitlement(fields, hasCheckFailed) {
       const timeMs = clock.getTimeMs()
       const entitlement = entitlementSchema.parse({ ...fields, lastEvaluatedAt: timeMs })
       repository.saveRecord(RECORD_PATH, entitlement)
-      const isPremium = entitlement.premium && timeMs <= selectCacheExpiryMs({ entitlement })
-      set({ entitlement, isPremium })
+      const isPremium = entitlement.premium && timeMs <= getCacheExpiryMs(entitlement)
+      set({ entitlement, isPremium, hasCheckFailed })
     }
 
     return {
       entitlement: cached ?? entitlementSchema.parse({}),
       isPremium: false,
+      hasCheckFailed: false,
 
       /** Replaces the cache with a definite answer from the app store. */
       recordCheck({ premium, productId, expiresAt }) {
-        saveEntitlement({ premium, productId, expiresAt, lastCheckedAt: clock.getTimeMs() })
+        // The stores do not list an ended subscription, so its product is remembered here.
+        const lastProductId = productId ?? get().entitlement.productId
+        const lastCheckedAt = clock.getTimeMs()
+        saveEntitlement({ premium, productId: lastProductId, expiresAt, lastCheckedAt }, false)
       },
 
       /** Updates `isPremium` from the age of the cache. */
-      evaluateCache() {
+      evaluateCache({ hasCheckFailed }) {
         const { entitlement } = get()
         if (!entitlement.premium) return
         const rollbackMs = Math.max(0, entitlement.lastEvaluatedAt - clock.getTimeMs())
-        saveEntitlement({
-          ...entitlement,
-          clockRollbackMs: entitlement.clockRollbackMs + rollbackMs,
-        })
+        const clockRollbackMs = entitlement.clockRollbackMs + rollbackMs
+        saveEntitlement({ ...entitlement, clockRollbackMs }, hasCheckFailed)
       },
     }
   })
 
-  store.getState().evaluateCache()
+  store.getState().evaluateCache({ hasCheckFailed: false })
   return store
+}
+
+/** Describes the subscription as `{ status, statusTimeMs }`; the time is when that status ends. */
+export function selectSubscriptionStatus({ entitlement, isPremium, hasCheckFailed }) {
+  const { premium, productId, expiresAt } = entitlement
+  if (!premium) return { status: productId ? 'ended' : 'free', statusTimeMs: null }
+  if (!isPremium) return { status: 'unconfirmed', statusTimeMs: null }
+  if (hasCheckFailed) return { status: 'cached', statusTimeMs: getCacheExpiryMs(entitlement) }
+  // Google Play does not tell the app when a subscription ends.
+  return { status: expiresAt ? 'paid' : 'active', statusTimeMs: expiresAt }
 }

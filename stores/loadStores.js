@@ -1,5 +1,6 @@
 import { createCameraStore, loadCameraFocusStore } from './cameraStore'
 import { loadEntitlementStore } from './entitlementStore'
+import { createGpsStore } from './gpsStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
 import { loadTelescopesStore } from './telescopesStore'
@@ -14,6 +15,7 @@ export async function loadStores(services) {
     camera: createCameraStore(),
     cameraFocus: await loadCameraFocusStore(repository),
     entitlement: await loadEntitlementStore(repository, services),
+    gps: createGpsStore(),
     settings: await loadSettingsStore(repository),
     telescopes: await loadTelescopesStore(repository, services),
     userObjects: await loadUserObjectsStore(repository, services),

@@ -1,7 +1,10 @@
+import './phoneLook.css'
 import App from '../../App'
+import { version } from '../../package.json'
 import { system } from '../../services/system'
 import SimulatorPage from '../panel/SimulatorPage'
 import { createSimulator } from '../simulator/createSimulator'
+import { keepFieldFocusOnPress } from './phoneFocus'
 import { loadWorld, saveWorld } from './savedWorld'
 import { createShortcuts } from './shortcuts'
 import { createSimulatedClock } from './simulatedClock'
@@ -13,6 +16,7 @@ export function createBrowserHost() {
   const simulator = createSimulator({ clock, ...conditions })
   simulator.tube.setAxisAngles(axisAngles)
   window.addEventListener('pagehide', () => saveWorld({ clock, simulator }))
+  keepFieldFocusOnPress()
 
   function createRoot({ services, loadRuntime }) {
     const shortcuts = createShortcuts({ simulator, loadRuntime })
@@ -41,7 +45,11 @@ export function createBrowserHost() {
     services: {
       ...simulator.services,
       clock,
-      system: { ...system, openSettings: simulator.openSystemSettings },
+      system: {
+        ...system,
+        getAppVersion: () => version,
+        openSettings: simulator.openSystemSettings,
+      },
     },
   }
 }

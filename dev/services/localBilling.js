@@ -1,7 +1,9 @@
+import { MS_PER_DAY } from '../../utils/units'
+
 const STORAGE_KEY = 'skytiller-dev/entitlement'
 const REPLY_DELAY_MS = 300
-const DAY_MS = 24 * 60 * 60 * 1000
-const OFFER = { productId: 'local.premium', price: '$14.99', period: 'P1Y' }
+const TIMEOUT_MS = 10000
+const OFFER = { productId: 'local.premium', price: '$14.99', period: 'P1Y', legalLinks: [] }
 const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null }
 
 export const SUBSCRIPTION_STATES = ['free', 'premium', 'expired']
@@ -13,7 +15,7 @@ export function createLocalBilling({ clock, storage, behavior: initialBehavior =
   let behavior = initialBehavior
 
   function saveSubscription(state) {
-    const expiresAt = clock.getTimeMs() + (state === 'premium' ? 365 : -1) * DAY_MS
+    const expiresAt = clock.getTimeMs() + (state === 'premium' ? 365 : -1) * MS_PER_DAY
     const entitlement =
       state === 'free'
         ? FREE_ENTITLEMENT
@@ -28,9 +30,9 @@ export function createLocalBilling({ clock, storage, behavior: initialBehavior =
 
   function waitForReply() {
     return new Promise((resolve, reject) => {
-      if (behavior === 'timeout') return
-      const settle = behavior === 'fail' ? () => reject(new Error('The store refused')) : resolve
-      clock.setTimeout(settle, REPLY_DELAY_MS)
+      const error = new Error(`Local billing is set to ${behavior}`)
+      const settle = ['fail', 'timeout'].includes(behavior) ? () => reject(error) : resolve
+      clock.setTimeout(settle, behavior === 'timeout' ? TIMEOUT_MS : REPLY_DELAY_MS)
     })
   }
 

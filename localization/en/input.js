@@ -7,4 +7,19 @@ export default {
   brightMessage:
     'The next step is drawn by your phone and cannot be made red. Close your observing eye first.',
   continue: 'Continue',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  keypad: 'Keypad',
+  keys: {
+    erase: 'Erase',
+    hide: 'Hide keypad',
+    left: 'Cursor left',
+    right: 'Cursor right',
+    letters: 'ABC',
+    symbols: '123',
+    newline: 'New line',
+    shift: 'Shift',
+    space: 'space',
+    system: 'Use the phone’s keyboard',
+  },
 }

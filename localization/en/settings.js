@@ -1,1 +1,78 @@
-export default {}
+export default {
+  display: 'Display',
+  observing: 'Observing',
+  locationAndTime: 'Location and time',
+  subscription: 'Subscription',
+  privacy: 'Privacy',
+  choices: {
+    nightMode: {
+      label: 'Red night mode',
+      options: { off: 'Off', on: 'On', auto: 'After sunset' },
+    },
+    screenOrientation: {
+      label: 'Screen orientation',
+      options: { auto: 'Automatic', portrait: 'Portrait', landscape: 'Landscape' },
+    },
+    angleUnit: {
+      label: 'Angles',
+      options: { decimal: 'Decimal 12.5°', sexagesimal: 'Minutes 12° 30′' },
+    },
+    lengthUnit: {
+      label: 'Elevation',
+      options: { meters: 'Meters', feet: 'Feet' },
+    },
+    locationSource: {
+      label: 'Location source',
+      options: { gps: 'GPS', manual: 'Type it in' },
+    },
+    timeSource: {
+      label: 'Time source',
+      options: { device: 'Phone clock', gps: 'GPS time' },
+    },
+    billingSource: {
+      label: 'Billing',
+      options: { store: 'App store', local: 'Local' },
+    },
+  },
+  nightModeHint: 'Turns everything red and dims the screen.',
+  orientationHint: 'Automatic holds still on Guide and Align.',
+  magnitudeLimit: 'Magnitude limit',
+  magnitudeLimitHint: 'The faintest objects to suggest. Higher is fainter.',
+  site: '{{latitude}}, {{longitude}} · {{elevation}}\u00a0{{unit}}',
+  hemispheres: {
+    north: '{{angle}} N',
+    south: '{{angle}} S',
+    east: '{{angle}} E',
+    west: '{{angle}} W',
+  },
+  noSite: 'No location yet',
+  locationStatus: {
+    manual: 'Typed in. The GPS will not change it.',
+    idle: 'Allow location, or type it in.',
+    locating: 'Waiting for the GPS.',
+    fixed: 'From the GPS.',
+    noFix: 'No GPS fix. Check that your phone’s location is on.',
+    denied: 'Skytiller is not allowed to use the GPS.',
+  },
+  usingSavedSite: '{{problem}} Using the last saved location.',
+  allowLocation: 'Allow location',
+  openSystemSettings: 'Allow in phone settings',
+  updateFix: 'Update from GPS',
+  editLocation: 'Edit location',
+  currentTime: 'Now {{time}}, {{date}}',
+  coordinates: {
+    latitude: { label: 'Latitude', hint: 'South is negative.' },
+    longitude: { label: 'Longitude', hint: 'West is negative.' },
+  },
+  locationForm: {
+    title: 'Your location',
+    introduction: 'Type degrees, like 48.85, or degrees and minutes, like 48 51.',
+    elevation: 'Elevation',
+    elevationHint: 'Optional.',
+  },
+  diagnostics: 'Share diagnostics',
+  diagnosticsHint: 'The app version and timings only. Never your location, notes or pictures.',
+  version: 'Version {{version}}',
+  dataCredits: 'Data credits',
+  credits: [],
+}

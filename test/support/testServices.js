@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createLocalBilling } from '../../dev/services/localBilling'
+import { createLocalDiagnostics } from '../../dev/services/localDiagnostics'
 import { createLocalDisplay } from '../../dev/services/localDisplay'
 import { createLocalNetwork } from '../../dev/services/localNetwork'
 import { readStarIndexBytes } from '../../scripts/starIndex/starIndexFile'
@@ -15,8 +16,10 @@ export function createTestServices(overrides = {}) {
     billing: { local: createLocalBilling({ clock, storage: createMemoryStorage() }) },
     camera: { getPermission: async () => 'denied' },
     clock,
+    diagnostics: createLocalDiagnostics(),
     display: createLocalDisplay(),
     lifecycle: { isForeground: () => true, subscribe: () => () => {} },
+    location: { getPermission: async () => 'denied' },
     network: createLocalNetwork(),
     skyData,
     starIndex: { loadBytes: async () => readStarIndexBytes() },

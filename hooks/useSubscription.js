@@ -1,0 +1,16 @@
+import { selectSubscriptionStatus } from '../stores/entitlementStore'
+import { useAppStore } from './useAppStore'
+import { useRuntime } from './useRuntime'
+
+/** The subscription as Settings shows it, and the choice of billing if the entry point gave two. */
+export function useSubscription() {
+  const { premium, services } = useRuntime()
+
+  return {
+    ...useAppStore('entitlement', selectSubscriptionStatus),
+    isPremium: useAppStore('entitlement', (state) => state.isPremium),
+    billingSources: Object.keys(services.billing),
+    billingSource: useAppStore('settings', premium.getBillingSource),
+    selectBillingSource: premium.selectBillingSource,
+  }
+}
