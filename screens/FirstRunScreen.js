@@ -29,7 +29,9 @@ export default function FirstRunScreen() {
 
   return (
     <Page>
-      <View className={`my-auto w-full max-w-5xl flex-1 flex-row justify-center self-center ${isLandscape ? 'max-h-[460px]' : 'max-h-[900px]'}`}>
+      <View
+        className={`my-auto w-full max-w-5xl flex-1 flex-row justify-center self-center ${isLandscape ? 'max-h-[460px]' : 'max-h-[900px]'}`}
+      >
         {isLandscape && (
           <View className='flex-1'>
             <ScrollArea className='grow justify-center p-3'>{introduction}</ScrollArea>

@@ -41,7 +41,7 @@ export default function PaywallScreen({ navigation, route }) {
       <ScrollArea className='w-full max-w-4xl grow gap-3 self-center p-3'>
         {height >= MIN_HEIGHT_FOR_HEADLINE && (
           <View className='max-h-72 grow gap-2 pb-2'>
-<StarryMark size={72} />
+            <StarryMark size={72} />
             <AppText variant='title' className='text-center'>
               {t('premium.headline')}
             </AppText>
