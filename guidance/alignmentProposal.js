@@ -1,0 +1,49 @@
+import { getSeparationDeg } from '../sky/vectors'
+
+// A candidate is `{ target, magnitude, cameraVector }`. Scores are in magnitudes: lower is better.
+
+// Before the first alignment the tube can be 10° from the frame's center, so distance says less.
+const PENALTY_PER_DEG_FROM_CENTER = 0.2
+const PENALTY_PER_DEG_FROM_KNOWN_AXIS = 0.5
+const NEAR_AXIS_RADIUS_DEG = 12
+// Larger than any difference in brightness, so a star near the axis always wins.
+const FAR_FROM_AXIS_PENALTY = 10
+// A rival is a star that could be mistaken for the candidate in a finder's field.
+const RIVAL_RADIUS_DEG = 6
+const RIVAL_MAGNITUDE_MARGIN = 1
+const RIVAL_PENALTY = 0.7
+const SWITCH_MARGIN = 0.5
+
+/** Returns the nearest candidate that could be mistaken for `candidate`, or null. */
+export function findRival(candidate, candidates) {
+  const getDistanceDeg = (other) => getSeparationDeg(other.cameraVector, candidate.cameraVector)
+  const rivals = candidates.filter(
+    (other) =>
+      other !== candidate &&
+      other.magnitude <= candidate.magnitude + RIVAL_MAGNITUDE_MARGIN &&
+      getDistanceDeg(other) <= RIVAL_RADIUS_DEG
+  )
+  return rivals.sort((first, second) => getDistanceDeg(first) - getDistanceDeg(second))[0] ?? null
+}
+
+/**
+ * Returns the bright, unmistakable candidate nearest the camera vector `axis`, or null.
+ * The `current` candidate is kept unless another is clearly better.
+ */
+export function proposeCandidate(candidates, { axis, isAxisKnown, current }) {
+  const penaltyPerDeg = isAxisKnown ? PENALTY_PER_DEG_FROM_KNOWN_AXIS : PENALTY_PER_DEG_FROM_CENTER
+
+  function getScore(candidate) {
+    const distanceDeg = getSeparationDeg(candidate.cameraVector, axis)
+    return (
+      candidate.magnitude +
+      penaltyPerDeg * distanceDeg +
+      (distanceDeg > NEAR_AXIS_RADIUS_DEG ? FAR_FROM_AXIS_PENALTY : 0) +
+      (findRival(candidate, candidates) ? RIVAL_PENALTY : 0) -
+      (candidate === current ? SWITCH_MARGIN : 0)
+    )
+  }
+
+  const scores = candidates.map(getScore)
+  return candidates[scores.indexOf(Math.min(...scores))] ?? null
+}

@@ -1,0 +1,101 @@
+import { quat, vec3 } from 'gl-matrix'
+import { LOST_AFTER_MS } from './guideState'
+import { MAX_STILL_EXCURSION_DEG } from './stillness'
+import { applyTurn, convertQuaternionToTurn, getRestingAttitude, getTurnBetween } from './turns'
+
+// After this long without a solve, the gyroscope's drift can exceed an eyepiece field.
+const MAX_ESTIMATE_AGE_MS = 60_000
+// Longer than a stall of the JavaScript thread, after which queued samples still arrive.
+const MAX_SAMPLE_DELAY_MS = 2000
+// Turns below this are mostly noise. They fade in, so that a resting chart does not tremble.
+const NOISE_TURN_DEG = 0.03
+
+/** Carries the camera's J2000 attitude from the last solve to the present, using `motion`. */
+export function createAttitudeTracker(motion) {
+  let anchor = null
+  // The gyroscope's rotation from the anchor until `untilMs`.
+  let carry = null
+
+  function isCarrying(monotonicMs) {
+    return (
+      carry.hasAxes &&
+      !carry.isInterrupted &&
+      monotonicMs - carry.untilMs <= MAX_SAMPLE_DELAY_MS &&
+      monotonicMs - anchor.acceptedAtMs <= MAX_ESTIMATE_AGE_MS
+    )
+  }
+
+  /** Takes in the samples that `motion` has received since the last call. */
+  function integrateNewSamples() {
+    const latestMs = motion.getLatestMs()
+    if (!anchor || carry.isInterrupted || latestMs <= carry.untilMs) return
+    const rotation = motion.getRotation(carry.untilMs, latestMs)
+    if (!rotation || latestMs - anchor.acceptedAtMs > MAX_ESTIMATE_AGE_MS) {
+      carry.isInterrupted = true
+    } else {
+      quat.multiply(carry.rotation, carry.rotation, rotation)
+      carry.untilMs = latestMs
+    }
+  }
+
+  /** Returns the attitude that the gyroscope gives for a past moment, or null if it gives none. */
+  function getCarriedAttitude(monotonicMs) {
+    if (!anchor || !isCarrying(monotonicMs) || !motion.hasAxes()) return null
+    const laterRotation = motion.getRotation(monotonicMs, carry.untilMs)
+    if (!laterRotation) return null
+    const rotation = quat.multiply([], carry.rotation, quat.conjugate([], laterRotation))
+    return quat.multiply([], getRestingAttitude(anchor, monotonicMs), rotation)
+  }
+
+  /** Moves the estimate just far enough to lie within `errorDeg` of the solve. */
+  function correctAttitude(carriedAttitude, solvedAttitude, errorDeg) {
+    if (!carriedAttitude || errorDeg === 0) return solvedAttitude
+    const residual = getTurnBetween(carriedAttitude, solvedAttitude)
+    return applyTurn(carriedAttitude, residual, Math.max(0, 1 - errorDeg / vec3.length(residual)))
+  }
+
+  /**
+   * Takes a solve of `{ attitude, monotonicMs (mid-exposure), exposureMs }`.
+   * Returns `{ isMoving, isStill }` for its exposure.
+   */
+  function addSolve(solve, acceptedAtMs) {
+    const { monotonicMs } = solve
+    const carriedAttitude = getCarriedAttitude(monotonicMs)
+    const { isMoving, isStill, errorDeg } = motion.addSolve(solve)
+    const attitude = correctAttitude(carriedAttitude, solve.attitude, errorDeg)
+    anchor = { attitude, monotonicMs, acceptedAtMs, isMoving }
+    carry = {
+      rotation: quat.identity([]),
+      untilMs: monotonicMs,
+      hasAxes: motion.hasAxes(),
+      isInterrupted: motion.getSteadiness(monotonicMs) === null,
+    }
+    integrateNewSamples()
+    return { isMoving, isStill }
+  }
+
+  /**
+   * Returns null before the first solve. `unmappedTurnDeg` is how far the tube has turned since
+   * the solve in a direction that is not known, and that `attitude` therefore leaves out.
+   */
+  function getEstimate(monotonicMs) {
+    if (!anchor) return null
+    const turn = convertQuaternionToTurn(carry.rotation)
+    const turnDeg = vec3.length(turn)
+    const hasMoved = turnDeg > MAX_STILL_EXCURSION_DEG
+    const fraction = carry.hasAxes ? Math.min(1, (turnDeg / NOISE_TURN_DEG) ** 2) : 0
+    const solveAgeMs = monotonicMs - anchor.acceptedAtMs
+    const isFresh = solveAgeMs < LOST_AFTER_MS
+    const differsFromSolve = carry.hasAxes && (hasMoved || anchor.isMoving)
+
+    return {
+      attitude: applyTurn(getRestingAttitude(anchor, monotonicMs), turn, fraction),
+      isEstimated: isFresh ? differsFromSolve : isCarrying(monotonicMs),
+      unmappedTurnDeg: hasMoved && !carry.hasAxes ? turnDeg : 0,
+      solveAgeMs,
+      isFresh,
+    }
+  }
+
+  return { integrateNewSamples, addSolve, getEstimate, getCarriedAttitude }
+}

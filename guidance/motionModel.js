@@ -1,0 +1,112 @@
+import { vec3 } from 'gl-matrix'
+import { IDENTITY_AXES } from './gyroAxes'
+import { createGyroHistory, getExcursionDeg, getMeanRate, integrateSteps } from './gyroHistory'
+import {
+  getNextSteadiness,
+  getSolveErrorDeg,
+  MAX_STILL_EXCURSION_DEG,
+  STEADINESS_WINDOW_MS,
+} from './stillness'
+import { getGroundTurn } from './turns'
+
+// A frame that solves was exposed at about this rate or less, which bounds the bias at once.
+const MAX_SOLVABLE_RATE_DEG_PER_S = 0.1
+const MAX_CALIBRATION_SOLVE_ERROR_DEG = 0.1
+// The gyroscope is ignored once it has reported motion in this many solves at one position.
+const MAX_CONTRADICTION_COUNT = 3
+
+/**
+ * What the gyroscope knows about the tube's motion while the camera runs. Every answer is null
+ * when the gyroscope is missing, was silent for part of the span, or is contradicted by the solves.
+ */
+export function createMotionModel(calibration) {
+  const history = createGyroHistory()
+  let previousSolve = null
+  let reference = null
+  let contradictionCount = 0
+  let isSteady = true
+
+  function listTrustedSteps(fromMs, toMs) {
+    return contradictionCount < MAX_CONTRADICTION_COUNT ? history.listSteps(fromMs, toMs) : null
+  }
+
+  function addSample(sample) {
+    history.addSample(sample)
+    const latestMs = history.getLatestMs()
+    const steps = history.listSteps(latestMs - STEADINESS_WINDOW_MS, latestMs)
+    if (steps) isSteady = getNextSteadiness(isSteady, steps, calibration.getBias())
+  }
+
+  function calibrateWithSolve(solve, exposureSteps) {
+    const errorDeg = getSolveErrorDeg(exposureSteps, calibration.getBias().rate)
+    if (errorDeg > MAX_CALIBRATION_SOLVE_ERROR_DEG) return
+
+    const { monotonicMs } = solve
+    const steps = reference && history.listSteps(reference.solve.monotonicMs, monotonicMs)
+    if (steps?.length > 0) {
+      calibration.compareWithSolves({
+        steps,
+        cameraTurn: getGroundTurn(reference.solve, solve),
+        solveErrorDeg: Math.hypot(reference.errorDeg, errorDeg),
+        monotonicMs,
+      })
+    } else {
+      calibration.measureBias(getMeanRate(exposureSteps), MAX_SOLVABLE_RATE_DEG_PER_S, monotonicMs)
+    }
+    reference = { solve, errorDeg }
+  }
+
+  /**
+   * Learns from a solve and describes its exposure: `isMoving` if the gyroscope saw motion,
+   * `isStill` if it or else the previous solve proves there was none, and the solve's `errorDeg`.
+   */
+  function addSolve(solve) {
+    const isRepeated =
+      previousSolve !== null &&
+      vec3.length(getGroundTurn(previousSolve, solve)) <= MAX_STILL_EXCURSION_DEG
+    const withoutGyroscope = { isMoving: false, isStill: isRepeated, errorDeg: 0 }
+    previousSolve = solve
+
+    const halfExposureMs = solve.exposureMs / 2
+    const { monotonicMs } = solve
+    const steps = history.listSteps(monotonicMs - halfExposureMs, monotonicMs + halfExposureMs)
+    if (!(steps?.length > 0)) return withoutGyroscope
+
+    calibrateWithSolve(solve, steps)
+    const biasRate = calibration.getBias().rate
+    const isMoving = getExcursionDeg(steps, biasRate) > MAX_STILL_EXCURSION_DEG
+    if (!isMoving) contradictionCount = 0
+    else if (isRepeated) contradictionCount += 1
+    else if (contradictionCount < MAX_CONTRADICTION_COUNT) contradictionCount = 0
+    if (contradictionCount >= MAX_CONTRADICTION_COUNT) return withoutGyroscope
+
+    const errorDeg = isMoving ? getSolveErrorDeg(steps, biasRate) : 0
+    return { isMoving, isStill: !isMoving, errorDeg }
+  }
+
+  return {
+    addSample,
+    addSolve,
+    getLatestMs: history.getLatestMs,
+    hasAxes: () => calibration.getAxes() !== null,
+    getSteadiness: (monotonicMs) => (listTrustedSteps(monotonicMs, monotonicMs) ? isSteady : null),
+
+    getExcursionDeg(fromMs, toMs) {
+      const steps = listTrustedSteps(fromMs, toMs)
+      return steps && getExcursionDeg(steps, calibration.getBias().rate)
+    },
+
+    /** Returns a quaternion in camera axes. Until `hasAxes()`, only its angle has a meaning. */
+    getRotation(fromMs, toMs) {
+      const steps = listTrustedSteps(fromMs, toMs)
+      const axes = calibration.getAxes() ?? IDENTITY_AXES
+      return steps && integrateSteps(steps, calibration.getBias().rate, axes)
+    },
+
+    /** Keeps the next solve from being compared with those of a different camera. */
+    forgetSolves() {
+      previousSolve = null
+      reference = null
+    },
+  }
+}
