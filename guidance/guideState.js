@@ -12,7 +12,8 @@ const TRANSITIONS = {
   targetReached: { guiding: 'centered' },
   targetLeft: { centered: 'guiding' },
   solveTimedOut: { searching: 'lost', solving: 'lost', guiding: 'lost', centered: 'lost' },
-  cameraStopped: {
+  positionForgotten: { guiding: 'searching', centered: 'searching' },
+  loopStopped: {
     solving: 'searching',
     guiding: 'searching',
     centered: 'searching',

@@ -7,14 +7,18 @@ const MAX_REST_SHIFT_DEG = 1 / 60
 // A star centered this long ago has drifted out of view, so the user has seen it arrive since.
 const MAX_CENTERING_AGE_MS = 120_000
 
+/** Roll is left out: it is the noisiest part of a solve and hardly moves the tube's axis. */
+export function isSamePosition(firstSolve, secondSolve) {
+  const [pitchDeg, yawDeg] = getGroundTurn(firstSolve, secondSolve)
+  return (
+    firstSolve.geometryId === secondSolve.geometryId &&
+    Math.hypot(pitchDeg, yawDeg) <= MAX_REST_SHIFT_DEG
+  )
+}
+
 /** Returns `rest` extended by a still solve, or a new rest if the tube has moved. */
 export function extendRest(rest, solve) {
-  if (!rest) return { first: solve, last: solve }
-  // Roll is left out: it is the noisiest part of a solve and hardly moves the tube's axis.
-  const [pitchDeg, yawDeg] = getGroundTurn(rest.first, solve)
-  const isSameRest =
-    rest.first.geometryId === solve.geometryId && Math.hypot(pitchDeg, yawDeg) <= MAX_REST_SHIFT_DEG
-  return { first: isSameRest ? rest.first : solve, last: solve }
+  return { first: rest && isSamePosition(rest.first, solve) ? rest.first : solve, last: solve }
 }
 
 /**

@@ -64,9 +64,18 @@ export async function loadTelescopesStore(repository, { clock, system }) {
 
     addAlignment(fields) {
       const alignment = createRecord(alignmentSchema, fields)
-      repository.saveRecord(`alignments/${alignment.id}`, alignment)
-      set({ alignments: [...get().alignments, alignment] })
+      get().saveAlignment(alignment)
       return alignment
+    },
+
+    // A telescope keeps one alignment. The new one is written first, so it is never without.
+    saveAlignment(alignment) {
+      const { id, telescopeId } = alignment
+      const replaced = get().alignments.filter((item) => item.telescopeId === telescopeId)
+      const kept = get().alignments.filter((item) => !replaced.includes(item))
+      repository.saveRecord(`alignments/${id}`, alignment)
+      for (const item of replaced) repository.removeRecord(`alignments/${item.id}`)
+      set({ alignments: [...kept, alignment].sort(compareByCreation) })
     },
 
     deleteAlignment(id) {

@@ -1,0 +1,50 @@
+import { getUpVector } from '../guidance/cues'
+import { getGuidance } from '../guidance/guideReadout'
+import { getTargetRefusal } from '../guidance/targetSafety'
+import { getSunVector } from '../sky/sun'
+import { getTargetVector } from '../sky/targetPosition'
+import { selectActiveTelescope } from '../stores/telescopesStore'
+import { createGuideSession } from './guideSession'
+import { createGuideSkyReader } from './guideSky'
+
+/** Guides to one target at a time. Screens and network clients all enter through it. */
+export function createGuide({ services, stores, observer, targets, tracking, pointing }) {
+  const readGuideSky = createGuideSkyReader({ stores, observer, targets })
+  const session = createGuideSession({ services, stores, tracking, pointing, readGuideSky })
+
+  /** Returns null, or the refusal 'noLocation', 'nearSun' or 'belowHorizon'. */
+  function checkTarget(target) {
+    const frame = observer.getObserverFrame()
+    if (!frame) return 'noLocation'
+    return getTargetRefusal(getTargetVector(target, frame), getSunVector(frame), frame)
+  }
+
+  /** Returns null, a refusal of `checkTarget` or 'unknownTarget'. A refusal changes nothing. */
+  function startGuiding(targetId) {
+    const target = targets.findTarget(targetId)
+    const refusal = target ? checkTarget(target) : 'unknownTarget'
+    if (!refusal) session.startSession(targetId)
+    return refusal
+  }
+
+  /** Returns everything that Guide displays. It is cheap enough for every display frame. */
+  function getReadout() {
+    const sky = readGuideSky()
+    const { target, observerFrame } = sky
+    const telescope = selectActiveTelescope(stores.telescopes.getState())
+    const smoothedPointing = observerFrame && pointing.getSmoothedPointing(observerFrame)
+
+    return {
+      state: stores.guide.getState().session?.state ?? null,
+      target,
+      observerFrame,
+      pointing: smoothedPointing,
+      upVector: observerFrame && telescope && getUpVector(telescope, observerFrame.site.latitude),
+      ...getGuidance({ ...sky, pointing: smoothedPointing, telescope }),
+      alignmentWarning: pointing.getAlignmentWarning(),
+      failureReason: stores.solve.getState().result?.reason ?? null,
+    }
+  }
+
+  return { checkTarget, startGuiding, stopGuiding: session.endSession, getReadout }
+}

@@ -1,0 +1,99 @@
+import { createAttitudeTracker } from '../guidance/attitudeTracker'
+import { REAR_CAMERA_AXES } from '../guidance/gyroAxes'
+import { createGyroCalibration } from '../guidance/gyroCalibration'
+import { createMotionModel } from '../guidance/motionModel'
+import { createCalibrationCache } from './calibrationCache'
+
+// Trails of this length in both halves of an exposure leave no star to detect.
+const MIN_SMEAR_DEG = 0.5
+
+/**
+ * Follows the camera's attitude from the solves and gyroscope samples that the solve loop hands in.
+ * Listeners are called after each change, with the solve if there is a new one.
+ */
+export function createTracking({ services, stores }) {
+  const { clock } = services
+  const rememberedAxes = createCalibrationCache({ services, stores }, 'gyroAxes')
+  const calibration = createGyroCalibration()
+  const listeners = new Set()
+  let motion, tracker, latestSolve
+  let calibratedGeometryId = null
+
+  function notifyListeners(solve = null) {
+    for (const listener of listeners) listener(solve)
+  }
+
+  /** Forgets the position, since the tube can move unseen while the camera is off. */
+  function reset() {
+    motion = createMotionModel(calibration)
+    tracker = createAttitudeTracker(motion)
+    latestSolve = null
+    notifyListeners()
+  }
+
+  function addSample(sample) {
+    motion.addSample(sample)
+    tracker.integrateNewSamples()
+    notifyListeners()
+  }
+
+  function switchGeometry({ geometryId, mirrored }) {
+    const defaultAxes = mirrored ? null : REAR_CAMERA_AXES
+    calibration.resetAxes(rememberedAxes.getValue(geometryId) ?? defaultAxes)
+    calibratedGeometryId = geometryId
+    motion.forgetSolves()
+    tracker = createAttitudeTracker(motion)
+  }
+
+  function addSolve({ cameraId, startMonotonicMs, exposureMs }, result, timeMs) {
+    const solve = {
+      ...result,
+      cameraId,
+      geometryId: result.mirrored ? `${cameraId}/mirrored` : cameraId,
+      monotonicMs: startMonotonicMs + exposureMs / 2,
+      exposureMs,
+      timeMs,
+    }
+    if (solve.geometryId !== calibratedGeometryId) switchGeometry(solve)
+    latestSolve = { ...solve, ...tracker.addSolve(solve, clock.getMonotonicMs()) }
+    if (motion.hasAxes()) rememberedAxes.setValue(solve.geometryId, calibration.getAxes())
+    notifyListeners(latestSolve)
+  }
+
+  function predictAttitude({ cameraId, startMonotonicMs, exposureMs }) {
+    if (cameraId !== latestSolve?.cameraId) return undefined
+    const midExposureMs = startMonotonicMs + exposureMs / 2
+    return tracker.getCarriedAttitude(midExposureMs) ?? tracker.getEstimate(midExposureMs).attitude
+  }
+
+  function isSmeared({ startMonotonicMs, exposureMs }) {
+    const halfMs = exposureMs / 2
+    return [startMonotonicMs, startMonotonicMs + halfMs].every(
+      (fromMs) => motion.getExcursionDeg(fromMs, fromMs + halfMs) > MIN_SMEAR_DEG
+    )
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener)
+    return () => listeners.delete(listener)
+  }
+
+  reset()
+  stores.camera.subscribe(({ activeAdapter }, previous) => {
+    if (previous.activeAdapter && !activeAdapter) reset()
+  })
+
+  return {
+    reset,
+    addSample,
+    addSolve,
+    predictAttitude,
+    isSmeared,
+    subscribe,
+    getLatestSolve: () => latestSolve,
+    getEstimate: () => tracker.getEstimate(clock.getMonotonicMs()),
+    getCarriedAttitude: (monotonicMs) => tracker.getCarriedAttitude(monotonicMs),
+    getSteadiness: () => motion.getSteadiness(clock.getMonotonicMs()),
+    getExcursionDeg: (fromMs, toMs) => motion.getExcursionDeg(fromMs, toMs),
+  }
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod'
+import { loadRecordStore } from './recordStore'
+
+const lensStoreSchema = z.object({
+  // The solver's lens model, by cameraId.
+  lenses: z.record(z.string(), z.looseObject({})).default({}),
+  // The matrix from gyroscope axes to camera axes, by geometry id (cameraId and mirroring).
+  gyroAxes: z.record(z.string(), z.array(z.number()).length(9)).default({}),
+})
+
+/** What the solves have taught about each camera. All of it can be learned again. */
+export function loadLensStore(repository) {
+  return loadRecordStore(repository, 'lens', lensStoreSchema)
+}
