@@ -15,7 +15,11 @@ export function createAligner({ services, stores, observer, targets, tracking, p
   let replacedAlignment = null
 
   function saveAlignment({ rollDeg, cameraId, mirrored }, { cameraVector, pixel }) {
-    const { activeTelescopeId: telescopeId, alignments, addAlignment } = stores.telescopes.getState()
+    const {
+      activeTelescopeId: telescopeId,
+      alignments,
+      addAlignment,
+    } = stores.telescopes.getState()
     if (!telescopeId) return 'noTelescope'
     replacedAlignment = alignments.findLast((alignment) => alignment.telescopeId === telescopeId)
     const offset = convertAxisToOffset(cameraVector, rollDeg)

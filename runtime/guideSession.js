@@ -77,6 +77,7 @@ export function createGuideSession({ services, stores, tracking, pointing, readG
   }
 
   function handleLoopChange({ isRunning, isSolving }, previous) {
+    if (isRunning && !previous.isRunning) checkTargetExists()
     if (isRunning !== previous.isRunning) restartLostTimer()
     if (!isRunning) dispatchEvent('loopStopped')
     else if (isSolving) dispatchEvent('frameCaptured')
@@ -119,7 +120,6 @@ export function createGuideSession({ services, stores, tracking, pointing, readG
   stores.settings.subscribe(checkDeparture)
   stores.userObjects.subscribe(checkTargetExists)
   dispatchEvent('loopStopped')
-  checkTargetExists()
 
   return { startSession, endSession }
 }

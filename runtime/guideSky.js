@@ -1,34 +1,30 @@
+import memoizeOne from 'memoize-one'
 import { getSunVector } from '../sky/sun'
 import { getTargetVector } from '../sky/targetPosition'
 
 // Ephemerides are too slow for every display frame. The Moon, the fastest, moves 0.5″ a second.
-const MAX_EPHEMERIS_AGE_MS = 1000
-const NO_VECTORS = { targetVector: null, sunVector: null }
+const EPHEMERIS_INTERVAL_MS = 1000
 
 /** Returns a function that gives the session's `{ target, observerFrame, targetVector, sunVector }`. */
 export function createGuideSkyReader({ stores, observer, targets }) {
-  let cache = null
-
-  function getVectors(target, frame) {
-    const isCached =
-      cache?.target === target &&
-      cache.settings === stores.settings.getState() &&
-      Math.abs(frame.timeMs - cache.timeMs) < MAX_EPHEMERIS_AGE_MS
-    if (!isCached) {
-      const vectors = {
-        targetVector: target && getTargetVector(target, frame),
-        sunVector: getSunVector(frame),
-      }
-      cache = { target, settings: stores.settings.getState(), timeMs: frame.timeMs, vectors }
+  // The unused arguments are there to invalidate the memoized value.
+  const findTarget = memoizeOne((targetId, _userObjects) => targets.findTarget(targetId))
+  const getVectors = memoizeOne((target, _settings, _intervalIndex) => {
+    const frame = observer.getObserverFrame()
+    return {
+      targetVector: frame && target && getTargetVector(target, frame),
+      sunVector: frame && getSunVector(frame),
     }
-    return cache.vectors
-  }
+  })
 
   return function readGuideSky() {
     const { session } = stores.guide.getState()
-    const target = session && targets.findTarget(session.targetId)
-    const observerFrame = observer.getObserverFrame()
-    const vectors = observerFrame ? getVectors(target, observerFrame) : NO_VECTORS
-    return { target, observerFrame, ...vectors }
+    const timeMs = observer.getTimeMs()
+    const target = session && findTarget(session.targetId, stores.userObjects.getState())
+    return {
+      target,
+      observerFrame: observer.getObserverFrame(timeMs),
+      ...getVectors(target, stores.settings.getState(), Math.floor(timeMs / EPHEMERIS_INTERVAL_MS)),
+    }
   }
 }

@@ -1,6 +1,8 @@
 import { createCameraStore, loadCameraFocusStore } from './cameraStore'
 import { loadEntitlementStore } from './entitlementStore'
 import { createGpsStore } from './gpsStore'
+import { createAlignStore, createSolveStore, loadGuideStore } from './guidanceStores'
+import { loadLensStore } from './lensStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
 import { loadTelescopesStore } from './telescopesStore'
@@ -12,11 +14,15 @@ export async function loadStores(services) {
 
   return {
     repository,
+    align: createAlignStore(),
     camera: createCameraStore(),
     cameraFocus: await loadCameraFocusStore(repository),
     entitlement: await loadEntitlementStore(repository, services),
     gps: createGpsStore(),
+    guide: await loadGuideStore(repository),
+    lens: await loadLensStore(repository),
     settings: await loadSettingsStore(repository),
+    solve: createSolveStore(),
     telescopes: await loadTelescopesStore(repository, services),
     userObjects: await loadUserObjectsStore(repository, services),
   }
