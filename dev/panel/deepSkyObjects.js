@@ -25,7 +25,6 @@ function listUserTargets({ stores, targets, observer }) {
  * because only the eyepiece shows them; the camera sees none.
  */
 export function listDeepSkyObjects(runtime, center, radiusDeg) {
-  if (!runtime.targets) return []
   const reachDeg = radiusDeg + MAX_OBJECT_RADIUS_DEG
   const centerDecDeg = getLatitudeDeg(center)
   const isNear = ({ raDeg, decDeg }) =>

@@ -3,6 +3,7 @@ import { getCloudOpacity } from '../../simulator/lighting'
 import { listDeepSkyObjects } from '../deepSkyObjects'
 import { drawDeepSkyObject } from './drawDeepSkyObject'
 import { drawSkyColor, getDaylight } from './drawSkyColor'
+import { listFaintStars } from './faintStars'
 import { fillCircle, fillGlow } from './shapes'
 import { createViewProjection } from './viewProjection'
 
@@ -27,8 +28,17 @@ export function drawEyepiece(context, size, { simulator, runtime, fovDeg }) {
   if (axis[2] < 0) return
 
   const clearness = 1 - getCloudOpacity(axis, cloudCover)
+  const j2000Axis = sky.convertToJ2000(axis)
   context.globalAlpha = clearness * (1 - daylight)
-  for (const object of listDeepSkyObjects(runtime, sky.convertToJ2000(axis), view.radiusDeg)) {
+  for (const { vector, radiusPx } of listFaintStars(j2000Axis, view.radiusDeg)) {
+    fillCircle(
+      context,
+      view.projectDirection(sky.convertFromJ2000(vector)),
+      radiusPx,
+      dayPalette.muted
+    )
+  }
+  for (const object of listDeepSkyObjects(runtime, j2000Axis, view.radiusDeg)) {
     const center = view.projectDirection(sky.getDirection(object))
     drawDeepSkyObject(context, center, object, view.pixelsPerDeg)
   }

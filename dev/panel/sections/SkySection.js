@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
+import { MS_PER_DAY, MS_PER_HOUR } from '../../../utils/units'
 import ChoiceRow from '../controls/ChoiceRow'
 import InputRow from '../controls/InputRow'
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
-const SOLAR_MS_PER_DEG = DAY_MS / 360
+const SOLAR_MS_PER_DEG = MS_PER_DAY / 360
 const SOLAR_HOUR_OPTIONS = [
   { value: 12, label: 'Noon' },
   { value: 21, label: 'Evening' },
@@ -30,7 +29,7 @@ const SKY_GLOW_OPTIONS = [
 export default function SkySection({ simulator, services: { clock } }) {
   const { site, cloudCover, skyGlow } = useStore(simulator.store)
   const [timeMs, setTimeMs] = useState(clock.getTimeMs)
-  const solarTimeMs = (timeMs + site.longitude * SOLAR_MS_PER_DEG) % DAY_MS
+  const solarTimeMs = (timeMs + site.longitude * SOLAR_MS_PER_DEG) % MS_PER_DAY
 
   useEffect(() => {
     const intervalId = setInterval(() => setTimeMs(clock.getTimeMs()), 1000)
@@ -53,8 +52,8 @@ export default function SkySection({ simulator, services: { clock } }) {
       <ChoiceRow
         label='Time'
         options={SOLAR_HOUR_OPTIONS}
-        value={Math.floor(solarTimeMs / HOUR_MS)}
-        onChange={(hour) => changeTime(timeMs - solarTimeMs + hour * HOUR_MS)}
+        value={Math.floor(solarTimeMs / MS_PER_HOUR)}
+        onChange={(hour) => changeTime(timeMs - solarTimeMs + hour * MS_PER_HOUR)}
       />
       <InputRow
         label='Clock (UTC)'
