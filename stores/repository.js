@@ -3,8 +3,16 @@ import { createStore } from 'zustand/vanilla'
 export const STORAGE_FORMAT = 1
 const KEY_PREFIX = 'skytiller/'
 const DAMAGED_KEY_PREFIX = 'skytiller-damaged/'
+// AsyncStorage.multiGet is quadratic in its key count, and the UI can run between batches.
+const READ_BATCH_SIZE = 200
 
-/** Classifies a stored string as `valid` (with `data`), `newer` or `damaged`. */
+function throwReadError(cause) {
+  const error = new Error('Reading from storage failed', { cause })
+  error.name = 'StorageReadError'
+  throw error
+}
+
+/** Classifies a stored string as `valid`, `newer` or `damaged`, with its `data` if it has any. */
 function decodeRecord(text, schema) {
   let envelope
   try {
@@ -14,7 +22,12 @@ function decodeRecord(text, schema) {
   }
   if (envelope?.format > STORAGE_FORMAT) return { status: 'newer' }
   const parsed = schema.safeParse(envelope?.data)
-  return parsed.success ? { status: 'valid', data: parsed.data } : { status: 'damaged' }
+  if (!parsed.success) return { status: 'damaged', data: envelope?.data }
+  return { status: 'valid', data: parsed.data }
+}
+
+function encodeRecord(data) {
+  return JSON.stringify({ format: STORAGE_FORMAT, data })
 }
 
 /**
@@ -27,6 +40,13 @@ export function createRepository({ storage, clock }) {
   const newerKeys = new Set()
   const pendingWrites = []
   let lastFlush = Promise.resolve(true)
+  let keyListing = null
+
+  /** Lists every stored key. A long log makes that slow, so start-up's loads share one listing. */
+  function listKeys() {
+    keyListing ??= storage.getAllKeys().catch(throwReadError)
+    return keyListing
+  }
 
   async function writePending() {
     try {
@@ -34,6 +54,7 @@ export function createRepository({ storage, clock }) {
         const { key, text } = pendingWrites[0]
         await (text === null ? storage.removeItem(key) : storage.setItem(key, text))
         pendingWrites.shift()
+        keyListing = null
       }
     } catch {
       statusStore.setState({ hasFailedWrite: true })
@@ -54,9 +75,16 @@ export function createRepository({ storage, clock }) {
     return flushWrites()
   }
 
-  function readEntries(entries, schema) {
+  // The copy is written first, so an interruption cannot lose the original text.
+  function replaceDamagedRecord(key, text, repairedRecord) {
+    enqueueWrite(`${DAMAGED_KEY_PREFIX}${clock.getTimeMs()}/${key}`, text)
+    enqueueWrite(key, repairedRecord ? encodeRecord(repairedRecord) : null)
+    statusStore.setState(({ damagedCount }) => ({ damagedCount: damagedCount + 1 }))
+  }
+
+  async function readRecords(keys, schema, repairRecord) {
     const records = []
-    for (const [key, text] of entries) {
+    for (const [key, text] of await storage.multiGet(keys).catch(throwReadError)) {
       if (text === null) continue
       const { status, data } = decodeRecord(text, schema)
       if (status === 'valid') {
@@ -65,9 +93,9 @@ export function createRepository({ storage, clock }) {
         newerKeys.add(key)
         statusStore.setState({ newerCount: newerKeys.size })
       } else {
-        enqueueWrite(`${DAMAGED_KEY_PREFIX}${clock.getTimeMs()}/${key}`, text)
-        enqueueWrite(key, null)
-        statusStore.setState(({ damagedCount }) => ({ damagedCount: damagedCount + 1 }))
+        const repairedRecord = repairRecord?.(data)
+        replaceDamagedRecord(key, text, repairedRecord)
+        if (repairedRecord) records.push(repairedRecord)
       }
     }
     return records
@@ -77,20 +105,28 @@ export function createRepository({ storage, clock }) {
     statusStore,
     flushWrites,
 
-    /** Resolves to the record at `path`, or undefined when it is absent or unreadable. */
-    async loadRecord(path, schema) {
-      return readEntries(await storage.multiGet([KEY_PREFIX + path]), schema)[0]
+    /**
+     * Resolves to the record at `path`, or undefined when it is absent or unreadable. The optional
+     * `repairRecord(data)` returns what can be kept of data that fails `schema`.
+     */
+    async loadRecord(path, schema, repairRecord) {
+      const [record] = await readRecords([KEY_PREFIX + path], schema, repairRecord)
+      return record
     },
 
     /** Resolves to every readable record at `<collection>/<id>`, in no particular order. */
     async loadCollection(collection, schema) {
       const prefix = `${KEY_PREFIX}${collection}/`
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))
-      return readEntries(await storage.multiGet(keys), schema)
+      const keys = (await listKeys()).filter((key) => key.startsWith(prefix))
+      const records = []
+      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+        records.push(...(await readRecords(keys.slice(start, start + READ_BATCH_SIZE), schema)))
+      }
+      return records
     },
 
     saveRecord(path, data) {
-      return enqueueWrite(KEY_PREFIX + path, JSON.stringify({ format: STORAGE_FORMAT, data }))
+      return enqueueWrite(KEY_PREFIX + path, encodeRecord(data))
     },
 
     removeRecord(path) {

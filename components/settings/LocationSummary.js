@@ -25,14 +25,15 @@ export default function LocationSummary({ site, settings, gpsStatus }) {
     })
   }
 
-  const isStale = site && ['noFix', 'denied'].includes(status)
+  const hasProblem = ['noFix', 'denied'].includes(status)
   const detail = t(`settings.locationStatus.${status}`)
 
   return (
     <IconRow
       icon='location-outline'
+      tone={hasProblem || !site ? 'warning' : 'accent'}
       title={site ? formatSite() : t('settings.noSite')}
-      detail={isStale ? t('settings.usingSavedSite', { problem: detail }) : detail}
+      detail={site && hasProblem ? t('settings.usingSavedSite', { problem: detail }) : detail}
     />
   )
 }

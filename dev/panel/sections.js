@@ -1,6 +1,7 @@
 import CameraSection from './sections/CameraSection'
 import MountSection from './sections/MountSection'
 import PhoneSection from './sections/PhoneSection'
+import PremiumSection from './sections/PremiumSection'
 import SkySection from './sections/SkySection'
 
 export const PHONE_SECTION_TITLE = 'Phone and permissions'
@@ -11,4 +12,5 @@ export const SECTIONS = [
   { title: 'Mount and holder', Content: MountSection },
   { title: 'Camera', Content: CameraSection },
   { title: PHONE_SECTION_TITLE, Content: PhoneSection },
+  { title: 'Premium, display and diagnostics', Content: PremiumSection },
 ]
