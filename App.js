@@ -54,8 +54,11 @@ function LoadedApp() {
   )
 }
 
-/** The entry point supplies `loadRuntime`, which builds the runtime from that entry's services. */
-export default function App({ loadRuntime }) {
+/**
+ * The entry point supplies `loadRuntime`, which builds the runtime from that entry's services,
+ * and `cameraHost`, the element that its camera needs behind every screen, if any.
+ */
+export default function App({ loadRuntime, cameraHost }) {
   const [areFontsLoaded] = useFonts(FONTS)
   const [runtime, setRuntime] = useState(null)
   const [hasLoadFailed, setHasLoadFailed] = useState(false)
@@ -74,6 +77,7 @@ export default function App({ loadRuntime }) {
   if (runtime) {
     return (
       <RuntimeContext value={runtime}>
+        {cameraHost}
         <LoadedApp />
       </RuntimeContext>
     )

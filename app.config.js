@@ -22,8 +22,34 @@ module.exports = () => ({
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#111114',
     },
+    // Without this, Android 12 and later deliver about five gyroscope samples a second.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    // Libraries and Expo's template declare these, but the app has no use for them.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.CHANGE_NETWORK_STATE',
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
   },
   plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Skytiller recognizes the stars in the camera to work out where your telescope points. Pictures never leave the phone.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-location',
       {
@@ -32,6 +58,10 @@ module.exports = () => ({
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
       },
+    ],
+    [
+      'expo-sensors',
+      { motionPermission: 'Skytiller uses the gyroscope to follow the telescope as you push it.' },
     ],
     // The app may open at night, so the splash is red on black and the system bars start hidden.
     [

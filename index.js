@@ -1,15 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import App from './App'
+import AutoCameraHost from './components/AutoCameraHost'
 import storeBillingModule from './modules/store-billing'
 import { createRuntimeLoader } from './runtime/runtimeLoader'
 import { buildConfig } from './services/buildConfig'
-import { camera } from './services/camera'
+import { camera, cameraViewController } from './services/camera'
 import { clock } from './services/clock'
 import { createHttpDiagnostics } from './services/diagnostics'
 import { display } from './services/display'
+import { haptics } from './services/haptics'
+import { keepAwake } from './services/keepAwake'
 import { lifecycle } from './services/lifecycle'
 import { location } from './services/location'
+import { motion } from './services/motion'
 import { network } from './services/network'
 import { skyData } from './services/skyData'
 import { starIndex } from './services/starIndex'
@@ -23,8 +27,11 @@ const loadRuntime = createRuntimeLoader({
   clock,
   diagnostics: createHttpDiagnostics(buildConfig.diagnosticsUrl),
   display,
+  haptics,
+  keepAwake,
   lifecycle,
   location,
+  motion,
   network,
   skyData,
   starIndex,
@@ -33,5 +40,10 @@ const loadRuntime = createRuntimeLoader({
 })
 
 registerRootComponent(function Root() {
-  return <App loadRuntime={loadRuntime} />
+  return (
+    <App
+      loadRuntime={loadRuntime}
+      cameraHost={<AutoCameraHost controller={cameraViewController} />}
+    />
+  )
 })

@@ -17,7 +17,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/test/(acceptance|browser|native|clients)/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(acceptance|browser|build|native|clients)/'],
       setupFiles: ['<rootDir>/test/support/seedPropertyTests.js'],
     },
     {

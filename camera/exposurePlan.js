@@ -4,7 +4,7 @@ import { clampToRange } from '../utils/numbers'
 export const MANUAL_PRESETS = {
   darkSite: { exposureMs: 1000, iso: 3200 },
   suburb: { exposureMs: 1000, iso: 1600 },
-  city: { exposureMs: 500, iso: 800 },
+  city: { exposureMs: 1000, iso: 400 },
 }
 
 // Each stacked frame costs one pass over its pixels on the JavaScript thread.

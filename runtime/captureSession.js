@@ -90,7 +90,7 @@ export function createCaptureSession({ adapter, clock, getPauseMs, onFrame, onEr
     /** Resolves when another adapter may open the camera. */
     async close() {
       cancelPendingWork()
-      await adapter.stop()
+      await withTimeout(adapter.stop(), BASE_TIMEOUT_MS, clock)
     },
   }
 }
