@@ -1,8 +1,11 @@
 import { createCameraStore, loadCameraFocusStore } from './cameraStore'
 import { loadEntitlementStore } from './entitlementStore'
+import { loadFavoritesStore } from './favoritesStore'
 import { createGpsStore } from './gpsStore'
 import { createAlignStore, createSolveStore, loadGuideStore } from './guidanceStores'
 import { loadLensStore } from './lensStore'
+import { loadObservationDraftsStore } from './observationDraftsStore'
+import { createObservationsStore } from './observationsStore'
 import { createRepository } from './repository'
 import { loadSettingsStore } from './settingsStore'
 import { loadTelescopesStore } from './telescopesStore'
@@ -18,9 +21,12 @@ export async function loadStores(services) {
     camera: createCameraStore(),
     cameraFocus: await loadCameraFocusStore(repository),
     entitlement: await loadEntitlementStore(repository, services),
+    favorites: await loadFavoritesStore(repository, services),
     gps: createGpsStore(),
     guide: await loadGuideStore(repository),
     lens: await loadLensStore(repository),
+    observationDrafts: await loadObservationDraftsStore(repository),
+    observations: createObservationsStore(repository),
     settings: await loadSettingsStore(repository),
     solve: createSolveStore(),
     telescopes: await loadTelescopesStore(repository, services),

@@ -21,4 +21,7 @@ export default {
   dateFormat: 'Enter the year first, like 2027-03-14.52 or 2027-03-14 12:30.',
   dateInvalid: 'There is no such date or time.',
   yearRange: 'Enter a date in the years {{min}} to {{max}}.',
+  calendarDate: 'Enter a date like 2027-01-31.',
+  ambiguousCalendarDate: 'Day or month first? Start with the year, like 2027-01-31.',
+  clockTime: 'Enter a time like 23:05.',
 }
