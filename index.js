@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { fetch } from 'expo/fetch'
 import App from './App'
 import AutoCameraHost from './components/AutoCameraHost'
 import storeBillingModule from './modules/store-billing'
@@ -7,6 +8,7 @@ import { createRuntimeLoader } from './runtime/runtimeLoader'
 import { buildConfig } from './services/buildConfig'
 import { camera, cameraViewController } from './services/camera'
 import { clock } from './services/clock'
+import { createCometLookup } from './services/comets'
 import { createHttpDiagnostics } from './services/diagnostics'
 import { display } from './services/display'
 import { haptics } from './services/haptics'
@@ -25,6 +27,7 @@ const loadRuntime = createRuntimeLoader({
   billing: { store: createStoreBilling(storeBillingModule, buildConfig) },
   camera,
   clock,
+  comets: createCometLookup({ url: buildConfig.cometElementsUrl, fetch, clock }),
   diagnostics: createHttpDiagnostics(buildConfig.diagnosticsUrl),
   display,
   haptics,

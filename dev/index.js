@@ -9,6 +9,7 @@ import { createStoreBilling } from '../services/storeBilling'
 import { createBrowserHost } from './browser/browserHost'
 import { createPhoneHost } from './phoneHost'
 import { createLocalBilling } from './services/localBilling'
+import { createLocalComets } from './services/localComets'
 import { createLocalDiagnostics } from './services/localDiagnostics'
 import { createLocalDisplay } from './services/localDisplay'
 import { createLocalNetwork } from './services/localNetwork'
@@ -24,6 +25,7 @@ const services = {
     local: createLocalBilling({ clock, storage: AsyncStorage }),
     store: createStoreBilling(storeBillingModule, buildConfig),
   },
+  comets: createLocalComets({ clock }),
   diagnostics: createLocalDiagnostics(),
   display: createLocalDisplay(),
   network: createLocalNetwork(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createLocalBilling } from '../../dev/services/localBilling'
+import { createLocalComets } from '../../dev/services/localComets'
 import { createLocalDiagnostics } from '../../dev/services/localDiagnostics'
 import { createLocalDisplay } from '../../dev/services/localDisplay'
 import { createLocalNetwork } from '../../dev/services/localNetwork'
@@ -16,6 +17,7 @@ export function createTestServices(overrides = {}) {
     billing: { local: createLocalBilling({ clock, storage: createMemoryStorage() }) },
     camera: { getPermission: async () => 'denied' },
     clock,
+    comets: createLocalComets({ clock }),
     diagnostics: createLocalDiagnostics(),
     display: createLocalDisplay(),
     haptics: { signalArrival() {} },

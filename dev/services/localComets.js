@@ -1,0 +1,21 @@
+import { findCometsByName } from '../../utils/mpcElements'
+import { SAMPLE_COMETS } from '../samples/comets'
+
+const RESPONSE_DELAY_MS = 400
+
+/** The comet lookup over a sample list. Its outcome is `normal`, `notFound` or `timeout`. */
+export function createLocalComets({ clock }) {
+  let outcome = 'normal'
+
+  return {
+    async fetchCometElements(name) {
+      await new Promise((resolve) => clock.setTimeout(resolve, RESPONSE_DELAY_MS))
+      if (outcome === 'timeout') throw new Error('The comet lookup timed out')
+      return outcome === 'notFound' ? [] : findCometsByName(SAMPLE_COMETS, name)
+    },
+    getOutcome: () => outcome,
+    setOutcome(value) {
+      outcome = value
+    },
+  }
+}
