@@ -12,9 +12,12 @@ import FirstRunScreen from '../screens/FirstRunScreen'
 import GuideScreen from '../screens/GuideScreen'
 import LocationFormScreen from '../screens/LocationFormScreen'
 import LogScreen from '../screens/LogScreen'
+import ObservationFormScreen from '../screens/ObservationFormScreen'
 import PaywallScreen from '../screens/PaywallScreen'
 import SettingsScreen from '../screens/SettingsScreen'
+import TargetDetailScreen from '../screens/TargetDetailScreen'
 import TelescopesScreen from '../screens/TelescopesScreen'
+import UserObjectFormScreen from '../screens/UserObjectFormScreen'
 import { useTheme } from '../theme/useTheme'
 import FolderTabsNavigator from './FolderTabsNavigator'
 import RailNavigator from './RailNavigator'
@@ -118,6 +121,9 @@ export default function RootNavigator({ onReady }) {
         <RootStack.Screen name='Main' component={MainRoutes} />
         <RootStack.Screen name='LocationForm' component={LocationFormScreen} />
         <RootStack.Screen name='Paywall' component={PaywallScreen} />
+        <RootStack.Screen name='TargetDetail' component={TargetDetailScreen} />
+        <RootStack.Screen name='UserObjectForm' component={UserObjectFormScreen} />
+        <RootStack.Screen name='ObservationForm' component={ObservationFormScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   )

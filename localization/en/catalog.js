@@ -1,1 +1,55 @@
-export default {}
+export default {
+  collections: { all: 'All', favorites: 'Favorites', own: 'My targets' },
+  search: 'Search',
+  searchPlaceholder: 'Name or designation',
+  clearSearch: 'Clear search',
+  typeFilter_zero: 'Type',
+  typeFilter_one: '1 type',
+  typeFilter_other: '{{count}} types',
+  typeFilterTitle: 'Show only',
+  allTypes: 'All types',
+  magLimit: 'Mag ≤ {{magLimit}}',
+  anyMagnitude: 'Any mag',
+  noMagLimit: 'No limit',
+  magLimitTitle: 'Faintest magnitude',
+  magLimitHint: 'Higher is fainter. Try 8 in a city, and 12 with a large mirror under a dark sky.',
+  aboveHorizon: 'Above horizon',
+  belowHorizon: 'Below horizon',
+  showHidden: 'Show {{count}} hidden by filters',
+  altitude: 'Alt {{angle}}',
+  azimuth: 'Az {{angle}}',
+  // No-break spaces keep the word with its number when a summary wraps.
+  magnitude: 'mag\u00a0{{magnitude}}',
+  estimatedMagnitude: 'mag\u00a0≈{{magnitude}}',
+  types: {
+    galaxy: 'Galaxy',
+    nebula: 'Nebula',
+    openCluster: 'Open cluster',
+    globularCluster: 'Globular cluster',
+    planetaryNebula: 'Planetary nebula',
+    star: 'Star',
+    doubleStar: 'Double star',
+    planet: 'Planet',
+    moon: 'Moon',
+    comet: 'Comet',
+    custom: 'Custom target',
+  },
+  empty: {
+    noMatch: {
+      title: 'No match',
+      message: 'Try a name like Pleiades, or a number like M31 or NGC 7000.',
+    },
+    all: {
+      title: 'Hidden by the filters',
+      message: 'What matches is another type, too faint, or below the horizon.',
+    },
+    favorites: {
+      title: 'No favorites yet',
+      message: 'Open a target and tap the heart to keep it here.',
+    },
+    own: {
+      title: 'No targets of your own yet',
+      message: 'Add a comet, or any position that the catalog lacks.',
+    },
+  },
+}

@@ -1,1 +1,41 @@
-export default {}
+export default {
+  title: 'Best Tonight',
+  darkBetween: 'Dark {{start}} to {{end}}',
+  darkFrom: 'Dark from {{start}}',
+  darkUntil: 'Dark until {{end}}',
+  darkEnded: 'Dawn since {{end}}',
+  darkness: {
+    alwaysDark: 'Dark all day',
+    twilightOnly: 'Twilight all night',
+    neverDark: 'No darkness tonight',
+  },
+  phases: {
+    new: 'New Moon',
+    waxingCrescent: 'Waxing crescent',
+    firstQuarter: 'First quarter',
+    waxingGibbous: 'Waxing gibbous',
+    full: 'Full Moon',
+    waningGibbous: 'Waning gibbous',
+    lastQuarter: 'Last quarter',
+    waningCrescent: 'Waning crescent',
+  },
+  illuminated: '{{percent}}% lit',
+  moonRises: 'Moon rises at {{time}}',
+  moonSets: 'Moon is up until {{time}}',
+  moonStaysUp: 'Moon stays up',
+  moonStaysDown: 'Moon stays down',
+  moonCurve: 'Darkness and the altitude of the Moon through the night',
+  nearMoon: '{{angle}} from a bright Moon',
+  empty: {
+    title: 'Nothing suitable now',
+    beforeDark: 'It gets dark at {{time}}.',
+    afterDark: 'Dawn has begun. Come back this evening.',
+    tooLight: 'The sky does not get dark here tonight.',
+    nothingHighEnough:
+      'Nothing this bright stays above 25° for the next hour. Try a fainter limit.',
+  },
+  openCatalog: 'Browse the catalog',
+  noLocationTitle: 'Where are you observing?',
+  noLocationMessage: 'Best Tonight needs your location to know what is above you.',
+  openSettings: 'Set location in Settings',
+}

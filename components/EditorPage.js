@@ -1,0 +1,71 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useViewport } from '../theme/useViewport'
+import Button from './Button'
+import ConfirmDialog from './ConfirmDialog'
+import DiscardDialog from './DiscardDialog'
+import Page from './Page'
+import ScrollArea from './ScrollArea'
+
+/**
+ * A form of two columns, stacked in portrait, with Save pinned below. `deletion`, when given, is
+ * `{ title, message, onConfirm }` and adds a Delete button that asks first.
+ */
+export default function EditorPage({
+  title,
+  firstColumn,
+  secondColumn,
+  deletion,
+  discardDialogProps,
+  onSave,
+  onBack,
+}) {
+  const { t } = useTranslation()
+  const { isLandscape } = useViewport()
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  function confirmDeletion() {
+    setIsConfirming(false)
+    deletion.onConfirm()
+  }
+
+  const columnClasses = isLandscape ? 'flex-1 gap-3' : 'gap-3'
+  const footer = (
+    <>
+      {deletion && (
+        <Button
+          label={t('general.delete')}
+          icon='trash-outline'
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <Button
+        label={t('general.save')}
+        icon='checkmark'
+        variant='primary'
+        onPress={onSave}
+        style={{ flex: 1 }}
+      />
+    </>
+  )
+
+  return (
+    <Page title={title} onBack={onBack} footer={footer}>
+      <ScrollArea className={`gap-4 p-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <View className={columnClasses}>{firstColumn}</View>
+        <View className={columnClasses}>{secondColumn}</View>
+      </ScrollArea>
+      <DiscardDialog {...discardDialogProps} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t('general.delete')}
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react'
+import { MS_PER_MINUTE } from '../utils/units'
+import { useAppStore } from './useAppStore'
+import { useRuntime } from './useRuntime'
+
+const RANKING_INTERVAL_MS = 10 * MS_PER_MINUTE
+
+/**
+ * Returns the ranked `suggestions` for the observer `frame`, and the time of that ranking. It is
+ * redone every ten minutes, so rows do not swap places under a finger.
+ */
+export function useBestTonight(frame, magLimit) {
+  const { rankBestTonight } = useRuntime().targets
+  const userObjects = useAppStore('userObjects', (state) => state.userObjects)
+  const [rankedAtMs, setRankedAtMs] = useState(frame.timeMs)
+  // Comparing times, unlike a ten-minute timer, also notices sleep and clock changes.
+  if (Math.abs(frame.timeMs - rankedAtMs) >= RANKING_INTERVAL_MS) setRankedAtMs(frame.timeMs)
+
+  const suggestions = useMemo(
+    () => rankBestTonight(magLimit, rankedAtMs),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- it reads the site and userObjects
+    [rankBestTonight, magLimit, rankedAtMs, frame.site, userObjects]
+  )
+
+  return { suggestions, rankedAtMs }
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react'
+import { useRuntime } from './useRuntime'
+
+/**
+ * Looks a comet up by name and hands the match, or the user's choice among several, to `onFound`.
+ * `status` is `idle`, `noName`, `loading`, `found`, `several`, `notFound` or `unavailable`.
+ */
+export function useCometLookup(onFound) {
+  const { comets } = useRuntime().services
+  const [lookup, setLookup] = useState({ status: 'idle' })
+
+  function chooseComet(comet) {
+    onFound(comet)
+    setLookup({ status: 'found' })
+  }
+
+  async function lookUpComet(name) {
+    if (name.trim() === '') {
+      setLookup({ status: 'noName' })
+      return
+    }
+    setLookup({ status: 'loading' })
+    const matches = await comets.fetchCometElements(name).catch(() => null)
+    if (matches === null) setLookup({ status: 'unavailable' })
+    else if (matches.length === 0) setLookup({ status: 'notFound' })
+    else if (matches.length === 1) chooseComet(matches[0])
+    else setLookup({ status: 'several', matches })
+  }
+
+  return { ...lookup, lookUpComet, chooseComet, cancelChoice: () => setLookup({ status: 'idle' }) }
+}

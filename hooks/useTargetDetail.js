@@ -1,0 +1,51 @@
+import { useReducer } from 'react'
+import { useAppStore } from './useAppStore'
+import { useEyepieceView } from './useEyepieceView'
+import { useFavoriteIds } from './useFavoriteIds'
+import { useObserverFrame } from './useObserverFrame'
+import { useOpenScreen } from './useOpenScreen'
+import { useRuntime } from './useRuntime'
+import { useVisibility } from './useVisibility'
+
+/** Everything that Target detail shows about `target`, and its `actions`. */
+export function useTargetDetail(target) {
+  const { guide, stores } = useRuntime()
+  const openScreen = useOpenScreen()
+  const { timeMs, site, frame } = useObserverFrame()
+  const visibility = useVisibility(target, frame)
+  const eyepieceView = useEyepieceView(target, timeMs)
+  const isFavorite = useFavoriteIds().has(target.id)
+  const angleUnit = useAppStore('settings', (settings) => settings.angleUnit)
+  const [, refreshRefusal] = useReducer((count) => count + 1, 0)
+
+  // The target can set between the last refresh and the tap.
+  function startGuiding() {
+    const refusal = guide.startGuiding(target.id)
+    if (refusal) refreshRefusal()
+    else openScreen('Guide')
+  }
+
+  function toggleFavorite() {
+    const { addFavorite, removeFavorite } = stores.favorites.getState()
+    if (isFavorite) removeFavorite(target.id)
+    else addFavorite(target.id)
+  }
+
+  return {
+    target,
+    timeMs,
+    site,
+    angleUnit,
+    visibility,
+    eyepieceView,
+    isFavorite,
+    refusal: guide.checkTarget(target),
+    actions: {
+      startGuiding,
+      toggleFavorite,
+      logObservation: () => openScreen('ObservationForm', { targetId: target.id }),
+      editTarget: () => openScreen('UserObjectForm', { userObjectId: target.id }),
+      openSettings: () => openScreen('Settings'),
+    },
+  }
+}

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { createUserObjectFormSchema, createUserObjectValues } from '../sky/userObjectForm'
+import { useDiscardGuard } from './useDiscardGuard'
+import { useOpenScreen } from './useOpenScreen'
+import { usePremiumFeature } from './usePremiumFeature'
+import { useRuntime } from './useRuntime'
+
+const FREE_USER_OBJECT_COUNT = 3
+
+/**
+ * The form that edits the user object `userObjectId`, or adds one when that is undefined.
+ * `isLocked` means that adding another needs Premium.
+ */
+export function useUserObjectForm(userObjectId) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const openScreen = useOpenScreen()
+  const { stores } = useRuntime()
+  const hasNoLimit = usePremiumFeature('unlimitedUserObjects')
+  // A snapshot, so that saving the last free target does not lock the form as it closes.
+  const [{ userObjects, addUserObject, updateUserObject, deleteUserObject }] = useState(
+    stores.userObjects.getState
+  )
+  const existing = userObjects.find(({ id }) => id === userObjectId)
+  const form = useForm({
+    defaultValues: createUserObjectValues(existing ?? { kind: 'custom' }),
+    resolver: zodResolver(createUserObjectFormSchema(t)),
+  })
+  const values = useWatch({ control: form.control })
+  const { isDirty, isSubmitSuccessful } = form.formState
+  const guard = useDiscardGuard(isDirty)
+
+  function storeFields(fields) {
+    // A second tap can arrive while the screen fades out.
+    if (isSubmitSuccessful) return
+    guard.allowLeaving()
+    if (existing) {
+      updateUserObject(existing.id, fields)
+      navigation.goBack()
+    } else {
+      openScreen('Catalog', { addedTargetId: addUserObject(fields).id })
+    }
+  }
+
+  return {
+    control: form.control,
+    values,
+    existing,
+    isLocked: !existing && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
+    discardDialogProps: guard.dialogProps,
+    saveTarget: form.handleSubmit(storeFields),
+    changeKind: (kind) => form.setValue('kind', kind),
+    fillComet(comet) {
+      const cometValues = createUserObjectValues({ kind: 'comet', ...comet })
+      form.setValues(cometValues, { shouldDirty: true, shouldValidate: true })
+    },
+    deleteTarget() {
+      stores.favorites.getState().removeFavorite(existing.id)
+      deleteUserObject(existing.id)
+      guard.allowLeaving()
+      navigation.popToTop()
+    },
+  }
+}
