@@ -11,6 +11,16 @@ const nodeProject = {
   sandboxInjectedGlobals: ['Math'],
 }
 
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+    sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
+  }
+}
+
 module.exports = {
   projects: [
     {
@@ -27,5 +37,7 @@ module.exports = {
       globalSetup: '<rootDir>/test/browser/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/browser/support/globalTeardown.js',
     },
+    createNativeProject('android'),
+    createNativeProject('ios'),
   ],
 }
