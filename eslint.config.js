@@ -16,10 +16,11 @@ const ALLOWED_IMPORTS = {
   guidance: PURE_DEPENDENCIES,
   camera: PURE_DEPENDENCIES,
   protocols: PURE_DEPENDENCIES,
+  chart: PURE_DEPENDENCIES,
   services: ['modules', 'assets', 'utils'],
   stores: ['guidance', 'camera', ...PURE_DEPENDENCIES],
   runtime: ['stores', 'solver', 'guidance', 'camera', 'protocols', ...PURE_DEPENDENCIES],
-  hooks: ['stores', 'theme', 'guidance', ...PURE_DEPENDENCIES],
+  hooks: ['stores', 'theme', 'guidance', 'chart', ...PURE_DEPENDENCIES],
   components: ['theme', 'assets', ...PURE_DEPENDENCIES],
   screens: ['components', 'hooks', 'theme', 'guidance', ...PURE_DEPENDENCIES],
   navigation: ['screens', 'components', 'hooks', 'theme'],
@@ -27,7 +28,7 @@ const ALLOWED_IMPORTS = {
 }
 const APP_DIRECTORIES = Object.keys(ALLOWED_IMPORTS)
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench']
-const REACT_FREE_FILES = ['{sky,solver,guidance,camera,protocols,stores,runtime,utils}/**']
+const REACT_FREE_FILES = ['{sky,solver,guidance,camera,chart,protocols,stores,runtime,utils}/**']
 const NODE_FILES = ['{scripts,plugins,dev,test,bench}/**', '*.config.js']
 
 const importZones = [
