@@ -16,6 +16,7 @@ import ObservationFormScreen from '../screens/ObservationFormScreen'
 import PaywallScreen from '../screens/PaywallScreen'
 import SettingsScreen from '../screens/SettingsScreen'
 import TargetDetailScreen from '../screens/TargetDetailScreen'
+import TelescopeFormScreen from '../screens/TelescopeFormScreen'
 import TelescopesScreen from '../screens/TelescopesScreen'
 import UserObjectFormScreen from '../screens/UserObjectFormScreen'
 import { useTheme } from '../theme/useTheme'
@@ -119,6 +120,7 @@ export default function RootNavigator({ onReady }) {
       <RootStack.Navigator screenOptions={STACK_OPTIONS}>
         {isFirstRun && <RootStack.Screen name='FirstRun' component={FirstRunScreen} />}
         <RootStack.Screen name='Main' component={MainRoutes} />
+        <RootStack.Screen name='TelescopeForm' component={TelescopeFormScreen} />
         <RootStack.Screen name='LocationForm' component={LocationFormScreen} />
         <RootStack.Screen name='Paywall' component={PaywallScreen} />
         <RootStack.Screen name='TargetDetail' component={TargetDetailScreen} />

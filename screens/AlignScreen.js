@@ -1,5 +1,125 @@
-import Page from '../components/Page'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import AlignPanel from '../components/AlignPanel'
+import AlignPicture from '../components/AlignPicture'
+import AlignStatus from '../components/AlignStatus'
+import Button from '../components/Button'
+import CameraControls from '../components/CameraControls'
+import CameraNotice from '../components/CameraNotice'
+import Dialog from '../components/Dialog'
+import MountingNote from '../components/MountingNote'
+import Notice from '../components/Notice'
+import PrerequisitePage from '../components/PrerequisitePage'
+import SkyHeader from '../components/SkyHeader'
+import SkyPage from '../components/SkyPage'
+import StarChoiceDialog from '../components/StarChoiceDialog'
+import { useActiveTelescope } from '../hooks/useActiveTelescope'
+import { useAlignmentRequest } from '../hooks/useAlignmentRequest'
+import { useAlignmentStars } from '../hooks/useAlignmentStars'
+import { useAlignPicture } from '../hooks/useAlignPicture'
+import { useAppStore } from '../hooks/useAppStore'
+import { useCameraControls } from '../hooks/useCameraControls'
+import { useOpenScreen } from '../hooks/useOpenScreen'
+import { useOrientationHold } from '../hooks/useOrientationHold'
+import { usePrerequisite } from '../hooks/usePrerequisite'
+import { useSolveLoop } from '../hooks/useSolveLoop'
 
+const PREREQUISITES = ['telescope']
+
+function AlignSession({ telescope }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const openScreen = useOpenScreen()
+  const [layout, setLayout] = useState(null)
+  const [openDialog, setOpenDialog] = useState(null)
+  const [frame, result] = useAppStore('solve', (solve) => [solve.frame, solve.result])
+  const { candidates, star, rival, selectStar } = useAlignmentStars()
+  const pictureProps = useAlignPicture({ frame, result, layout, candidates, star })
+  const { outcome, isAligning, alignOnTarget } = useAlignmentRequest()
+  const cameraControls = useCameraControls()
+  useSolveLoop()
+  useOrientationHold()
+
+  async function finishAlignment() {
+    if (!(await alignOnTarget(star.target.id))) return
+    navigation.popToTop()
+    openScreen('Catalog')
+  }
+
+  function closeDialog() {
+    setOpenDialog(null)
+  }
+
+  function selectListedStar(targetId) {
+    selectStar(targetId)
+    closeDialog()
+  }
+
+  const doneButton = <Button label={t('general.done')} onPress={closeDialog} style={{ flex: 1 }} />
+
+  return (
+    <SkyPage
+      onLayoutChange={setLayout}
+      background={pictureProps && <AlignPicture {...pictureProps} onSelectStar={selectStar} />}
+      header={
+        <>
+          <SkyHeader
+            title={t('align.title')}
+            subtitle={telescope.name}
+            onBack={navigation.goBack}
+            action={{
+              label: t('align.mounting.title'),
+              icon: 'help-circle-outline',
+              onPress: () => setOpenDialog('mounting'),
+            }}
+          />
+          {outcome && outcome !== 'aligned' ? (
+            <Notice message={t(`align.refusals.${outcome}`)} />
+          ) : (
+            <CameraNotice {...cameraControls} />
+          )}
+        </>
+      }
+      status={<AlignStatus result={result} exposure={cameraControls.exposure} />}
+      panel={
+        <AlignPanel
+          star={star}
+          rivalName={rival?.target.name}
+          isAligning={isAligning}
+          onAlign={finishAlignment}
+          onChooseStar={() => setOpenDialog('stars')}
+          onOpenExposure={() => setOpenDialog('exposure')}
+        />
+      }
+    >
+      {openDialog === 'stars' && (
+        <StarChoiceDialog
+          candidates={candidates}
+          selectedTargetId={star?.target.id}
+          onSelect={selectListedStar}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'exposure' && (
+        <Dialog title={t('align.exposure')} onClose={closeDialog} actions={doneButton}>
+          <CameraControls {...cameraControls} />
+        </Dialog>
+      )}
+      {openDialog === 'mounting' && (
+        <Dialog title={t('align.mounting.title')} onClose={closeDialog} actions={doneButton}>
+          <MountingNote />
+        </Dialog>
+      )}
+    </SkyPage>
+  )
+}
+
+/** The live camera with its solve, on which the user confirms the star in the eyepiece. */
 export default function AlignScreen() {
-  return <Page />
+  const missingPrerequisite = usePrerequisite(PREREQUISITES)
+  const telescope = useActiveTelescope()
+
+  if (missingPrerequisite) return <PrerequisitePage {...missingPrerequisite} />
+  return <AlignSession telescope={telescope} />
 }

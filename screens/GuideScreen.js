@@ -1,5 +1,147 @@
-import Page from '../components/Page'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import AlignmentNotice from '../components/AlignmentNotice'
+import CameraNotice from '../components/CameraNotice'
+import CuePlate from '../components/CuePlate'
+import GuideActions from '../components/GuideActions'
+import GuideMessage from '../components/GuideMessage'
+import GuideStatus from '../components/GuideStatus'
+import PrerequisitePage from '../components/PrerequisitePage'
+import SkyChart from '../components/SkyChart'
+import SkyHeader from '../components/SkyHeader'
+import SkyPage from '../components/SkyPage'
+import { useActiveTelescope } from '../hooks/useActiveTelescope'
+import { useAlignmentRequest } from '../hooks/useAlignmentRequest'
+import { useAppStore } from '../hooks/useAppStore'
+import { useCameraControls } from '../hooks/useCameraControls'
+import { useGuideDisplay, useGuideDisplayStore } from '../hooks/useGuideDisplay'
+import { useGuideTarget } from '../hooks/useGuideTarget'
+import { useOpenScreen } from '../hooks/useOpenScreen'
+import { useOrientationHold } from '../hooks/useOrientationHold'
+import { usePrerequisite } from '../hooks/usePrerequisite'
+import { useSkyChart } from '../hooks/useSkyChart'
+import { useSolveLoop } from '../hooks/useSolveLoop'
+import { useTimeMs } from '../hooks/useTimeMs'
+import { formatTargetSummary } from '../sky/targetSummary'
+import { useTheme } from '../theme/useTheme'
+import { useViewport } from '../theme/useViewport'
+import { MS_PER_HOUR } from '../utils/units'
 
+const PREREQUISITES = ['location', 'telescope', 'alignment', 'target']
+const MOUNT_AXES = { altaz: ['altitude', 'azimuth'], eq: ['declination', 'rightAscension'] }
+
+function TargetHeader({ target }) {
+  const { t } = useTranslation()
+  const { isNight } = useTheme()
+  const navigation = useNavigation()
+  const openScreen = useOpenScreen()
+  const timeMs = useTimeMs(MS_PER_HOUR)
+  const updateSettings = useAppStore('settings', (settings) => settings.updateFields)
+
+  return (
+    <SkyHeader
+      title={target.name}
+      subtitle={formatTargetSummary(t, target, timeMs)}
+      onBack={() => (navigation.canGoBack() ? navigation.goBack() : openScreen('Catalog'))}
+      action={{
+        label: t(isNight ? 'guide.nightModeOff' : 'guide.nightModeOn'),
+        icon: isNight ? 'sunny-outline' : 'moon-outline',
+        onPress: () => updateSettings({ nightMode: isNight ? 'off' : 'on' }),
+      }}
+    />
+  )
+}
+
+function LiveChart({ displayStore, layout, eyepieceFovArcmin }) {
+  const { scene, motion } = useSkyChart(layout, eyepieceFovArcmin)
+  const appearance = useGuideDisplay(displayStore, (display) => display.crosshairAppearance)
+  return scene && <SkyChart scene={scene} motion={motion} appearance={appearance} />
+}
+
+function LiveStatus({ displayStore }) {
+  return <GuideStatus {...useGuideDisplay(displayStore, (display) => display.status)} />
+}
+
+function LiveCue({ displayStore, axis }) {
+  const cue = useGuideDisplay(displayStore, ({ cues, status }) => ({
+    ...cues?.find((candidate) => candidate.axis === axis),
+    isEstimated: status.isEstimated,
+  }))
+  return <CuePlate axis={axis} {...cue} />
+}
+
+function GuideSession({ target, telescope }) {
+  const { isLandscape } = useViewport()
+  const openScreen = useOpenScreen()
+  const [layout, setLayout] = useState(null)
+  const refinement = useAlignmentRequest()
+  const cameraControls = useCameraControls()
+  const displayStore = useGuideDisplayStore()
+  const [message, alignmentWarning, canRefine, isCentered] = useGuideDisplay(
+    displayStore,
+    (display) => [
+      display.message,
+      display.alignmentWarning,
+      display.canRefine,
+      display.status.state === 'centered',
+    ]
+  )
+  useSolveLoop()
+  useOrientationHold()
+
+  return (
+    <SkyPage
+      onLayoutChange={setLayout}
+      background={
+        <LiveChart
+          displayStore={displayStore}
+          layout={layout}
+          eyepieceFovArcmin={telescope.eyepieceFovArcmin}
+        />
+      }
+      header={
+        <>
+          <TargetHeader target={target} />
+          <AlignmentNotice
+            outcome={refinement.outcome}
+            warning={alignmentWarning}
+            onUndo={refinement.undoAlignment}
+            onRealign={() => openScreen('Align')}
+          />
+          <CameraNotice {...cameraControls} exposureAdvice={null} />
+        </>
+      }
+      status={(!message || message === 'noPosition') && <LiveStatus displayStore={displayStore} />}
+      panel={
+        <>
+          <View className={`gap-2 ${isLandscape ? 'flex-1 flex-col' : 'flex-row'}`}>
+            {MOUNT_AXES[telescope.mount].map((axis) => (
+              <LiveCue key={axis} displayStore={displayStore} axis={axis} />
+            ))}
+          </View>
+          <GuideActions
+            isCentered={isCentered}
+            canRefine={canRefine}
+            isRefining={refinement.isAligning}
+            onRefine={() => refinement.alignOnTarget(target.id)}
+            onLog={() => openScreen('ObservationForm', { targetId: target.id })}
+          />
+        </>
+      }
+    >
+      {message && <GuideMessage kind={message} onChooseTarget={() => openScreen('Catalog')} />}
+    </SkyPage>
+  )
+}
+
+/** The main screen: which way to push, and the crosshair that shows the target is reached. */
 export default function GuideScreen() {
-  return <Page />
+  const missingPrerequisite = usePrerequisite(PREREQUISITES)
+  const target = useGuideTarget()
+  const telescope = useActiveTelescope()
+
+  if (missingPrerequisite) return <PrerequisitePage {...missingPrerequisite} />
+  return <GuideSession target={target} telescope={telescope} />
 }

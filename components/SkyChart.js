@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import ChartCrosshair from './ChartCrosshair'
+import ChartLayer from './ChartLayer'
+import ChartTarget from './ChartTarget'
+
+/**
+ * Guide's full-bleed chart. React renders it only when `scene` changes; the shared value `motion`
+ * moves it in between. Both come from `useSkyChart`.
+ */
+export default function SkyChart({ scene, motion, appearance }) {
+  const { t } = useTranslation()
+  const { origin, layer, targetLabel, settledEyepieceRadius } = scene
+
+  // The keys give each new drawing its own transform in the same commit.
+  return (
+    <View role='img' aria-label={t('guide.chart')} className='absolute inset-0 overflow-hidden'>
+      <View style={{ position: 'absolute', left: origin.x, top: origin.y }}>
+        <ChartLayer key={layer.id} layer={layer} motion={motion} />
+        <ChartTarget label={targetLabel} isLabelShown={appearance !== 'centered'} motion={motion} />
+        <ChartCrosshair
+          key={settledEyepieceRadius}
+          radius={settledEyepieceRadius}
+          appearance={appearance}
+          motion={motion}
+        />
+      </View>
+    </View>
+  )
+}
