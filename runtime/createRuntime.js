@@ -1,8 +1,9 @@
 import { loadStores } from '../stores/loadStores'
+import { startDiagnostics } from './diagnostics'
 import { createFrameSource } from './frameSource'
 import { createGps } from './gps'
-import { createNightMode } from './nightMode'
 import { createGuidance } from './guidance'
+import { createNightMode } from './nightMode'
 import { createObserver } from './observer'
 import { createOrientation } from './orientation'
 import { createPremium } from './premium'
@@ -11,6 +12,7 @@ import { createTargets } from './targets'
 
 /** Builds everything that runs outside React, so that it outlives any screen. */
 export async function createRuntime(services, loadSolver = loadBundledSolver) {
+  const startMonotonicMs = services.clock.getMonotonicMs()
   const stores = await loadStores(services)
   const observer = createObserver({ services, stores })
   const targets = createTargets({ services, stores, observer })
@@ -20,6 +22,7 @@ export async function createRuntime(services, loadSolver = loadBundledSolver) {
   const gps = createGps({ services, stores })
   const nightMode = createNightMode({ stores, observer })
   const orientation = createOrientation({ services, stores })
+  startDiagnostics({ services, stores, startMonotonicMs })
 
   return {
     services,

@@ -1,0 +1,41 @@
+// About five minutes of guiding.
+const SOLVES_PER_EVENT = 300
+
+/**
+ * Reports the start-up time and summaries of solve times. An event holds the app version and
+ * timings only, and is dropped unless the user has opted in and the device is online.
+ */
+export function startDiagnostics({ services, stores, startMonotonicMs }) {
+  let durationsMs = []
+
+  async function reportEvent(name, timings) {
+    if (!stores.settings.getState().diagnosticsOptIn) return
+    try {
+      if (!(await services.network.isOnline())) return
+      const appVersion = services.system.getAppVersion()
+      await services.diagnostics.sendDiagnostics({ name, appVersion, ...timings })
+    } catch {
+      // A lost event must never trouble the user.
+    }
+  }
+
+  function recordSolve({ durationMs }) {
+    durationsMs.push(Math.round(durationMs))
+    if (durationsMs.length < SOLVES_PER_EVENT) return
+
+    durationsMs.sort((first, second) => first - second)
+    reportEvent('solves', {
+      medianMs: durationsMs[SOLVES_PER_EVENT / 2],
+      maxMs: durationsMs.at(-1),
+    })
+    durationsMs = []
+  }
+
+  stores.solve.subscribe(({ result }, previous) => {
+    // A frame that never reached the solver has no `image`.
+    if (result?.image && result !== previous.result) recordSolve(result)
+  })
+  reportEvent('startup', {
+    durationMs: Math.round(services.clock.getMonotonicMs() - startMonotonicMs),
+  })
+}

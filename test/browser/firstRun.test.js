@@ -1,0 +1,40 @@
+import { openApp } from './support/openApp'
+
+async function requestPermissions(conditions) {
+  const app = await openApp({ nightMode: 'off', conditions })
+  await app.page.getByRole('button', { name: 'Allow camera and location' }).click()
+  return app
+}
+
+function waitForTab(page, name) {
+  return page.getByRole('tab', { name, selected: true }).waitFor()
+}
+
+test('one tap leads to Telescopes, and a user with a telescope returns to Guide', async () => {
+  const { page, callDev, restart } = await requestPermissions()
+  await waitForTab(page, 'Telescopes')
+
+  await callDev('shortcuts.addTelescope')
+  await restart()
+  await waitForTab(page, 'Guide')
+})
+
+test('a refused location can be typed, and a mistake is named beside its field', async () => {
+  const { page } = await requestPermissions({ permissionAnswer: 'denied' })
+  await page.getByLabel('Latitude').fill('48,85')
+  await page.getByLabel('Longitude').fill('200')
+  await page.getByRole('button', { name: 'Continue' }).click()
+  await page.getByText('Longitude runs from').waitFor()
+
+  await page.getByLabel('Longitude').fill('2 21 W')
+  await page.getByRole('button', { name: 'Continue' }).click()
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await page.getByText('48.85° N, 2.35° W').waitFor()
+})
+
+test('with no GPS fix the location can be left for later', async () => {
+  const { page } = await requestPermissions({ hasGpsFix: false })
+  await page.getByText('No GPS fix. Type your position.').waitFor()
+  await page.getByRole('button', { name: 'Later' }).click()
+  await waitForTab(page, 'Telescopes')
+})
