@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import getPort from 'get-port'
+import { fetchBundle } from './fetchBundle'
 
 const DEFAULT_PORT = 8081
 const POLL_INTERVAL_MS = 200
@@ -36,21 +37,10 @@ function startExpo(expoArguments) {
   }
 }
 
-async function fetchWhenListening(url) {
-  for (;;) {
-    const response = await fetch(url).catch(() => null)
-    if (response?.ok) return response
-    await sleep(POLL_INTERVAL_MS)
-  }
-}
-
 /** Requests the page's script once, so that the printed address opens without a wait. */
 async function buildBundle(url) {
-  const html = await (await fetchWhenListening(`${url}/index.html?platform=web`)).text()
-  const [, scriptPath] = html.match(/<script src="([^"]+)"/)
-  const response = await fetch(new URL(scriptPath, url))
-  const body = await response.text()
-  if (!response.ok) throw new Error(`Bundling failed: ${body}`)
+  while (!(await fetch(url).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS)
+  await fetchBundle(url)
 }
 
 async function serveApp() {

@@ -6,6 +6,8 @@ const SAMPLE_TELESCOPES = {
   eq: { name: '6-inch Newtonian', type: 'reflector', focalLengthMm: 750 },
 }
 export const SAMPLE_EYEPIECE_FOV_ARCMIN = 60
+const SWING_DURATION_MS = 600
+const SETTLE_DURATION_MS = 400
 const ALIGNMENT_ALTITUDE_RANGE_DEG = { min: 35, max: 75 }
 
 /** The steps that a user would take before guiding, done without the screens. */
@@ -43,9 +45,12 @@ export function createShortcuts({ simulator, loadRuntime }) {
      * Resolves to null, or to the reason for which the app refused.
      */
     async alignTelescope() {
-      const { solveLoop, aligner } = await loadRuntime()
+      const { services, solveLoop, aligner } = await loadRuntime()
       const star = STARS.find(isWellPlaced)
-      simulator.pointAt(star.id)
+      simulator.pointAt(star.id, { durationMs: SWING_DURATION_MS })
+      await new Promise((resolve) =>
+        services.clock.setTimeout(resolve, SWING_DURATION_MS + SETTLE_DURATION_MS)
+      )
       const release = solveLoop.acquire()
       return aligner.alignOnTarget(star.id).finally(release)
     },

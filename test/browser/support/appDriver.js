@@ -17,7 +17,14 @@ export function createAppDriver(page) {
     )
   }
 
-  const advanceClock = (durationMs) => callDev('clock.advance', durationMs)
+  function advanceClock(durationMs) {
+    return page.evaluate(async (advanceMs) => {
+      // The index downloads in real time, which simulated time must not run ahead of.
+      await window.skytillerDev.starIndex.loadBytes()
+      await window.skytillerDev.clock.advance(advanceMs)
+    }, durationMs)
+  }
+
   const waitForStart = () => page.getByTestId('viewport').waitFor()
 
   return {

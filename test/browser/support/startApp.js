@@ -10,8 +10,7 @@ export const VIEWPORTS = {
 }
 const ACTION_TIMEOUT_MS = 20_000
 const NAVIGATION_TIMEOUT_MS = 60_000
-// Long enough for one exposure and its solve.
-const ALIGNMENT_DURATION_MS = 2000
+const ALIGNMENT_STEP_MS = 500
 
 /** Lists console errors and uncaught errors as they happen. */
 function collectErrors(page) {
@@ -23,11 +22,17 @@ function collectErrors(page) {
   return errors
 }
 
+/** The clock is paused, so that a busy machine cannot run into the app's timeouts. */
 async function alignTelescope(app) {
-  const [refusal] = await Promise.all([
-    app.callDev('shortcuts.alignTelescope'),
-    app.advanceClock(ALIGNMENT_DURATION_MS),
-  ])
+  await app.pauseClock()
+  const alignment = app.callDev('shortcuts.alignTelescope')
+  let refusal
+  while (refusal === undefined) {
+    const step = app.advanceClock(ALIGNMENT_STEP_MS)
+    refusal = await Promise.race([alignment, step])
+    await step
+  }
+  await app.callDev('clock.setPaused', false)
   if (refusal) throw new Error(`The alignment shortcut was refused: ${refusal}`)
 }
 
@@ -45,6 +50,9 @@ export async function startApp(browser, url, options = {}) {
   })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS)
+  if (options.bundleUrl) {
+    await context.route(/\/index\.bundle\?/, (route) => route.continue({ url: options.bundleUrl }))
+  }
   const page = await context.newPage()
   const app = { ...createAppDriver(page), errors: collectErrors(page) }
 
