@@ -8,6 +8,10 @@ module.exports = {
   content: { relative: true, files: ['./App.js', './{components,navigation,screens}/**/*.js'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Replacing Tailwind's colors makes a class that ignores night mode impossible to write.
-  theme: { colors: { transparent: 'transparent', ...colorsByRole } },
+  theme: {
+    // Replacing Tailwind's colors makes a class that ignores night mode impossible to write.
+    colors: { transparent: 'transparent', ...colorsByRole },
+    // SVG text inherits this in a browser, and so matches the system font of other text.
+    fontFamily: { sans: ['-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Roboto', 'Arial'] },
+  },
 }

@@ -3,8 +3,8 @@ import { placeLabels } from './labels'
 import { createCirclePath } from './svgPaths'
 
 const MATCH_RING_RADIUS = 6
-const CANDIDATE_RADIUS = 12
-const RETICLE_RADIUS = 32
+const CANDIDATE_RADIUS = 13
+const RETICLE_RADIUS = 35
 const MAX_LABEL_COUNT = 9
 
 /**

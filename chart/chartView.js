@@ -3,7 +3,7 @@ import { vec3 } from 'gl-matrix'
 // About 60° across a phone: enough to recognize the constellations.
 const MIN_POINTS_PER_DEG = 5.5
 // The zoom changes in steps, so that within a step the target visibly slides toward the crosshair.
-const MAX_ZOOM_STEP = 2.5
+const MAX_ZOOM_STEP = 1.9
 // Fractions of the clear radius. The gap between the last two stops the zoom from oscillating.
 const EYEPIECE_RADIUS_FRACTION = 0.72
 const ZOOM_IN_FRACTION = 0.88

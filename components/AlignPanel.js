@@ -22,7 +22,7 @@ export default function AlignPanel({
   return (
     <Plate className='grow shrink gap-2 p-3'>
       {/* Instructions */}
-      <ScrollArea className={`gap-1 px-1 ${isLandscape ? '' : 'min-h-24'}`}>
+      <ScrollArea className={`gap-1 px-1 ${isLandscape ? '' : 'min-h-[86px]'}`}>
         {star ? (
           <>
             <AppText
@@ -36,7 +36,7 @@ export default function AlignPanel({
             <AppText variant='detail' color='muted'>
               {formatStarLocation(t, star)}
             </AppText>
-            <AppText>{t('align.instruction', { name: star.target.name })}</AppText>
+            <AppText>{t('align.instruction')}</AppText>
             {rivalName && (
               <AppText variant='detail' color='warning'>
                 {t('align.rival', { name: rivalName })}

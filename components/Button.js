@@ -10,7 +10,7 @@ const VARIANT_CLASSES = {
   plain: 'border-transparent bg-transparent',
 }
 // A dashed outline marks the state at night, when there is no second color.
-const DISABLED_CLASSES = 'border-dashed border-faint bg-transparent'
+const DISABLED_CLASSES = 'border-dashed border-faint bg-dialog'
 
 /** A button with an icon beside its label. With `isIconOnly`, `label` is only announced. */
 export default function Button({

@@ -7,14 +7,22 @@ import { useViewport } from '../theme/useViewport'
 const EDGE_MARGIN = 12
 const SIDE_PANEL_WIDTH = 236
 // The status keeps this much room and grows over the sky, so its changes never move the crosshair.
-const STATUS_HEIGHTS = { landscape: 62, portrait: 100 }
+const STATUS_HEIGHT = 62
 
 /**
  * The layout of Guide and Align: plates floating over a full-bleed `background`. The `panel` is on
  * the right in landscape and at the bottom in portrait. `children` fill the area that no plate
  * covers, which `onLayoutChange` reports as `{ pageWidth, pageHeight, clearArea }`.
  */
-export default function SkyPage({ background, header, status, panel, onLayoutChange, children }) {
+export default function SkyPage({
+  background,
+  header,
+  status,
+  statusHeight = STATUS_HEIGHT,
+  panel,
+  onLayoutChange,
+  children,
+}) {
   const { isLandscape, width } = useViewport()
   const insets = useSafeAreaInsets()
   const [page, setPage] = useState(null)
@@ -42,7 +50,6 @@ export default function SkyPage({ background, header, status, panel, onLayoutCha
     paddingBottom: bottom,
     paddingLeft: insets.left + EDGE_MARGIN,
   }
-  const statusStyle = { height: STATUS_HEIGHTS[isLandscape ? 'landscape' : 'portrait'] }
   const panelStyle = isLandscape && { position: 'absolute', top, right, bottom, width: panelWidth }
 
   return (
@@ -60,7 +67,7 @@ export default function SkyPage({ background, header, status, panel, onLayoutCha
       >
         {children}
       </View>
-      <View style={[sharedStyles.touchThrough, statusStyle]}>
+      <View style={[sharedStyles.touchThrough, { height: statusHeight }]}>
         <View className='absolute inset-x-0 bottom-0'>{status}</View>
       </View>
       <View className='gap-2' style={panelStyle}>

@@ -38,7 +38,7 @@ export function getGuideDisplay(readout, angleUnit) {
       failureReason: readout.failureReason,
       hint,
       distanceText: hint && formatDistance(separationDeg, angleUnit),
-      solveAgeSeconds: pointing ? Math.round(pointing.solveAgeMs / 1000) : null,
+      solveAgeSeconds: pointing ? Math.max(Math.round(pointing.solveAgeMs / 1000), 1) : null,
       // Rounded down, because a solve is never certain.
       confidencePercent: pointing ? Math.min(Math.floor(100 * pointing.confidence), 99) : null,
       isSteady: pointing?.isSteady ?? null,

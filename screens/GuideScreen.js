@@ -30,6 +30,7 @@ import { useViewport } from '../theme/useViewport'
 import { MS_PER_HOUR } from '../utils/units'
 
 const PREREQUISITES = ['location', 'telescope', 'alignment', 'target']
+const STACKED_ARRIVAL_BANNER_HEIGHT = 100
 const MOUNT_AXES = { altaz: ['altitude', 'azimuth'], eq: ['declination', 'rightAscension'] }
 
 function TargetHeader({ target }) {
@@ -114,6 +115,7 @@ function GuideSession({ target, telescope }) {
         </>
       }
       status={(!message || message === 'noPosition') && <LiveStatus displayStore={displayStore} />}
+      statusHeight={isLandscape ? undefined : STACKED_ARRIVAL_BANNER_HEIGHT}
       panel={
         <>
           <View className={`gap-2 ${isLandscape ? 'flex-1 flex-col' : 'flex-row'}`}>

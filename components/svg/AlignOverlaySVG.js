@@ -17,7 +17,7 @@ export default function AlignOverlaySVG({ overlay, width, height, colors }) {
           <Circle key={id} cx={x} cy={y} r={9} stroke={colors.accent} strokeWidth={1.5} />
         )
       )}
-      {overlay.labels.map(({ id, x, y, text, fontSize, isSelected }) => (
+      {overlay.labels.map(({ id, x, y, text, textAnchor, fontSize, isSelected }) => (
         <Text
           key={id}
           x={x}
@@ -25,7 +25,7 @@ export default function AlignOverlaySVG({ overlay, width, height, colors }) {
           fontSize={fontSize}
           fontWeight={isSelected ? 'bold' : 'normal'}
           fill={isSelected ? colors.accent : colors.foreground}
-          textAnchor='middle'
+          textAnchor={textAnchor}
         >
           {text}
         </Text>

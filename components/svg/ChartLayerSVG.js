@@ -26,14 +26,14 @@ export default function ChartLayerSVG({ layer, colors }) {
           <Path d={layer.horizon.linePath} stroke={colors.muted} strokeWidth={1.5} />
         </>
       )}
-      {layer.labels.map(({ x, y, text, fontSize }) => (
+      {layer.labels.map(({ x, y, text, textAnchor, fontSize }) => (
         <Text
           key={`${x},${y}`}
           x={x}
           y={y + fontSize / 3}
           fontSize={fontSize}
           fill={colors.muted}
-          textAnchor='middle'
+          textAnchor={textAnchor}
         >
           {text}
         </Text>

@@ -4,7 +4,7 @@ export default {
   exposure: 'Exposure',
   otherStar: 'Other star',
   chooseStar: 'Which star is in the eyepiece?',
-  instruction: 'Center {{name}} in the eyepiece, then tap Aligned.',
+  instruction: 'Center it in the eyepiece, then tap Aligned.',
   direction: '{{altitudeDeg}}° up in the {{compassPoint}}',
   planet: 'Planet',
   rival: 'Take care: {{name}} is close by.',
