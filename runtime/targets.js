@@ -1,12 +1,12 @@
+import memoizeOne from 'memoize-one'
 import { rankSuggestions } from '../sky/bestTonight'
-import { decodeCatalog } from '../sky/catalogRows'
+import { decodeCatalog } from '../sky/catalogColumns'
 import { decodeChartData } from '../sky/chartData'
 import { parsePositionTargetId } from '../sky/positionTarget'
 import { searchCollections } from '../sky/search'
 import { createTargetCollection, findNearestTarget } from '../sky/targetCollection'
 import { isAlignmentTarget } from '../sky/targetTypes'
 import { convertUserObjectToTarget } from '../sky/userObjectSchema'
-import memoizeOne from 'memoize-one'
 
 /** Everything that can be guided to: the bundled catalog, the user's objects and bare positions. */
 export function createTargets({ services, stores, observer }) {
@@ -33,8 +33,13 @@ export function createTargets({ services, stores, observer }) {
 
     /** Returns null when the target no longer exists. */
     findTarget(id) {
-      const collection = getCollections().find(({ targetsById }) => targetsById.has(id))
-      return collection ? collection.targetsById.get(id) : parsePositionTargetId(id)
+      const [userCollection, catalogCollection] = getCollections()
+      return (
+        userCollection.findById(id) ??
+        parsePositionTargetId(id) ??
+        catalogCollection.findById(id) ??
+        null
+      )
     },
 
     findTargetAt(j2000Vector, radiusDeg, frame) {

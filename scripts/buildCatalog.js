@@ -1,7 +1,7 @@
 // Rebuilds the catalog and chart files in assets/data/. docs/data.md says where the source is.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { CATALOG_COLUMNS, decodeCatalog, encodeCatalogRow } from '../sky/catalogRows'
+import { decodeCatalog, encodeColumns } from '../sky/catalogColumns'
 import { findConstellation } from '../sky/constellations'
 import { createSearchIndex } from '../sky/searchIndex'
 import { buildChart } from './catalog/chart'
@@ -17,37 +17,39 @@ const STAR_CREDIT =
 // Sorts objects with no magnitude last.
 const UNKNOWN_MAGNITUDE = 99
 
+function addDerivedFields(object) {
+  const [name, ...otherNames] = object.names
+  return {
+    ...object,
+    constellation: findConstellation(object).name,
+    sparseFields: {
+      ...(name && { name }),
+      ...(otherNames.length > 0 && { otherNames }),
+      ...object.sparseFields,
+    },
+  }
+}
+
+function compareByMagnitude(first, second) {
+  return (first.magnitude ?? UNKNOWN_MAGNITUDE) - (second.magnitude ?? UNKNOWN_MAGNITUDE)
+}
+
 function createCatalogFile(objects, credit) {
-  const rows = objects
-    .toSorted(
-      (first, second) =>
-        (first.magnitude ?? UNKNOWN_MAGNITUDE) - (second.magnitude ?? UNKNOWN_MAGNITUDE)
-    )
-    .map((object) =>
-      encodeCatalogRow({
-        ...object,
-        name: object.names[0] || object.designations[0],
-        otherNames: object.names.slice(1),
-        constellation: findConstellation(object).name,
-      })
-    )
-  return { credit, columns: CATALOG_COLUMNS, rows }
+  return { credit, ...encodeColumns(objects.toSorted(compareByMagnitude).map(addDerivedFields)) }
 }
 
 /** Logs and favorites store target ids, so an id that has been released must stay. */
-function checkIdsAreKept(fileName, { rows }) {
+function checkIdsAreKept(fileName, columns) {
   const filePath = path.join(OUTPUT_DIRECTORY, fileName)
   if (!existsSync(filePath)) return
-  const ids = new Set(rows.map(([id]) => id))
-  const previousIds = JSON.parse(readFileSync(filePath, 'utf8')).rows.map(([id]) => id)
+  const ids = new Set(columns.id)
+  const previousIds = JSON.parse(readFileSync(filePath, 'utf8')).id
   const missingIds = previousIds.filter((id) => !ids.has(id))
   if (missingIds.length > 0) throw new Error(`${fileName} would lose ids: ${missingIds.join(', ')}`)
 }
 
 function writeDataFile(fileName, data) {
-  // One row a line keeps diffs readable.
-  const text = JSON.stringify(data).replaceAll('],', '],\n')
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${text}\n`)
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(data)}\n`)
 }
 
 async function buildCatalog(sourcePath) {
@@ -62,7 +64,7 @@ async function buildCatalog(sourcePath) {
   writeDataFile('stars.json', stars)
   writeDataFile('searchIndex.json', createSearchIndex(decodeCatalog({ deepSky, stars })))
   writeDataFile('chart.json', { credit: STAR_CREDIT, ...buildChart(starObjects) })
-  console.log(`Wrote ${deepSky.rows.length} deep-sky objects and ${stars.rows.length} stars`)
+  console.log(`Wrote ${deepSky.id.length} deep-sky objects and ${stars.id.length} stars`)
 }
 
 buildCatalog(process.argv[2]).catch((error) => {

@@ -27,13 +27,8 @@ function getMoonGlow(frame) {
   return { vector, radiusDeg: isBright ? illuminatedFraction * FULL_MOON_GLOW_RADIUS_DEG : 0 }
 }
 
-function staysHighEnough(target, vector, frames) {
-  for (let index = 0; index < frames.length; index++) {
-    const frame = frames[index]
-    const altitudeSine = vec3.dot(vector ?? getTargetVector(target, frame), frame.zenith)
-    if (altitudeSine <= MIN_ALTITUDE_SINE) return false
-  }
-  return true
+function staysHighEnough({ getCosine }, index, frames) {
+  return frames.every((frame) => getCosine(index, frame.zenith, frame) > MIN_ALTITUDE_SINE)
 }
 
 function createSuggestion(target, magnitude, frame, moonGlow) {
@@ -70,12 +65,12 @@ export function rankSuggestions(collections, frame, magLimit) {
   const moonGlow = getMoonGlow(frame)
 
   const suggestions = []
-  for (const { targets, vectors } of collections) {
-    targets.forEach((target, index) => {
+  for (const collection of collections) {
+    collection.targets.forEach((target, index) => {
       if (target.type === 'star' || !(isDark || isPlanetOrMoon(target))) return
       const magnitude = target.magnitude ?? getTargetMagnitude(target, frame.timeMs)
       if (magnitude === null || magnitude > magLimit) return
-      if (!staysHighEnough(target, vectors[index], frames)) return
+      if (!staysHighEnough(collection, index, frames)) return
       suggestions.push(createSuggestion(target, magnitude, frame, moonGlow))
     })
   }

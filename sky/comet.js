@@ -1,11 +1,10 @@
-import { Body, C_AUDAY, HelioVector, Rotation_ECL_EQJ } from 'astronomy-engine'
+import { Body, C_AUDAY, HelioVector } from 'astronomy-engine'
 import { quat, vec3 } from 'gl-matrix'
 import { convertTimeMsToJulianDate } from '../utils/julianDate'
 import { RADIANS_PER_DEGREE } from './angles'
-import { convertRotationToQuaternion } from './rotations'
+import { ECLIPTIC_TO_J2000 } from './rotations'
 
 const GAUSSIAN_GRAVITATIONAL_CONSTANT = 0.01720209895
-const ECLIPTIC_TO_J2000 = convertRotationToQuaternion(Rotation_ECL_EQJ())
 // Below this |z| the closed forms of the Stumpff functions lose precision to cancellation.
 const STUMPFF_SERIES_LIMIT = 0.1
 const STUMPFF_TERM_COUNT = 8

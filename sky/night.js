@@ -71,8 +71,9 @@ export function getNight(site, timeMs) {
     findDuskAndDawn(site, noonMs, altitudeDeg)
   )
   const [horizon, civil, nautical] = crossings
-  const startMs = horizon.duskMs === null ? noonMs : horizon.duskMs - DAYLIGHT_MARGIN_MS
-  const endMs = horizon.dawnMs === null ? noonMs + MS_PER_DAY : horizon.dawnMs + DAYLIGHT_MARGIN_MS
+  const nextNoonMs = noonMs + MS_PER_DAY
+  const startMs = Math.max(noonMs, (horizon.duskMs ?? noonMs) - DAYLIGHT_MARGIN_MS)
+  const endMs = Math.min(nextNoonMs, (horizon.dawnMs ?? nextNoonMs) + DAYLIGHT_MARGIN_MS)
 
   return {
     startMs,

@@ -4,7 +4,7 @@ import { wrapDegrees180, wrapDegrees360 } from './angles'
 import { createObserverFrame } from './observerFrame'
 import { getDiskRadiusDeg } from './planets'
 import { convertJ2000ToOfDate } from './precession'
-import { getTargetAirlessAltitudeDeg, getTargetVector } from './targetPosition'
+import { getTargetAberratedVector, getTargetAirlessAltitudeDeg } from './targetPosition'
 import { convertVectorToRaDec } from './vectors'
 
 // The almanacs' refraction at the horizon.
@@ -34,7 +34,7 @@ export function findZeroCrossingMs(getValue, startMs, endMs) {
 export function findTransitMs(target, site, startMs) {
   function getHourAngleDeg(timeMs) {
     const frame = createObserverFrame(site, timeMs)
-    const vectorOfDate = convertJ2000ToOfDate(getTargetVector(target, frame), timeMs)
+    const vectorOfDate = convertJ2000ToOfDate(getTargetAberratedVector(target, frame), timeMs)
     return frame.siderealTimeDeg - convertVectorToRaDec(vectorOfDate).raDeg
   }
 
@@ -116,6 +116,7 @@ export function getCurrentPass(target, site, timeMs) {
   } else if (riseMs !== null && setMs === null) {
     setMs = findHorizonCrossings(target, site, riseMs).setTimesMs[0]
   }
-  const transitMs = findTransitMs(target, site, riseMs ?? timeMs - MS_PER_DAY / 2)
+  const passEndMs = setMs ?? timeMs + MS_PER_DAY / 2
+  const transitMs = findTransitMs(target, site, riseMs ?? passEndMs - MS_PER_DAY)
   return createEvents(target, site, timeMs, { riseMs, transitMs, setMs })
 }

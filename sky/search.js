@@ -1,64 +1,68 @@
-import { vec3 } from 'gl-matrix'
 import { RADIANS_PER_DEGREE } from './angles'
 import { getAirlessAltitudeDeg } from './refraction'
 import { MATCH_QUALITY, rateMatches, rateMisspelledMatches } from './searchMatches'
 import { splitIntoSearchWords } from './searchTerms'
-import { getTargetMagnitude, getTargetVector } from './targetPosition'
+import { getTargetMagnitude } from './targetPosition'
 
 const HORIZON_SINE = Math.sin(getAirlessAltitudeDeg(0) * RADIANS_PER_DEGREE)
+const MIN_USEFUL_ALTITUDE_DEG = 10
 // Longer than any name. It bounds the work that pasted text can cause.
 const MAX_QUERY_LENGTH = 80
 
-/** Returns `(target, vector) => boolean`, where `vector` is null for a solar-system body. */
-function createFilter({ types, magLimit = null, isAboveHorizon, favoriteIds, isOwnOnly }, sky) {
-  const { frame, timeMs } = sky
+/** Returns a function that tells whether the target at an index of `collection` passes. */
+function createFilter({ targets, getCosine }, filters, { frame, timeMs }) {
+  const { types, magLimit = null, isAboveHorizon, favoriteIds, isOwnOnly } = filters
+  const hasTypes = types?.length > 0
+  const zenith = isAboveHorizon && frame?.zenith
 
-  function isBrightEnough(target) {
-    const magnitude = target.magnitude ?? getTargetMagnitude(target, timeMs)
+  return (index) => {
+    const target = targets[index]
+    if (isOwnOnly && !target.isUserObject) return false
+    if (favoriteIds && !favoriteIds.has(target.id)) return false
+    if (hasTypes && !types.includes(target.type)) return false
+    if (zenith && getCosine(index, zenith, frame) < HORIZON_SINE) return false
+    if (magLimit === null) return true
+    const magnitude = target.raDeg === null ? getTargetMagnitude(target, timeMs) : target.magnitude
     // The user's own positions have no magnitude, and must not vanish for that.
     return magnitude === null ? target.isUserObject === true : magnitude <= magLimit
   }
-
-  function isUp(target, vector) {
-    return vec3.dot(vector ?? getTargetVector(target, frame), frame.zenith) >= HORIZON_SINE
-  }
-
-  return (target, vector) =>
-    (!isOwnOnly || target.isUserObject) &&
-    (!favoriteIds || favoriteIds.has(target.id)) &&
-    (!types?.length || types.includes(target.type)) &&
-    (magLimit === null || isBrightEnough(target)) &&
-    (!isAboveHorizon || !frame || isUp(target, vector))
 }
 
-/** Keeps the collections' order, but puts last what never rises at the observer's latitude. */
-function listAllTargets(collections, passesFilters, frame) {
-  const latitude = frame?.site.latitude ?? 0
-  const rising = []
-  const neverRising = []
-  for (const { targets, vectors } of collections) {
-    targets.forEach((target, index) => {
-      if (!passesFilters(target, vectors[index])) return
-      const neverRises = target.decDeg < latitude - 90 || target.decDeg > latitude + 90
-      if (neverRises) neverRising.push(target)
-      else rising.push(target)
-    })
+/** Keeps the collections' order, but puts last what stays too low at the observer's latitude. */
+function listAllTargets(collections, filters, sky) {
+  const { frame } = sky
+  const maxZenithAngleDeg = 90 - MIN_USEFUL_ALTITUDE_DEG
+  const minDecDeg = frame ? frame.site.latitude - maxZenithAngleDeg : -90
+  const maxDecDeg = frame ? frame.site.latitude + maxZenithAngleDeg : 90
+  const highTargets = []
+  const lowTargets = []
+  for (const collection of collections) {
+    const { targets } = collection
+    const passesFilters = createFilter(collection, filters, sky)
+    for (let index = 0; index < targets.length; index++) {
+      if (!passesFilters(index)) continue
+      const target = targets[index]
+      const { decDeg } = target
+      if (decDeg !== null && (decDeg < minDecDeg || decDeg > maxDecDeg)) lowTargets.push(target)
+      else highTargets.push(target)
+    }
   }
-  return rising.concat(neverRising)
+  return highTargets.concat(lowTargets)
 }
 
 /** Returns the rated targets that pass the filters, best first, or null when none was rated. */
-function listMatches(collections, passesFilters, rateCollection) {
+function listMatches(collections, filters, sky, rateCollection) {
   const groups = Array.from({ length: MATCH_QUALITY.exact + 1 }, () => [])
   let hasMatch = false
   for (const collection of collections) {
-    const { targets, vectors } = collection
+    const { targets } = collection
+    const passesFilters = createFilter(collection, filters, sky)
     const qualities = rateCollection(collection)
     for (let index = 0; index < targets.length; index++) {
       const quality = qualities[index]
       if (quality === 0) continue
       hasMatch = true
-      if (quality === MATCH_QUALITY.exact || passesFilters(targets[index], vectors[index])) {
+      if (quality === MATCH_QUALITY.exact || passesFilters(index)) {
         groups[quality].push(targets[index])
       }
     }
@@ -72,13 +76,13 @@ function listMatches(collections, passesFilters, rateCollection) {
  * site, and the horizon filter is then ignored.
  */
 export function searchCollections(collections, query, filters, sky) {
-  const passesFilters = createFilter(filters, sky)
+  if (query.trim() === '') return listAllTargets(collections, filters, sky)
   const words = splitIntoSearchWords(query.trim().slice(0, MAX_QUERY_LENGTH))
-  if (words.length === 0) return listAllTargets(collections, passesFilters, sky.frame)
+  if (words.length === 0) return []
 
   return (
-    listMatches(collections, passesFilters, (collection) => rateMatches(collection, words)) ??
-    listMatches(collections, passesFilters, (collection) =>
+    listMatches(collections, filters, sky, (collection) => rateMatches(collection, words)) ??
+    listMatches(collections, filters, sky, (collection) =>
       rateMisspelledMatches(collection, words)
     ) ??
     []

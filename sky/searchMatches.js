@@ -7,6 +7,10 @@ export const MATCH_QUALITY = { category: 1, catalogPrefix: 2, words: 3, prefix: 
 // The catalogs in which observers use a number alone: "7331".
 const IMPLIED_CATALOGS = ['m', 'ngc', 'ic']
 
+function listImpliedNumbers(word) {
+  return /^\d/.test(word) ? IMPLIED_CATALOGS.map((catalog) => catalog + word) : []
+}
+
 function raiseQualities(qualities, targetIndexes, quality) {
   for (let position = 0; position < targetIndexes.length; position++) {
     const index = targetIndexes[position]
@@ -15,16 +19,21 @@ function raiseQualities(qualities, targetIndexes, quality) {
 }
 
 /** Rates each target against one query word, of which any of `spellings` may be meant. */
-function rateWord({ targets, searchIndex, indexesByCategory }, spellings) {
+function rateWord({ targets, searchIndex }, spellings) {
+  const { numbers, words, indexesByCategory } = searchIndex
   const qualities = new Uint8Array(targets.length)
   for (const spelling of spellings) {
     const numberQuality = /\d/.test(spelling) ? MATCH_QUALITY.prefix : MATCH_QUALITY.catalogPrefix
-    raiseQualities(qualities, lookUpPrefix(searchIndex.numbers, spelling), numberQuality)
-    raiseQualities(qualities, lookUpPrefix(searchIndex.words, spelling), MATCH_QUALITY.words)
+    raiseQualities(qualities, lookUpPrefix(numbers, spelling), numberQuality)
+    raiseQualities(qualities, lookUpPrefix(words, spelling), MATCH_QUALITY.words)
+  }
+  for (const number of spellings.flatMap(listImpliedNumbers)) {
+    raiseQualities(qualities, lookUpPrefix(numbers, number), MATCH_QUALITY.catalogPrefix)
+    raiseQualities(qualities, lookUpTerm(numbers, number), MATCH_QUALITY.words)
   }
   const categories = new Set(spellings.flatMap(lookUpCategories).map(({ category }) => category))
   for (const category of categories) {
-    raiseQualities(qualities, indexesByCategory.get(category) ?? [], MATCH_QUALITY.category)
+    raiseQualities(qualities, indexesByCategory[category] ?? [], MATCH_QUALITY.category)
   }
   return qualities
 }
@@ -43,19 +52,19 @@ function rateAllWords(collection, spellingsByWord) {
 
 /** Returns the MATCH_QUALITY of each target in `collection` for the query `words`. */
 export function rateMatches(collection, words) {
-  const { names, numbers } = collection.searchIndex
+  const { names, aliases, numbers } = collection.searchIndex
   const qualities = rateAllWords(
     collection,
     words.map((word) => [word])
   )
   const term = words.join('')
+  raiseQualities(qualities, lookUpPrefix(aliases, term), MATCH_QUALITY.words)
   raiseQualities(qualities, lookUpPrefix(names, term), MATCH_QUALITY.prefix)
-  raiseQualities(qualities, lookUpTerm(names, term), MATCH_QUALITY.exact)
-  raiseQualities(qualities, lookUpTerm(numbers, term), MATCH_QUALITY.exact)
-
-  for (const catalog of /^\d/.test(term) ? IMPLIED_CATALOGS : []) {
-    raiseQualities(qualities, lookUpPrefix(numbers, catalog + term), MATCH_QUALITY.catalogPrefix)
-    raiseQualities(qualities, lookUpTerm(numbers, catalog + term), MATCH_QUALITY.exact)
+  for (const termList of [names, aliases, numbers]) {
+    raiseQualities(qualities, lookUpTerm(termList, term), MATCH_QUALITY.exact)
+  }
+  for (const number of listImpliedNumbers(term)) {
+    raiseQualities(qualities, lookUpTerm(numbers, number), MATCH_QUALITY.exact)
   }
   return qualities
 }

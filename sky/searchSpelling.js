@@ -1,35 +1,26 @@
 import { lookUpCategories } from './searchCategories'
-import { findPrefixRange } from './searchIndex'
+import { listTermsWithPrefix } from './searchIndex'
 
 // Shorter words are within one or two edits of too many others.
 const MIN_LENGTH_FOR_ONE_EDIT = 4
 const MIN_LENGTH_FOR_TWO_EDITS = 7
 
-/** Counts the insertions, deletions, substitutions and swaps that make `word` a prefix of `term`. */
-function countEditsToPrefix(word, term) {
-  let olderRow = []
-  let previousRow = []
-  let row = []
-  for (let column = 0; column <= term.length; column++) row.push(column)
-
-  for (let index = 0; index < word.length; index++) {
-    olderRow = previousRow
-    previousRow = row
-    row = [index + 1]
-    for (let column = 0; column < term.length; column++) {
-      const isSwap =
-        index > 0 && word[index] === term[column - 1] && word[index - 1] === term[column]
-      row.push(
-        Math.min(
-          row[column] + 1,
-          previousRow[column + 1] + 1,
-          previousRow[column] + (word[index] === term[column] ? 0 : 1),
-          isSwap ? olderRow[column - 1] + 1 : Infinity
-        )
-      )
-    }
+/** Whether `editCount` insertions, deletions, substitutions or swaps make `word` begin `term`. */
+function isNearPrefix(word, term, editCount, wordIndex = 0, termIndex = 0) {
+  while (wordIndex < word.length && word[wordIndex] === term[termIndex]) {
+    wordIndex++
+    termIndex++
   }
-  return Math.min(...row)
+  if (wordIndex === word.length) return true
+  if (editCount === 0) return false
+
+  const isSwap = word[wordIndex] === term[termIndex + 1] && word[wordIndex + 1] === term[termIndex]
+  return (
+    isNearPrefix(word, term, editCount - 1, wordIndex + 1, termIndex + 1) ||
+    isNearPrefix(word, term, editCount - 1, wordIndex + 1, termIndex) ||
+    isNearPrefix(word, term, editCount - 1, wordIndex, termIndex + 1) ||
+    (isSwap && isNearPrefix(word, term, editCount - 1, wordIndex + 2, termIndex + 2))
+  )
 }
 
 /**
@@ -38,22 +29,15 @@ function countEditsToPrefix(word, term) {
  */
 export function listLikelySpellings(word, searchIndex) {
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word)) return [word]
-  const { terms } = searchIndex.words
-  const knownWords = new Set([
-    ...terms.slice(...findPrefixRange(terms, word[0])),
+  const knownWords = [
+    ...listTermsWithPrefix(searchIndex.words, word[0]),
     ...lookUpCategories(word[0]).map((category) => category.word),
-  ])
+  ]
 
-  let maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2
-  let spellings = []
-  for (const knownWord of knownWords) {
-    if (knownWord.length < word.length - maxEditCount) continue
-    const editCount = countEditsToPrefix(word, knownWord)
-    if (editCount < maxEditCount) {
-      maxEditCount = editCount
-      spellings = []
-    }
-    if (editCount === maxEditCount) spellings.push(knownWord)
+  const maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2
+  for (let editCount = 0; editCount <= maxEditCount; editCount++) {
+    const spellings = knownWords.filter((knownWord) => isNearPrefix(word, knownWord, editCount))
+    if (spellings.length > 0) return [word, ...spellings]
   }
-  return [word, ...spellings]
+  return [word]
 }

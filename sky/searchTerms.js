@@ -4,68 +4,68 @@ import { getConstellation } from './constellations'
 const CATALOG_ABBREVIATIONS = new Map([
   ['messier', 'm'],
   ['caldwell', 'c'],
+  ['n', 'ngc'],
+  ['i', 'ic'],
   ['barnard', 'b'],
   ['collinder', 'cr'],
   ['melotte', 'mel'],
-  ['trumpler', 'tr'],
-  ['struve', 'stf'],
 ])
-const CATALOG_PREFIXES = [...CATALOG_ABBREVIATIONS].flat().join('|')
-const CATALOG_NUMBER_PATTERN = new RegExp(
-  String.raw`\b(${CATALOG_PREFIXES}|ngc|ic|ugc|pgc|hip|hd) (\d+)(?: ([a-z])$)?`,
-  'g'
-)
+const CATALOG_PREFIXES = [...CATALOG_ABBREVIATIONS, 'ugc', 'pgc', 'hip', 'hd'].flat()
+const CATALOG_NUMBER_PATTERN = new RegExp(String.raw`\b(${CATALOG_PREFIXES.join('|')}) (\d+)`, 'g')
 const GREEK_ABBREVIATIONS = new Map([
   ...GREEK_LETTER_NAMES.map((name) => [name.slice(0, 3), name]),
   ['alf', 'alpha'],
   ['tet', 'theta'],
   ['ksi', 'xi'],
 ])
+const STOP_WORDS = ['the', 'in', 'of']
 const SUPERSCRIPT_DIGITS = /[¹²³⁴-⁹]/
 
-/** Splits a query or a name into words, of which a catalog number is one: `NGC 0224` is `ngc224`. */
+function joinCatalogNumber(_match, prefix, number) {
+  return (CATALOG_ABBREVIATIONS.get(prefix) ?? prefix) + number
+}
+
+/** Splits a query or a name into words. A catalog number is one word: `NGC 0224` is `ngc224`. */
 export function splitIntoSearchWords(text) {
-  const words = splitIntoWords(text)
-  if (words.length > 1 && words[0] === 'the') words.shift()
-  if (words.length > 1) words[0] = GREEK_ABBREVIATIONS.get(words[0]) ?? words[0]
-  return words
-    .join(' ')
-    .replace(
-      CATALOG_NUMBER_PATTERN,
-      (_, prefix, number, suffix = '') =>
-        (CATALOG_ABBREVIATIONS.get(prefix) ?? prefix) + number + suffix
-    )
-    .split(' ')
-    .filter((word) => word !== '')
+  // The last word may be unfinished: "the" can still become "theta".
+  const words = splitIntoWords(text).filter(
+    (word, index, { length }) => index === length - 1 || !STOP_WORDS.includes(word)
+  )
+  if (words.length <= 1) return words
+  words[0] = GREEK_ABBREVIATIONS.get(words[0]) ?? words[0]
+  return words.join(' ').replace(CATALOG_NUMBER_PATTERN, joinCatalogNumber).split(' ')
+}
+
+/** α¹ Cen is also typed as α Cen, and either of them with Centauri or Centaurus. */
+function listStarAliases(letter, constellation) {
+  return [letter, letter.replace(SUPERSCRIPT_DIGITS, '')].flatMap((start) =>
+    Object.values(constellation).map((end) => splitIntoWords(`${start} ${end}`).join(''))
+  )
 }
 
 /**
- * Returns the terms under which a target is found: catalog `numbers` (`ngc224`), whole `names`
- * without spaces (`andromedagalaxy`, `alphacentauri`) and the `words` of those names.
+ * Returns the terms under which a target is found: catalog `numbers` (`ngc224`), its displayed
+ * name in `names` and its others in `aliases`, both without spaces, and the `words` of them all.
  */
 export function listSearchTerms(target) {
-  const terms = { numbers: new Set(), names: new Set(), words: new Set() }
+  const terms = { numbers: [], names: [], aliases: [], words: [] }
 
-  for (const label of [target.name, ...target.otherNames, ...target.designations]) {
+  for (const label of new Set([target.name, ...target.otherNames, ...target.designations])) {
     const words = splitIntoSearchWords(label)
+    const isDesignation = target.designations.includes(label)
     const [letter, abbreviation] = label.split(' ')
-    const constellation = target.designations.includes(label) && getConstellation(abbreviation)
+    const constellation = isDesignation && getConstellation(abbreviation)
 
     if (constellation) {
-      // α¹ Cen is also typed as α Cen, and either of them with Centauri.
-      for (const start of [letter, letter.replace(SUPERSCRIPT_DIGITS, '')]) {
-        for (const end of [abbreviation, constellation.genitive, constellation.name]) {
-          terms.names.add(splitIntoWords(`${start} ${end}`).join(''))
-        }
-      }
-      terms.words.add(words[0])
-    } else if (words.length === 1 && /^[a-z]+\d/.test(words[0])) {
-      terms.numbers.add(words[0])
-      if (/^M\d/.test(label)) terms.words.add('messier')
-      if (/^C\d/.test(label)) terms.words.add('caldwell')
+      terms.aliases.push(...listStarAliases(letter, constellation))
+      terms.words.push(splitIntoWords(letter)[0])
+    } else if (isDesignation) {
+      terms.numbers.push(words.join(''))
+      if (/^M\d/.test(label)) terms.words.push('messier')
+      if (/^C\d/.test(label)) terms.words.push('caldwell')
     } else {
-      terms.names.add(words.join(''))
-      for (const word of splitIntoWords(label)) terms.words.add(word)
+      terms[label === target.name ? 'names' : 'aliases'].push(words.join(''))
+      terms.words.push(...words, ...splitIntoWords(label))
     }
   }
   return terms

@@ -1,32 +1,50 @@
+import { RADIANS_PER_DEGREE } from './angles'
 import { createSearchIndex } from './searchIndex'
 import { getTargetVector } from './targetPosition'
-import { isSolarSystemBody } from './targetTypes'
-import { convertRaDecToVector, getSeparationDeg, convertVectorToRaDec } from './vectors'
+import { convertColumnsToVectors } from './vectorColumns'
+import { getSeparationDeg } from './vectors'
 
-/**
- * Prepares `targets` for searching and ranking. `vectors` holds each one's J2000 direction without
- * proper motion, or null for a solar-system body. `indexesByCategory` lists the targets of each
- * type and constellation.
- */
+// Covers the proper motion that a collection's vectors lack: a century of the fastest star's.
+const PROPER_MOTION_MARGIN_DEG = 0.3
+
+/** Prepares `targets` for look-up, search and ranking. */
 export function createTargetCollection(targets, searchIndex = createSearchIndex(targets)) {
-  const targetsById = new Map()
-  const indexesByCategory = new Map()
-
-  function addToCategory(category, index) {
-    const indexes = indexesByCategory.get(category)
-    if (indexes) indexes.push(index)
-    else indexesByCategory.set(category, [index])
-  }
-
-  targets.forEach((target, index) => {
-    targetsById.set(target.id, target)
-    addToCategory(target.type, index)
-    addToCategory(target.constellation, index)
+  const vectors = convertColumnsToVectors({
+    raDeg: targets.map((target) => target.raDeg),
+    decDeg: targets.map((target) => target.decDeg),
   })
-  const vectors = targets.map((target) =>
-    isSolarSystemBody(target) ? null : convertRaDecToVector(target)
-  )
-  return { targets, vectors, targetsById, indexesByCategory, searchIndex }
+  // Filled on demand: few ids are ever asked for, and indexing all would slow the load.
+  const targetsById = new Map()
+
+  return {
+    targets,
+    searchIndex,
+
+    /** Returns the target with this id, or undefined. */
+    findById(id) {
+      if (!targetsById.has(id))
+        targetsById.set(
+          id,
+          targets.find((target) => target.id === id)
+        )
+      return targetsById.get(id)
+    },
+
+    /**
+     * Returns the cosine of the angle between the target at `index` and a J2000 `direction`,
+     * without proper motion. Fast enough to call for every target.
+     */
+    getCosine(index, direction, frame) {
+      const isMoving = targets[index].raDeg === null
+      const source = isMoving ? getTargetVector(targets[index], frame) : vectors
+      const offset = isMoving ? 0 : 3 * index
+      return (
+        source[offset] * direction[0] +
+        source[offset + 1] * direction[1] +
+        source[offset + 2] * direction[2]
+      )
+    },
+  }
 }
 
 /**
@@ -34,14 +52,9 @@ export function createTargetCollection(targets, searchIndex = createSearchIndex(
  * interest, because other catalogs place a showpiece's center a little differently from this one.
  */
 export function findNearestTarget(collections, vector, radiusDeg, frame) {
-  const { decDeg } = convertVectorToRaDec(vector)
-  // The margin covers the proper motion that stored declinations lack.
-  const maxDecDifferenceDeg = radiusDeg + 1
-  const candidates = collections.flatMap(({ targets }) =>
-    targets.filter(
-      (target) =>
-        isSolarSystemBody(target) || Math.abs(target.decDeg - decDeg) <= maxDecDifferenceDeg
-    )
+  const minCosine = Math.cos((radiusDeg + PROPER_MOTION_MARGIN_DEG) * RADIANS_PER_DEGREE)
+  const candidates = collections.flatMap(({ targets, getCosine }) =>
+    targets.filter((_, index) => getCosine(index, vector, frame) >= minCosine)
   )
 
   let nearest = { target: null, cost: Infinity }

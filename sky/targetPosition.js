@@ -1,6 +1,7 @@
 import { GeoVector, Illumination, ObserverVector } from 'astronomy-engine'
 import { vec3 } from 'gl-matrix'
-import { MS_PER_DAY } from '../utils/units'
+import { getYearsSinceJ2000 } from '../utils/julianDate'
+import { applyAberration } from './aberration'
 import { RADIANS_PER_DEGREE, wrapDegrees360 } from './angles'
 import { getCometMagnitude, getCometPositionAu } from './comet'
 import { convertJ2000ToHorizontal, convertSiteToObserver } from './observerFrame'
@@ -12,8 +13,6 @@ import {
   getSeparationDeg,
 } from './vectors'
 
-const J2000_TIME_MS = Date.UTC(2000, 0, 1, 12)
-const MS_PER_JULIAN_YEAR = 365.25 * MS_PER_DAY
 const MAS_PER_DEGREE = 3.6e6
 
 function convertToArray({ x, y, z }) {
@@ -42,7 +41,7 @@ export function getTargetRaDec(target, site, timeMs) {
   const { raDeg, decDeg, properMotion } = target
   if (!properMotion) return { raDeg, decDeg }
 
-  const years = (timeMs - J2000_TIME_MS) / MS_PER_JULIAN_YEAR
+  const years = getYearsSinceJ2000(timeMs)
   const eastDeg = (properMotion.eastMasPerYear * years) / MAS_PER_DEGREE
   return {
     raDeg: wrapDegrees360(raDeg + eastDeg / Math.cos(decDeg * RADIANS_PER_DEGREE)),
@@ -60,9 +59,18 @@ export function getTargetAltAz(target, frame) {
   return convertVectorToAltAz(convertJ2000ToHorizontal(getTargetVector(target, frame), frame))
 }
 
+/**
+ * Returns the J2000 vector with aberration, as almanacs use it to time events. It shifts the transit
+ * of Polaris by up to two minutes. The Moon shares the Earth's motion, so it needs none.
+ */
+export function getTargetAberratedVector(target, frame) {
+  const vector = getTargetVector(target, frame)
+  return target.type === 'moon' ? vector : applyAberration(vector, frame.timeMs)
+}
+
 /** Returns the altitude without refraction, by which almanacs define events. */
 export function getTargetAirlessAltitudeDeg(target, frame) {
-  return 90 - getSeparationDeg(getTargetVector(target, frame), frame.zenith)
+  return 90 - getSeparationDeg(getTargetAberratedVector(target, frame), frame.zenith)
 }
 
 /** Returns the visual magnitude, or null when it is unknown. */

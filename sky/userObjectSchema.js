@@ -1,8 +1,7 @@
 import { z } from 'zod'
-import { ORBIT_RANGES, orbitSchema } from '../utils/orbitSchema'
+import { orbitSchema } from '../utils/orbitSchema'
 import { createTarget } from './targetTypes'
 
-export { ORBIT_RANGES }
 export const MAX_USER_OBJECT_NAME_LENGTH = 60
 // Someone who adds a comet wants to see it, so it ranks with the fine objects in Best Tonight.
 const USER_OBJECT_INTEREST = 4

@@ -27,6 +27,6 @@ export function convertVectorToAltAz(vector) {
 
 /** Returns the angle between two directions. Unlike acos, atan2 stays precise near 0° and 180°. */
 export function getSeparationDeg(first, second) {
-  const sine = vec3.length(vec3.cross([], first, second))
+  const sine = vec3.length(vec3.cross([0, 0, 0], first, second))
   return Math.atan2(sine, vec3.dot(first, second)) * DEGREES_PER_RADIAN
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { parseDecimal, parseInteger } from './parseNumber'
 
+// Bounds the work that pasted text can cause in a parser.
+const MAX_TEXT_LENGTH = 400
 // Other ways of typing a unit that a form shows as a symbol.
 const UNIT_SPELLINGS = [
   ['′', "'", '’', 'arcmin'],
@@ -14,7 +16,11 @@ const UNIT_SPELLINGS = [
  * `{ value }` or `{ error, ...interpolation values }`. With `isOptional`, blank text gives null.
  */
 export function createParsedField(t, parseText, { isOptional = false } = {}) {
-  return z.string().transform((text, context) => {
+  const textSchema = z
+    .string()
+    .max(MAX_TEXT_LENGTH, t('forms.tooLong', { maxLength: MAX_TEXT_LENGTH }))
+
+  return textSchema.transform((text, context) => {
     if (isOptional && text.trim() === '') return null
     const { value, error, ...messageValues } = parseText(text)
     if (!error) return value

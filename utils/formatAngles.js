@@ -61,9 +61,9 @@ function roundForDisplay(value) {
   return Number(value.toFixed(value < 10 ? 1 : 0))
 }
 
-/** Formats an apparent size in the unit that observers use for it: `3.2°`, `17′` or `42″`. */
-export function formatAngularSize(sizeArcmin) {
-  if (sizeArcmin >= 120) return `${roundForDisplay(sizeArcmin / 60)}°`
-  if (sizeArcmin >= 1) return `${roundForDisplay(sizeArcmin)}′`
+/** Formats an apparent size as `3.2°`, `17′` or `42″`. `unitReferenceArcmin` picks the unit. */
+export function formatAngularSize(sizeArcmin, unitReferenceArcmin = sizeArcmin) {
+  if (unitReferenceArcmin >= 120) return `${roundForDisplay(sizeArcmin / 60)}°`
+  if (unitReferenceArcmin >= 1) return `${roundForDisplay(sizeArcmin)}′`
   return `${roundForDisplay(sizeArcmin * 60)}″`
 }

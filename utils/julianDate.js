@@ -4,6 +4,8 @@ import { MS_PER_DAY } from './units'
 // Orbital elements give their dates in Terrestrial Time (TT), as does every Julian date here.
 
 const UNIX_EPOCH_JULIAN_DATE = 2440587.5
+const J2000_JULIAN_DATE = 2451545
+const DAYS_PER_JULIAN_YEAR = 365.25
 // Constant since the leap second of 2016.
 const TT_MINUS_UTC_MS = 69184
 const YEAR_RANGE = { min: 1800, max: 2200 }
@@ -19,6 +21,10 @@ export function convertTimeMsToJulianDate(timeMs) {
 
 export function convertJulianDateToTimeMs(julianDate) {
   return (julianDate - UNIX_EPOCH_JULIAN_DATE) * MS_PER_DAY - TT_MINUS_UTC_MS
+}
+
+export function getYearsSinceJ2000(timeMs) {
+  return (convertTimeMsToJulianDate(timeMs) - J2000_JULIAN_DATE) / DAYS_PER_JULIAN_YEAR
 }
 
 /** Converts a date (`month` from 1, fractional `day`). Returns null when it does not exist. */

@@ -3,7 +3,7 @@ import { orbitSchema } from './orbitSchema'
 import { normalizeSign } from './parseNumber'
 import { splitIntoWords } from './searchText'
 
-const DECIMAL = String.raw`(-?\d+\.\d+)`
+const DECIMAL = String.raw`(-?\d+\.\d*)`
 // The format has fixed columns, but matching the fields in order also reads a pasted line whose
 // spacing was lost. The packed designation before the year is skipped.
 const LINE_PATTERN = new RegExp(
@@ -53,25 +53,33 @@ function listExactNames(name) {
   return [name, designation, designation.replace(/^[A-Z]\//, '')]
 }
 
+/** Splits into words, keeping whole the designation parts `12P` and `A3`. */
+function splitCometName(text) {
+  const words = splitIntoWords(text).filter((word) => word !== 'comet')
+  const joined = words
+    .join(' ')
+    .replace(/^(\d{1,3}) ([pdi])\b|\b([a-z]{1,2}) (\d{1,3})\b/g, '$1$2$3$4')
+  return joined === '' ? [] : joined.split(' ')
+}
+
 /**
  * Returns the comets that `query` names. A whole designation wins alone, so `73P` does not give
- * its fragments. Otherwise each word must begin a word of the name, and each number must equal one.
+ * its fragments. Otherwise each word must begin a word of the name, or with a digit in it equal one.
  */
 export function findCometsByName(comets, query) {
-  const queryWords = splitIntoWords(query).filter((word) => word !== 'comet')
+  const queryWords = splitCometName(query)
   if (queryWords.length === 0) return []
 
   const joinedQuery = queryWords.join('')
   const exactMatches = comets.filter(({ name }) =>
     listExactNames(name).some((exactName) => splitIntoWords(exactName).join('') === joinedQuery)
   )
-  // "2P" names one comet. It must not fall back to "P/2010 A2", which has the same two words.
-  if (exactMatches.length > 0 || /^\d{1,3}[pdi]$/.test(joinedQuery)) return exactMatches
+  if (exactMatches.length > 0) return exactMatches
 
   return comets.filter(({ name }) => {
-    const words = splitIntoWords(name)
+    const words = splitCometName(name)
     return queryWords.every((queryWord) =>
-      /^\d/.test(queryWord)
+      /\d/.test(queryWord)
         ? words.includes(queryWord)
         : words.some((word) => word.startsWith(queryWord))
     )

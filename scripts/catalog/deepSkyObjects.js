@@ -13,7 +13,7 @@ const WORTHWHILE_MAGNITUDES = {
 // M40 is the only Messier object that is a double star.
 const M40_FIELDS = {
   type: 'doubleStar',
-  extraFields: { separationArcsec: 53, companionMagnitude: 10.1 },
+  sparseFields: { separationArcsec: 53, companionMagnitude: 10.1 },
 }
 
 function getCatalogRank(designation) {

@@ -12,22 +12,23 @@ function listLetterDesignations({ bayer, flam, var: variable, c: abbreviation },
   // Some stars lie outside the constellation that they were named for.
   const constellation = getConstellation(abbreviation) ?? findConstellation(position)
   const letter = bayer?.replace(/\d/, (digit) => SUPERSCRIPT_DIGITS[digit])
-  const variableName =
-    !letter && /^([A-Z]{1,2}|V\d+)$/.test(variable) && variable.replace(/^V0/, 'V')
+  const variableName = !letter && /^[A-Z]{1,2}$/.test(variable) && variable
+  // A Greek letter or a number is better known than a Latin letter, so it comes first.
   return [letter, flam, variableName]
     .filter(Boolean)
     .map((prefix) => `${prefix} ${constellation.abbreviation}`)
     .sort((first, second) => /^[a-z]/i.test(first) - /^[a-z]/i.test(second))
 }
 
-/** Returns every Hipparcos star that d3-celestial has an entry of names for, brightest first. */
+/** Returns the Hipparcos stars that d3-celestial or stars.csv labels, brightest first. */
 function readStars() {
   const labelsByHip = readCelestialData('starnames.json')
+  const correctedStars = new Set(readTable('stars.csv').map(({ star }) => star))
   return readCelestialData('stars.14.json')
-    .features.filter(({ id }) => id in labelsByHip)
+    .features.filter(({ id }) => id in labelsByHip || correctedStars.has(`HIP ${id}`))
     .sort((first, second) => first.properties.mag - second.properties.mag)
     .map(({ id: hip, properties, geometry }) => {
-      const labels = labelsByHip[hip]
+      const labels = labelsByHip[hip] ?? { name: '' }
       const name = labels.name.replace(/\s/g, ' ')
       const position = createPosition(geometry.coordinates)
       return {
@@ -60,14 +61,14 @@ function applyTable(stars, fileName, applyRow) {
 function applyNameCorrection(star, { interest, names, designations }) {
   if (interest) star.interest = Number(interest)
   if (names) star.names = names.split('|')
-  if (designations) star.letterDesignations = designations.split('|')
+  if (designations) star.letterDesignations = designations === '-' ? [] : designations.split('|')
 }
 
 function applyDoubleStar(star, row) {
   star.type = 'doubleStar'
   star.magnitude = Number(row.magnitude)
   star.interest = Number(row.interest)
-  star.extraFields = {
+  star.sparseFields = {
     separationArcsec: Number(row.separationArcsec),
     companionMagnitude: Number(row.companionMagnitude),
   }
@@ -78,12 +79,13 @@ function applyProperMotion(star, row) {
     eastMasPerYear: Number(row.eastMasPerYear),
     northMasPerYear: Number(row.northMasPerYear),
   }
-  star.extraFields = { ...star.extraFields, properMotion }
+  star.sparseFields = { ...star.sparseFields, properMotion }
 }
 
 function isCompanion(primary, star) {
   const radiusDeg =
-    Math.max(MIN_COMPANION_RADIUS_ARCSEC, 1.1 * (primary.extraFields?.separationArcsec ?? 0)) / 3600
+    Math.max(MIN_COMPANION_RADIUS_ARCSEC, 1.1 * (primary.sparseFields?.separationArcsec ?? 0)) /
+    3600
   return (
     Math.abs(primary.decDeg - star.decDeg) < radiusDeg &&
     getSeparationDeg(convertRaDecToVector(primary), convertRaDecToVector(star)) < radiusDeg
@@ -106,7 +108,7 @@ function mergeCompanions(stars) {
   return primaries
 }
 
-/** Returns the stars with a proper name, a Bayer letter or a Flamsteed number, and the doubles. */
+/** Returns the stars with a proper name or a Bayer, Flamsteed or lettered variable designation. */
 export function buildStarObjects() {
   const stars = readStars()
   applyTable(stars, 'stars.csv', applyNameCorrection)
