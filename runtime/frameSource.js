@@ -1,11 +1,14 @@
 import { getExposureAdvice } from '../camera/exposureAdvice'
 import { planExposure } from '../camera/exposurePlan'
 import { createFramePacer } from '../camera/framePacing'
+import { withTimeout } from '../utils/withTimeout'
 import { createCameraSupervisor } from './cameraSupervisor'
 import { createFocusControl } from './focusControl'
 
 const NO_MANUAL_CONTROL = { hasManualControl: false, hasManualFocus: false }
 const AUTO_PLAN = { stackCount: 1 }
+// The app's start waits for the camera's capabilities.
+const CAPABILITIES_TIMEOUT_MS = 3000
 // Wind can stop and start the tube many times a second, and each restart discards an exposure.
 const MAX_RESTARTS_PER_FRAME = 3
 
@@ -14,7 +17,7 @@ const MAX_RESTARTS_PER_FRAME = 3
  * app's state allow. Chooses the adapter, exposure, focus and pace, and publishes `stores.camera`.
  */
 export async function createFrameSource({ services, stores }) {
-  const { camera, lifecycle } = services
+  const { camera, clock, lifecycle } = services
   const pacer = createFramePacer()
   const focus = createFocusControl(stores)
   const plansByFrame = new WeakMap()
@@ -39,13 +42,13 @@ export async function createFrameSource({ services, stores }) {
   }
 
   function getPlan(adapterName) {
-    currentPlan =
-      adapterName === 'auto'
-        ? AUTO_PLAN
-        : {
-            ...planExposure(getPreset(), capabilities),
-            focusPosition: focus.getPosition(capabilities),
-          }
+    if (adapterName === 'auto') {
+      focus.clearSweep()
+      currentPlan = AUTO_PLAN
+    } else {
+      const focusPosition = focus.getPosition(capabilities)
+      currentPlan = { ...planExposure(getPreset(), capabilities), focusPosition }
+    }
     return currentPlan
   }
 
@@ -55,13 +58,18 @@ export async function createFrameSource({ services, stores }) {
     const { stackCount } = plan
     const exposureMs = stackCount === 1 ? frame.exposureMs : plan.exposureMs
     stores.camera.setState({ exposure: { exposureMs, iso: frame.iso, stackCount } })
-    frameListener(frame)
+    frameListener?.(frame)
   }
 
   function clearMeasurements() {
     pacer.reset()
     focus.clearSweep()
     stores.camera.setState({ exposure: null, exposureAdvice: null })
+  }
+
+  function publishBackgroundSupport() {
+    const { hasFallenBack } = stores.camera.getState()
+    stores.camera.setState({ canRunInBackground: getPreset() !== 'auto' && !hasFallenBack })
   }
 
   function updateAdapter() {
@@ -77,12 +85,18 @@ export async function createFrameSource({ services, stores }) {
     }
     const adapterName = isManual ? 'manual' : 'auto'
     supervisor.setPreferredAdapter(shouldRun ? adapterName : null)
-    stores.camera.setState({ canRunInBackground: isManual })
+    publishBackgroundSupport()
+  }
+
+  async function readCapabilities() {
+    if (!camera.manual) return NO_MANUAL_CONTROL
+    const request = withTimeout(camera.manual.getCapabilities(), CAPABILITIES_TIMEOUT_MS, clock)
+    return request.catch(() => capabilities)
   }
 
   async function applyPermission(permission) {
     // Android withholds the lens's properties until the permission is granted.
-    capabilities = (await camera.manual?.getCapabilities().catch(() => null)) ?? capabilities
+    capabilities = await readCapabilities()
     const { hasManualControl, hasManualFocus } = capabilities
     stores.camera.setState({ permission, hasManualControl, hasManualFocus })
     updateAdapter()
@@ -121,6 +135,9 @@ export async function createFrameSource({ services, stores }) {
   }
 
   lifecycle.subscribe((isForeground) => (isForeground ? refreshPermission() : updateAdapter()))
+  stores.camera.subscribe((state, previous) => {
+    if (state.hasFallenBack !== previous.hasFallenBack) publishBackgroundSupport()
+  })
   stores.settings.subscribe((settings, previous) => {
     if (settings.exposurePreset === previous.exposurePreset) return
     clearMeasurements()

@@ -9,7 +9,7 @@ export default {
     city: 'For street light, twilight or a bright Moon.',
     auto: 'The phone decides. Align again after switching to or from Auto.',
   },
-  noManualControl: 'This phone sets exposure and focus by itself.',
+  noManualControl: 'Manual exposure is not available on this phone, so it runs on Auto.',
   usePreset: 'Use {{preset}}',
   focus: 'Focus',
   focusStatus: {

@@ -56,7 +56,8 @@ describe.each([
     Object.assign(phone, posture, { sensorImage: await loadImage() })
     const frame = await startAndCapture(camera[adapterName])
 
-    const result = createSolver(starIndex).solveFrame(frame, { fovDeg: frame.fovDeg })
+    // The fakes report one field of view for every scene, so the solver gets none.
+    const result = createSolver(starIndex).solveFrame(frame, { timeLimitMs: Infinity })
     expect(result).toMatchObject({ solved: true, mirrored: false })
     const errorDeg = getSeparationDeg(convertRaDecToVector(result), convertRaDecToVector(truth))
     expect(errorDeg).toBeLessThan(0.1)
