@@ -1,12 +1,9 @@
 export const DEVICE_NAME = 'Skytiller'
 
-export const DEGREES_PER_HOUR = 15
-
 /** The text that clients receive for each reason to refuse a slew or a sync. */
 export const REFUSAL_MESSAGES = {
   invalidCoordinates: 'The coordinates are missing or out of range',
   noLocation: 'Skytiller has no location yet',
-  noTelescope: 'Skytiller has no active telescope',
   belowHorizon: 'The target is below the horizon',
   nearSun: 'The target is too close to the Sun',
   noFreshSolve: 'Sync needs a fresh solve with the telescope held still',

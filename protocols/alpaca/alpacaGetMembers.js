@@ -1,4 +1,5 @@
-import { DEGREES_PER_HOUR, DEVICE_NAME } from '../device'
+import { DEGREES_PER_HOUR } from '../../utils/units'
+import { DEVICE_NAME } from '../device'
 import { requireInRange, requireSet, throwNotImplemented } from './alpacaErrors'
 
 const ALIGNMENT_MODES = { altaz: 0, eq: 1 }

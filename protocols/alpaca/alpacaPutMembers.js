@@ -1,4 +1,5 @@
-import { DEGREES_PER_HOUR, REFUSAL_MESSAGES } from '../device'
+import { DEGREES_PER_HOUR } from '../../utils/units'
+import { REFUSAL_MESSAGES } from '../device'
 import {
   AlpacaError,
   ERROR_NUMBERS,

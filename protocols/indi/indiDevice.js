@@ -1,4 +1,5 @@
-import { DEGREES_PER_HOUR, DEVICE_NAME, REFUSAL_MESSAGES } from '../device'
+import { DEGREES_PER_HOUR } from '../../utils/units'
+import { DEVICE_NAME, REFUSAL_MESSAGES } from '../device'
 import { parseIndiNumber } from './indiNumbers'
 
 const TELESCOPE_INTERFACE_BIT = '1'

@@ -1,5 +1,5 @@
 import { splitSexagesimal } from '../../utils/formatAngles'
-import { DEGREES_PER_HOUR } from '../device'
+import { DEGREES_PER_HOUR } from '../../utils/units'
 
 // Minutes are either decimal (low precision) or followed by seconds. 0xDF is Meade's degree mark.
 const RA_PATTERN = /^ *(\d{1,2}):([0-5]\d(?:\.\d+)?)(?::([0-5]\d(?:\.\d+)?))?$/
