@@ -1,0 +1,112 @@
+import { shallow } from 'zustand/vanilla/shallow'
+import { formatAngle } from '../utils/formatAngles'
+
+// Android drops notification updates that come much faster than this.
+const STATUS_INTERVAL_MS = 1000
+
+/**
+ * "Keep solving in background": holds the solve loop under Android's foreground service, and keeps
+ * its notification up to date. It publishes `stores.connections.background`.
+ */
+export function createBackgroundSolving(runtime) {
+  const { services, stores, premium, frameSource, solveLoop, pointing, guide } = runtime
+  const { background, clock, lifecycle } = services
+  let releaseSolveLoop = null
+  let shownStatus = null
+  let timerId
+  let lastOperation = Promise.resolve()
+
+  // Service calls run one at a time: an update that overtook a stop would restart the service.
+  function enqueue(operation) {
+    lastOperation = lastOperation.then(operation).catch(() => stopService('failed'))
+    return lastOperation
+  }
+
+  function getStatus() {
+    const readout = stores.guide.getState().session && guide.getReadout()
+    if (!readout?.target) {
+      const state = pointing.getPointing()?.isFresh ? 'solved' : 'searching'
+      return { state, targetName: null, distance: null }
+    }
+    const { state, target, separationDeg } = readout
+    const { angleUnit } = stores.settings.getState()
+    const distance = separationDeg === null ? null : formatAngle(separationDeg, angleUnit)
+    return { state, targetName: target.name, distance }
+  }
+
+  function findCameraProblem() {
+    const { permission, hasManualControl, canRunInBackground } = stores.camera.getState()
+    if (permission !== 'granted') return 'noCameraPermission'
+    if (canRunInBackground) return null
+    return hasManualControl ? 'autoExposure' : 'unsupportedCamera'
+  }
+
+  function scheduleUpdate() {
+    timerId = clock.setTimeout(() => enqueue(updateNotification), STATUS_INTERVAL_MS)
+  }
+
+  async function updateNotification() {
+    if (!releaseSolveLoop) return
+    scheduleUpdate()
+    const status = getStatus()
+    if (shallow(status, shownStatus)) return
+    shownStatus = status
+    await background.update(status)
+  }
+
+  async function startService() {
+    const hasPermission = await background.hasPermission()
+    // Android kills an app that starts a camera service while hidden or without the permission.
+    const canStart = background.isSupported() && premium.canUse('background')
+    if (releaseSolveLoop || !canStart || !lifecycle.isForeground()) return
+    const error = findCameraProblem() ?? (hasPermission ? null : 'noNotificationPermission')
+
+    if (!error) {
+      releaseSolveLoop = solveLoop.acquire()
+      shownStatus = getStatus()
+      await background.start(shownStatus)
+      frameSource.setBackgroundAllowed(true)
+      scheduleUpdate()
+    }
+    stores.connections.setState({ background: { isOn: !error, error } })
+  }
+
+  async function stopService(error = null) {
+    stores.connections.setState({ background: { isOn: false, error } })
+    if (!releaseSolveLoop) return
+    clock.clearTimeout(timerId)
+    frameSource.setBackgroundAllowed(false)
+    releaseSolveLoop()
+    releaseSolveLoop = null
+    // A service that fails to stop has already lost its camera, and ends with the process.
+    await background.stop().catch(() => {})
+  }
+
+  function setEnabled(isEnabled) {
+    return enqueue(() => (isEnabled ? startService() : stopService()))
+  }
+
+  background.subscribe(() => setEnabled(false))
+  stores.entitlement.subscribe(() => {
+    if (!premium.canUse('background')) setEnabled(false)
+  })
+  stores.camera.subscribe(() => {
+    const problem = releaseSolveLoop && findCameraProblem()
+    if (problem) enqueue(() => stopService(problem))
+  })
+  // The user may be returning from the permission prompt or from the system settings.
+  lifecycle.subscribe((isForeground) => {
+    const { error } = stores.connections.getState().background
+    if (isForeground && error === 'noNotificationPermission') setEnabled(true)
+  })
+
+  return {
+    setEnabled,
+
+    /** Asks for the notification permission. After two refusals only system settings grant it. */
+    async allowNotifications() {
+      if (await background.requestPermission()) await setEnabled(true)
+      else await services.system.openSettings()
+    },
+  }
+}

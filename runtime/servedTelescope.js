@@ -1,0 +1,102 @@
+import { convertJ2000ToHorizontal, createObserverFrame } from '../sky/observerFrame'
+import { createPositionTargetId } from '../sky/positionTarget'
+import { convertJ2000ToOfDate, convertOfDateToJ2000 } from '../sky/precession'
+import { convertRaDecToVector, convertVectorToAltAz, convertVectorToRaDec } from '../sky/vectors'
+import { selectActiveTelescope } from '../stores/telescopesStore'
+
+// Covers low-precision LX200 coordinates, yet stays inside the narrowest eyepiece field.
+const TARGET_MATCH_RADIUS_DEG = 2 / 60
+// Some clients disconnect unless every position read succeeds, even with no location saved.
+const FALLBACK_SITE = { latitude: 0, longitude: 0 }
+
+/**
+ * The one telescope that LX200, Alpaca and INDI expose. Coordinates are `{ raDeg, decDeg }` in an
+ * `epoch` of `jnow` (the default) or `j2000`. `slewTo` and `syncTo` return null, or a key of
+ * `REFUSAL_MESSAGES`.
+ */
+export function createServedTelescope(runtime) {
+  const { services, stores, observer, targets, pointing, guide, aligner } = runtime
+  let slewTargetId = null
+  let lastVector = null
+
+  // The aligned axis of the tube as a J2000 vector, or the visible pole before the first solve.
+  function getVector() {
+    lastVector = pointing.getPointing()?.vector ?? lastVector
+    if (lastVector) return lastVector
+    return convertToJ2000({ raDeg: 0, decDeg: observer.getSite()?.latitude < 0 ? -90 : 90 })
+  }
+
+  function getFrame() {
+    return observer.getObserverFrame() ?? createObserverFrame(FALLBACK_SITE, observer.getTimeMs())
+  }
+
+  function convertToJ2000(coordinates, epoch) {
+    const vector = convertRaDecToVector(coordinates)
+    return epoch === 'j2000' ? vector : convertOfDateToJ2000(vector, observer.getTimeMs())
+  }
+
+  function getPosition(epoch) {
+    const vector = getVector()
+    if (!lastVector) return { raDeg: 0, decDeg: Math.sign(vector[2]) * 90 }
+    return convertVectorToRaDec(
+      epoch === 'j2000' ? vector : convertJ2000ToOfDate(vector, observer.getTimeMs())
+    )
+  }
+
+  function identifyTarget(vector) {
+    return (
+      targets.findTargetAt(vector, TARGET_MATCH_RADIUS_DEG, getFrame()) ??
+      targets.findTarget(createPositionTargetId(convertVectorToRaDec(vector)))
+    )
+  }
+
+  function endFinishedSlew({ session }) {
+    if (session?.targetId !== slewTargetId || session.state === 'centered') slewTargetId = null
+  }
+
+  function slewTo(coordinates, epoch) {
+    const target = identifyTarget(convertToJ2000(coordinates, epoch))
+    const refusal = guide.startGuiding(target.id)
+    if (!refusal) {
+      slewTargetId = target.id
+      endFinishedSlew(stores.guide.getState())
+    }
+    stores.connections.setState({ lastRequest: { kind: 'slew', targetName: target.name, refusal } })
+    return refusal
+  }
+
+  function syncTo(coordinates, epoch) {
+    const vector = convertToJ2000(coordinates, epoch)
+    const refusal = aligner.syncToVector(vector)
+    const alignmentId = refusal ? null : stores.align.getState().undoableAlignmentId
+    const targetName = identifyTarget(vector).name
+    stores.connections.setState({ lastRequest: { kind: 'sync', targetName, refusal, alignmentId } })
+    return refusal
+  }
+
+  stores.guide.subscribe(endFinishedSlew)
+
+  return {
+    version: services.system.getAppVersion() ?? '0.0',
+    getSite: observer.getSite,
+    getTimeMs: observer.getTimeMs,
+    getProfile: () => selectActiveTelescope(stores.telescopes.getState()),
+    getPosition,
+    getAltAz: () => convertVectorToAltAz(convertJ2000ToHorizontal(getVector(), getFrame())),
+    getSiderealTimeDeg: () => getFrame().siderealTimeDeg,
+    slewTo,
+    syncTo,
+    isSlewing: () => slewTargetId !== null,
+
+    // The guide target stays, because Stellarium sends an abort before every slew and sync.
+    abortSlew() {
+      slewTargetId = null
+    },
+
+    getUniqueId() {
+      const { uniqueId, updateFields } = stores.serverSettings.getState()
+      if (!uniqueId) updateFields({ uniqueId: services.system.createUuid() })
+      return stores.serverSettings.getState().uniqueId
+    },
+  }
+}
