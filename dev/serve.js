@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import getPort from 'get-port'
 import { fetchBundle } from './fetchBundle'
+import { startRelayServer } from './relay/relayServer'
 
 const DEFAULT_PORT = 8081
 const POLL_INTERVAL_MS = 200
@@ -48,6 +49,7 @@ async function serveApp() {
     options: { port: { type: 'string' }, production: { type: 'boolean' } },
   })
   const port = await choosePort(options.port)
+  process.env.RELAY_PORT = (await startRelayServer(port)).port
   const modeArguments = options.production ? ['--no-dev'] : []
   startExpo(['--localhost', '--port', String(port), ...modeArguments])
   await buildBundle(`http://127.0.0.1:${port}`)

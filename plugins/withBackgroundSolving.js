@@ -8,7 +8,8 @@ const {
 } = require('expo/config-plugins')
 
 const SERVICE_NAME = 'app.notifee.core.ForegroundService'
-const ICON_FILE_NAME = 'ic_background_solving.xml'
+const ICON_SOURCE_PATH = path.join(__dirname, '../assets/images/notification-icon.png')
+const ICON_RESOURCE_PATH = 'app/src/main/res/drawable-xxxhdpi/notification_icon.png'
 const PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_CAMERA',
@@ -41,8 +42,7 @@ function withNotificationIcon(config) {
     'android',
     async (modConfig) => {
       const { platformProjectRoot } = modConfig.modRequest
-      const drawableDirectory = path.join(platformProjectRoot, 'app/src/main/res/drawable')
-      await fs.cp(path.join(__dirname, ICON_FILE_NAME), path.join(drawableDirectory, ICON_FILE_NAME))
+      await fs.cp(ICON_SOURCE_PATH, path.join(platformProjectRoot, ICON_RESOURCE_PATH))
       return modConfig
     },
   ])

@@ -4,6 +4,7 @@ export const DEVICE_NAME = 'Skytiller'
 export const REFUSAL_MESSAGES = {
   invalidCoordinates: 'The coordinates are missing or out of range',
   noLocation: 'Skytiller has no location yet',
+  noTelescope: 'Skytiller has no active telescope',
   belowHorizon: 'The target is below the horizon',
   nearSun: 'The target is too close to the Sun',
   noFreshSolve: 'Sync needs a fresh solve with the telescope held still',

@@ -9,7 +9,7 @@ const STATUS_INTERVAL_MS = 1000
  * its notification up to date. It publishes `stores.connections.background`.
  */
 export function createBackgroundSolving(runtime) {
-  const { services, stores, premium, frameSource, solveLoop, pointing, guide } = runtime
+  const { services, stores, premium, frameSource, solveLoop, guide } = runtime
   const { background, clock, lifecycle } = services
   let releaseSolveLoop = null
   let shownStatus = null
@@ -23,22 +23,19 @@ export function createBackgroundSolving(runtime) {
   }
 
   function getStatus() {
-    const readout = stores.guide.getState().session && guide.getReadout()
-    if (!readout?.target) {
-      const state = pointing.getPointing()?.isFresh ? 'solved' : 'searching'
-      return { state, targetName: null, distance: null }
-    }
-    const { state, target, separationDeg } = readout
+    const { state, warning, target, pointing, separationDeg } = guide.getReadout()
     const { angleUnit } = stores.settings.getState()
-    const distance = separationDeg === null ? null : formatAngle(separationDeg, angleUnit)
-    return { state, targetName: target.name, distance }
+    return {
+      state: warning ?? state ?? (pointing?.isFresh ? 'solved' : 'searching'),
+      targetName: target?.name ?? null,
+      distance: warning || separationDeg === null ? null : formatAngle(separationDeg, angleUnit),
+    }
   }
 
   function findCameraProblem() {
-    const { permission, hasManualControl, canRunInBackground } = stores.camera.getState()
+    const { permission, canRunInBackground } = stores.camera.getState()
     if (permission !== 'granted') return 'noCameraPermission'
-    if (canRunInBackground) return null
-    return hasManualControl ? 'autoExposure' : 'unsupportedCamera'
+    return canRunInBackground ? null : 'autoExposure'
   }
 
   function scheduleUpdate() {

@@ -57,11 +57,8 @@ export function createServedTelescope(runtime) {
   function slewTo(coordinates, epoch) {
     const target = identifyTarget(convertToJ2000(coordinates, epoch))
     const refusal = guide.startGuiding(target.id)
-    if (!refusal) {
-      slewTargetId = target.id
-      endFinishedSlew(stores.guide.getState())
-    }
-    stores.connections.setState({ lastRequest: { kind: 'slew', targetName: target.name, refusal } })
+    if (!refusal) slewTargetId = target.id
+    stores.connections.setState({ lastRequest: { kind: 'slew', targetName: target.name, refusal, targetId: target.id } })
     return refusal
   }
 

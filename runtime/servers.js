@@ -17,7 +17,7 @@ const PROTOCOL_FACTORIES = {
  * when the app leaves the foreground without background solving, and listen again on its return.
  */
 export function createServers(runtime) {
-  const { services, stores, premium, solveLoop } = runtime
+  const { services, stores, premium, solveLoop, pointing } = runtime
   const { clock, lifecycle } = services
   const telescope = createServedTelescope(runtime)
   const interfaceMonitor = createInterfaceMonitor(runtime)
@@ -57,6 +57,31 @@ export function createServers(runtime) {
     }
   }
 
+  function getPositionStatus(current) {
+    if (!releaseFunctions) return 'off'
+    if (stores.camera.getState().permission !== 'granted') return 'noCamera'
+    if (!telescope.getSite()) return 'noLocation'
+    if (stores.telescopes.getState().alignments.length === 0) return 'notAligned'
+    if (!current) return 'searching'
+    if (current.isFresh) return 'live'
+    return current.isEstimated ? 'estimated' : 'stale'
+  }
+
+  /** Returns the served `position`'s status, the `clients`, and the `lastCommand` or null. */
+  function getActivity() {
+    const current = pointing.getPointing()
+    return {
+      position: { status: getPositionStatus(current), solveAgeMs: current?.solveAgeMs },
+      clients: [...servers].flatMap(([serverName, server]) =>
+        server.listClients().map((address) => ({ serverName, address }))
+      ),
+      lastCommand: lastCommand && {
+        ...lastCommand,
+        ageMs: clock.getMonotonicMs() - lastCommand.monotonicMs,
+      },
+    }
+  }
+
   lifecycle.subscribe(updateServers)
   stores.entitlement.subscribe(updateServers)
   stores.connections.subscribe((state, previous) => {
@@ -66,6 +91,7 @@ export function createServers(runtime) {
   updateServers()
 
   return {
+    getActivity,
     acquireInterfaces: interfaceMonitor.acquire,
 
     /** Resolves once the server listens, has stopped, or has published its error. */
@@ -82,17 +108,5 @@ export function createServers(runtime) {
       const hasError = stores.connections.getState().servers[name].error !== null
       await (hasError ? servers.get(name).turnOff() : servers.get(name).update())
     },
-
-    /** Returns the connected `clients` and the `lastCommand`, or null before the first one. */
-    getActivity: () => ({
-      clients: [...servers].flatMap(([serverName, server]) =>
-        server.listClients().map((address) => ({ serverName, address }))
-      ),
-      lastCommand: lastCommand && {
-        serverName: lastCommand.serverName,
-        text: lastCommand.text,
-        ageMs: clock.getMonotonicMs() - lastCommand.monotonicMs,
-      },
-    }),
   }
 }

@@ -1,5 +1,102 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import ActivityPanel from '../components/connections/ActivityPanel'
+import BackgroundPanel from '../components/connections/BackgroundPanel'
+import ClientSetupPanel from '../components/connections/ClientSetupPanel'
+import EpochField from '../components/connections/EpochField'
+import RequestPanel from '../components/connections/RequestPanel'
+import ServerPanel from '../components/connections/ServerPanel'
+import SharingPanel from '../components/connections/SharingPanel'
+import Notice from '../components/Notice'
 import Page from '../components/Page'
+import PremiumPrompt from '../components/PremiumPrompt'
+import ScrollArea from '../components/ScrollArea'
+import { useBackgroundSolving } from '../hooks/useBackgroundSolving'
+import { useLocalInterfaces } from '../hooks/useLocalInterfaces'
+import { useOpenScreen } from '../hooks/useOpenScreen'
+import { usePremiumFeature } from '../hooks/usePremiumFeature'
+import { useServerActivity } from '../hooks/useServerActivity'
+import { useServers } from '../hooks/useServers'
+import { useViewport } from '../theme/useViewport'
+
+function LockedConnections() {
+  const openScreen = useOpenScreen()
+
+  return (
+    <ScrollArea className='w-full max-w-lg grow justify-center gap-3 self-center p-3'>
+      <PremiumPrompt
+        feature='servers'
+        onOpenPaywall={() => openScreen('Paywall', { feature: 'servers' })}
+      />
+    </ScrollArea>
+  )
+}
+
+function UnlockedConnections() {
+  const { t } = useTranslation()
+  const { isLandscape } = useViewport()
+  const { servers, lx200Epoch, setEnabled, setPort, setLx200Epoch } = useServers()
+  const { position, clients, lastCommand, lastRequest, undoSync } = useServerActivity()
+  const localInterfaces = useLocalInterfaces()
+  const backgroundSolving = useBackgroundSolving()
+  const openScreen = useOpenScreen()
+  // Guide also leads through whatever is still missing: camera, location, telescope, alignment.
+  const openGuide = () => openScreen('Guide')
+
+  const statusPanels = (
+    <>
+      {lastRequest && (
+        <RequestPanel request={lastRequest} onOpenGuide={openGuide} onUndoSync={undoSync} />
+      )}
+      <SharingPanel localInterfaces={localInterfaces} position={position} onFinishSetup={openGuide} />
+    </>
+  )
+  const activityPanel = <ActivityPanel clients={clients} lastCommand={lastCommand} />
+  const helpPanels = (
+    <>
+      <ClientSetupPanel
+        address={localInterfaces?.[0]?.address}
+        servers={servers}
+        lx200Epoch={lx200Epoch}
+        onChangeEnabled={setEnabled}
+        onChangeEpoch={setLx200Epoch}
+      />
+      <Notice severity='info' message={t('connections.privacy')} />
+    </>
+  )
+
+  // The first column exists in both orientations, so that a rotation keeps a half-typed port.
+  return (
+    <View className='w-full max-w-5xl flex-1 flex-row self-center'>
+      <ScrollArea style={{ flex: 1 }}>
+        {!isLandscape && statusPanels}
+        {servers.map((server) => (
+          <ServerPanel
+            key={server.name}
+            server={server}
+            onChangeEnabled={setEnabled}
+            onChangePort={setPort}
+          >
+            {server.name === 'lx200' && <EpochField value={lx200Epoch} onChange={setLx200Epoch} />}
+          </ServerPanel>
+        ))}
+        {!isLandscape && activityPanel}
+        <BackgroundPanel {...backgroundSolving} />
+        {!isLandscape && helpPanels}
+      </ScrollArea>
+
+      {isLandscape && (
+        <ScrollArea style={{ flex: 1 }} className='gap-3 py-3 pr-3'>
+          {statusPanels}
+          {activityPanel}
+          {helpPanels}
+        </ScrollArea>
+      )}
+    </View>
+  )
+}
 
 export default function ConnectionsScreen() {
-  return <Page />
+  const isUnlocked = usePremiumFeature('servers')
+  return <Page>{isUnlocked ? <UnlockedConnections /> : <LockedConnections />}</Page>
 }

@@ -40,7 +40,7 @@ export function createBackground(t) {
         channelId: CHANNEL_ID,
         asForegroundService: true,
         foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CAMERA],
-        smallIcon: 'ic_background_solving',
+        smallIcon: 'notification_icon',
         ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,

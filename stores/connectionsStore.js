@@ -26,7 +26,7 @@ export function createConnectionsStore() {
     servers: Object.fromEntries(SERVER_NAMES.map((name) => [name, { isOn: false, error: null }])),
     // See `selectLocalInterfaces`. Null until they have been listed.
     localInterfaces: null,
-    // The newest slew or sync from a client: `{ kind, targetName, refusal, alignmentId }`.
+    // A client's newest slew or sync: `{ kind, targetName, refusal, targetId or alignmentId }`.
     lastRequest: null,
     // `error` is a reason from `runtime/backgroundSolving.js`, or null.
     background: { isOn: false, error: null },

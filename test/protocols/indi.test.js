@@ -40,10 +40,14 @@ describe('definitions', () => {
     GET_PROPERTIES,
     '<getProperties version="1.7" device="*"/>',
     '<getProperties version="1.7" device="Skytiller"></getProperties>',
-    `<?xml version="1.0" encoding="UTF-8"?>\n${GET_PROPERTIES}`,
   ])('%j defines the five properties, each time', (request) => {
     expect(listVectors(client.send(request))).toEqual(ALL_DEFINITIONS)
     expect(listVectors(client.send(request))).toEqual(ALL_DEFINITIONS)
+  })
+
+  test('the stream may open with an XML declaration', () => {
+    const reply = client.send(`<?xml version="1.0" encoding="UTF-8"?>\n${GET_PROPERTIES}`)
+    expect(listVectors(reply)).toEqual(ALL_DEFINITIONS)
   })
 
   test('the members have the values and order that KStars and Stellarium rely on', () => {
