@@ -14,6 +14,10 @@ module.exports = () => ({
     bundleIdentifier: 'app.skytiller',
     supportsTablet: true,
     requireFullScreen: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Skytiller shares where your telescope points with planetarium apps on this network.',
+    },
   },
   android: {
     package: 'app.skytiller',
@@ -40,6 +44,12 @@ module.exports = () => ({
     ],
   },
   plugins: [
+    './plugins/withBackgroundSolving',
+    // notifee ships its Android core in a local Maven repository, here relative to android/app.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
     [
       'expo-camera',
       {

@@ -3,8 +3,11 @@ import { registerRootComponent } from 'expo'
 import { fetch } from 'expo/fetch'
 import App from './App'
 import AutoCameraHost from './components/AutoCameraHost'
+import i18n from './localization/i18n'
+import networkInterfacesModule from './modules/network-interfaces'
 import storeBillingModule from './modules/store-billing'
 import { createRuntimeLoader } from './runtime/runtimeLoader'
+import { createBackground } from './services/background'
 import { buildConfig } from './services/buildConfig'
 import { camera, cameraViewController } from './services/camera'
 import { clock } from './services/clock'
@@ -17,13 +20,16 @@ import { lifecycle } from './services/lifecycle'
 import { location } from './services/location'
 import { motion } from './services/motion'
 import { network } from './services/network'
+import { createNetworkInterfaces } from './services/networkInterfaces'
 import { skyData } from './services/skyData'
+import { sockets } from './services/sockets'
 import { starIndex } from './services/starIndex'
 import { createStoreBilling } from './services/storeBilling'
 import { system } from './services/system'
 
 // Created outside React: Android remounts the root while background solving keeps running.
 const loadRuntime = createRuntimeLoader({
+  background: createBackground(i18n.t),
   billing: { store: createStoreBilling(storeBillingModule, buildConfig) },
   camera,
   clock,
@@ -36,7 +42,9 @@ const loadRuntime = createRuntimeLoader({
   location,
   motion,
   network,
+  networkInterfaces: createNetworkInterfaces(networkInterfacesModule),
   skyData,
+  sockets,
   starIndex,
   storage: AsyncStorage,
   system,

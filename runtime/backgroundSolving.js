@@ -8,8 +8,8 @@ const STATUS_INTERVAL_MS = 1000
  * "Keep solving in background": holds the solve loop under Android's foreground service, and keeps
  * its notification up to date. It publishes `stores.connections.background`.
  */
-export function createBackgroundSolving(runtime) {
-  const { services, stores, premium, frameSource, solveLoop, guide } = runtime
+export function createBackgroundSolving(dependencies) {
+  const { services, stores, premium, frameSource, solveLoop, guide } = dependencies
   const { background, clock, lifecycle } = services
   let releaseSolveLoop = null
   let shownStatus = null
@@ -28,7 +28,7 @@ export function createBackgroundSolving(runtime) {
     return {
       state: warning ?? state ?? (pointing?.isFresh ? 'solved' : 'searching'),
       targetName: target?.name ?? null,
-      distance: warning || separationDeg === null ? null : formatAngle(separationDeg, angleUnit),
+      distance: separationDeg === null ? null : formatAngle(separationDeg, angleUnit),
     }
   }
 

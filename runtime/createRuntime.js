@@ -1,4 +1,5 @@
 import { loadStores } from '../stores/loadStores'
+import { createBackgroundSolving } from './backgroundSolving'
 import { startDiagnostics } from './diagnostics'
 import { createFrameSource } from './frameSource'
 import { createGps } from './gps'
@@ -7,6 +8,7 @@ import { createNightMode } from './nightMode'
 import { createObserver } from './observer'
 import { createOrientation } from './orientation'
 import { createPremium } from './premium'
+import { createServers } from './servers'
 import { loadBundledSolver } from './solveLoop'
 import { createTargets } from './targets'
 
@@ -19,6 +21,14 @@ export async function createRuntime(services, loadSolver = loadBundledSolver) {
   const frameSource = await createFrameSource({ services, stores })
   const guidance = createGuidance({ services, stores, observer, targets, frameSource, loadSolver })
   const premium = createPremium({ services, stores })
+  const servers = createServers({ services, stores, observer, targets, premium, ...guidance })
+  const backgroundSolving = createBackgroundSolving({
+    services,
+    stores,
+    frameSource,
+    premium,
+    ...guidance,
+  })
   const gps = createGps({ services, stores })
   const nightMode = createNightMode({ stores, observer })
   const orientation = createOrientation({ services, stores })
@@ -32,6 +42,8 @@ export async function createRuntime(services, loadSolver = loadBundledSolver) {
     frameSource,
     ...guidance,
     premium,
+    servers,
+    backgroundSolving,
     gps,
     nightMode,
     orientation,

@@ -1,8 +1,9 @@
 import { isLocalConnection } from '../protocols/localNetwork'
 import { isPortInUseError, startServer } from '../protocols/server'
+import { MS_PER_HOUR } from '../utils/units'
 
 // A restart during the night restores the server. Days later, on some other network, it must not.
-const MAX_RESTORE_AGE_MS = 12 * 60 * 60 * 1000
+const MAX_RESTORE_AGE_MS = 12 * MS_PER_HOUR
 
 /**
  * The lifetime of the server `name`: it listens on its port while the user has it turned on and

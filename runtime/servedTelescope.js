@@ -14,8 +14,8 @@ const FALLBACK_SITE = { latitude: 0, longitude: 0 }
  * `epoch` of `jnow` (the default) or `j2000`. `slewTo` and `syncTo` return null, or a key of
  * `REFUSAL_MESSAGES`.
  */
-export function createServedTelescope(runtime) {
-  const { services, stores, observer, targets, pointing, guide, aligner } = runtime
+export function createServedTelescope(dependencies) {
+  const { services, stores, observer, targets, pointing, guide, aligner } = dependencies
   let slewTargetId = null
   let lastVector = null
 
@@ -58,7 +58,9 @@ export function createServedTelescope(runtime) {
     const target = identifyTarget(convertToJ2000(coordinates, epoch))
     const refusal = guide.startGuiding(target.id)
     if (!refusal) slewTargetId = target.id
-    stores.connections.setState({ lastRequest: { kind: 'slew', targetName: target.name, refusal, targetId: target.id } })
+    stores.connections.setState({
+      lastRequest: { kind: 'slew', targetName: target.name, refusal, targetId: target.id },
+    })
     return refusal
   }
 

@@ -16,11 +16,11 @@ const PROTOCOL_FACTORIES = {
  * The LX200, Alpaca and INDI servers. While any is on, solving runs on every screen. They close
  * when the app leaves the foreground without background solving, and listen again on its return.
  */
-export function createServers(runtime) {
-  const { services, stores, premium, solveLoop, pointing } = runtime
+export function createServers(dependencies) {
+  const { services, stores, premium, solveLoop, pointing } = dependencies
   const { clock, lifecycle } = services
-  const telescope = createServedTelescope(runtime)
-  const interfaceMonitor = createInterfaceMonitor(runtime)
+  const telescope = createServedTelescope(dependencies)
+  const interfaceMonitor = createInterfaceMonitor(dependencies)
   const servers = new Map(SERVER_NAMES.map((name) => [name, createServer(name)]))
   // Not in a store, because polling clients change it dozens of times a second.
   let lastCommand = null

@@ -48,7 +48,11 @@ function UnlockedConnections() {
       {lastRequest && (
         <RequestPanel request={lastRequest} onOpenGuide={openGuide} onUndoSync={undoSync} />
       )}
-      <SharingPanel localInterfaces={localInterfaces} position={position} onFinishSetup={openGuide} />
+      <SharingPanel
+        localInterfaces={localInterfaces}
+        position={position}
+        onFinishSetup={openGuide}
+      />
     </>
   )
   const activityPanel = <ActivityPanel clients={clients} lastCommand={lastCommand} />

@@ -45,7 +45,9 @@ export function createBackground(t) {
         autoCancel: false,
         onlyAlertOnce: true,
         pressAction: { id: 'default' },
-        actions: [{ title: t('connections.notification.stop'), pressAction: { id: STOP_ACTION_ID } }],
+        actions: [
+          { title: t('connections.notification.stop'), pressAction: { id: STOP_ACTION_ID } },
+        ],
       },
     })
   }

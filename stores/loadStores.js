@@ -1,4 +1,5 @@
 import { createCameraStore, loadCameraFocusStore } from './cameraStore'
+import { createConnectionsStore, loadServerSettingsStore } from './connectionsStore'
 import { loadEntitlementStore } from './entitlementStore'
 import { loadFavoritesStore } from './favoritesStore'
 import { createGpsStore } from './gpsStore'
@@ -20,6 +21,7 @@ export async function loadStores(services) {
     align: createAlignStore(),
     camera: createCameraStore(),
     cameraFocus: await loadCameraFocusStore(repository),
+    connections: createConnectionsStore(),
     entitlement: await loadEntitlementStore(repository, services),
     favorites: await loadFavoritesStore(repository, services),
     gps: createGpsStore(),
@@ -27,6 +29,7 @@ export async function loadStores(services) {
     lens: await loadLensStore(repository),
     observationDrafts: await loadObservationDraftsStore(repository),
     observations: createObservationsStore(repository),
+    serverSettings: await loadServerSettingsStore(repository),
     settings: await loadSettingsStore(repository),
     solve: createSolveStore(),
     telescopes: await loadTelescopesStore(repository, services),

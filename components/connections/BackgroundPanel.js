@@ -6,7 +6,13 @@ import SystemPromptButton from '../SystemPromptButton'
 import ToggleRow from '../ToggleRow'
 
 /** The "Keep solving in background" switch, or why the app must stay open on this phone. */
-export default function BackgroundPanel({ isSupported, isOn, error, onChange, onAllowNotifications }) {
+export default function BackgroundPanel({
+  isSupported,
+  isOn,
+  error,
+  onChange,
+  onAllowNotifications,
+}) {
   const { t } = useTranslation()
 
   if (!isSupported) {

@@ -36,7 +36,12 @@ export default function ClientSetupDialog({
     <>
       <Button label={t('general.close')} onPress={onClose} style={{ flex: 1 }} />
       {(!isOn || epoch !== lx200Epoch) && (
-        <Button label={prepareLabel} variant='primary' onPress={prepareServer} style={{ flex: 2 }} />
+        <Button
+          label={prepareLabel}
+          variant='primary'
+          onPress={prepareServer}
+          style={{ flex: 2 }}
+        />
       )}
     </>
   )

@@ -3,6 +3,9 @@ import App from '../../App'
 import { version } from '../../package.json'
 import { system } from '../../services/system'
 import SimulatorPage from '../panel/SimulatorPage'
+import { relaySockets } from '../relay/relaySockets'
+import { createLocalBackground } from '../services/localBackground'
+import { loopbackInterfaces } from '../services/loopbackInterfaces'
 import { createSimulator } from '../simulator/createSimulator'
 import { keepFieldFocusOnPress } from './phoneFocus'
 import { loadWorld, saveWorld } from './savedWorld'
@@ -44,7 +47,10 @@ export function createBrowserHost() {
     createRoot,
     services: {
       ...simulator.services,
+      background: createLocalBackground(),
       clock,
+      networkInterfaces: loopbackInterfaces,
+      sockets: relaySockets,
       system: {
         ...system,
         getAppVersion: () => version,

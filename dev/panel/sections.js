@@ -1,3 +1,4 @@
+import BackgroundSection from './sections/BackgroundSection'
 import CameraSection from './sections/CameraSection'
 import MountSection from './sections/MountSection'
 import PhoneSection from './sections/PhoneSection'
@@ -12,5 +13,6 @@ export const SECTIONS = [
   { title: 'Mount and holder', Content: MountSection },
   { title: 'Camera', Content: CameraSection },
   { title: PHONE_SECTION_TITLE, Content: PhoneSection },
+  { title: 'Background solving', Content: BackgroundSection },
   { title: 'Premium, display and diagnostics', Content: PremiumSection },
 ]

@@ -82,7 +82,8 @@ export default {
     allowNotifications: 'Allow notifications',
     errors: {
       noCameraPermission: 'Allow the camera first.',
-      noNotificationPermission: 'Solving in the background needs a notification, to show its state.',
+      noNotificationPermission:
+        'Solving in the background needs a notification, to show its state.',
       autoExposure: 'The Auto exposure preset stops in the background. Choose another in Settings.',
       failed: 'Android did not allow background solving. Try again, or keep Skytiller open.',
     },

@@ -34,7 +34,9 @@ function getPendingTarget({ client: { raDeg, decDeg } }) {
 
 function slewToPendingTarget(context) {
   const target = getPendingTarget(context)
-  const refusal = target ? context.telescope.slewTo(target, context.getEpoch()) : 'invalidCoordinates'
+  const refusal = target
+    ? context.telescope.slewTo(target, context.getEpoch())
+    : 'invalidCoordinates'
   if (!refusal) return '0'
   // Over TCP, INDI reads only the digit. The rest would shift later replies, swapping RA and Dec.
   return context.hasPolled ? '1' : `1${REFUSAL_MESSAGES[refusal]}#`

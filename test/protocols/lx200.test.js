@@ -104,17 +104,21 @@ describe('targets', () => {
     expect(telescope.slewTo).toHaveBeenCalledWith(expectCoordinates(raDeg, decDeg), 'jnow')
   })
 
-  test.each([':Sr24:00:01#', ':Sr12:60:00#', ':Sr-1:00:00#', ':Sr#', ':Sd+90*00:01#', ':Sd+1e1*00#'])(
-    '%s is refused and clears the pending target',
-    (command) => {
-      client.send(':Sr12:30:00#:Sd+20*15:00#')
-      expect(client.send(command)).toBe('0')
-      expect(client.send(':MS#')).toMatch(/^1.+#$/)
-      expect(client.send(':CM#')).toBe('0#')
-      expect(telescope.slewTo).not.toHaveBeenCalled()
-      expect(telescope.syncTo).not.toHaveBeenCalled()
-    }
-  )
+  test.each([
+    ':Sr24:00:01#',
+    ':Sr12:60:00#',
+    ':Sr-1:00:00#',
+    ':Sr#',
+    ':Sd+90*00:01#',
+    ':Sd+1e1*00#',
+  ])('%s is refused and clears the pending target', (command) => {
+    client.send(':Sr12:30:00#:Sd+20*15:00#')
+    expect(client.send(command)).toBe('0')
+    expect(client.send(':MS#')).toMatch(/^1.+#$/)
+    expect(client.send(':CM#')).toBe('0#')
+    expect(telescope.slewTo).not.toHaveBeenCalled()
+    expect(telescope.syncTo).not.toHaveBeenCalled()
+  })
 
   test('a refused slew gives its reason on a fresh connection', () => {
     telescope.slewTo.mockReturnValue('belowHorizon')

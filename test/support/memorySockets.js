@@ -2,7 +2,11 @@ import { Buffer } from 'buffer/'
 import EventEmitter from 'eventemitter3'
 
 function createSocketPair({ localAddress, remoteAddress }) {
-  const socket = Object.assign(new EventEmitter(), { localAddress, remoteAddress, destroyed: false })
+  const socket = Object.assign(new EventEmitter(), {
+    localAddress,
+    remoteAddress,
+    destroyed: false,
+  })
   let receivedText = ''
   let heldCallbacks = null
 

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
+import { createLocalBackground } from '../../dev/services/localBackground'
 import { createLocalBilling } from '../../dev/services/localBilling'
 import { createLocalComets } from '../../dev/services/localComets'
 import { createLocalDiagnostics } from '../../dev/services/localDiagnostics'
 import { createLocalDisplay } from '../../dev/services/localDisplay'
 import { createLocalNetwork } from '../../dev/services/localNetwork'
+import { loopbackInterfaces } from '../../dev/services/loopbackInterfaces'
 import { readStarIndexBytes } from '../../scripts/starIndex/starIndexFile'
 import { skyData } from '../../services/skyData'
+import { createMemorySockets } from './memorySockets'
 import { createMemoryStorage } from './memoryStorage'
 import { createVirtualClock } from './virtualClock'
 
@@ -14,6 +17,7 @@ export function createTestServices(overrides = {}) {
   const clock = overrides.clock ?? createVirtualClock()
 
   return {
+    background: createLocalBackground(),
     billing: { local: createLocalBilling({ clock, storage: createMemoryStorage() }) },
     camera: { getPermission: async () => 'denied' },
     clock,
@@ -26,7 +30,9 @@ export function createTestServices(overrides = {}) {
     location: { getPermission: async () => 'denied' },
     motion: { subscribe: () => () => {} },
     network: createLocalNetwork(),
+    networkInterfaces: loopbackInterfaces,
     skyData,
+    sockets: createMemorySockets(),
     starIndex: { loadBytes: async () => readStarIndexBytes() },
     storage: createMemoryStorage(),
     system: { createUuid: randomUUID, getAppVersion: () => '1.0.0', openSettings() {} },

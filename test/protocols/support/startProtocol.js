@@ -41,7 +41,14 @@ export async function startProtocol(name, { epoch = 'jnow', isAllowed = () => tr
     getEpoch: () => epoch,
     onCommand() {},
   })
-  const server = await startServer({ sockets, clock, port: PORT, protocol, isAllowed, onError() {} })
+  const server = await startServer({
+    sockets,
+    clock,
+    port: PORT,
+    protocol,
+    isAllowed,
+    onError() {},
+  })
 
   return {
     clock,
