@@ -14,6 +14,7 @@ export function createBackgroundSolving(dependencies) {
   let releaseSolveLoop = null
   let shownStatus = null
   let timerId
+  let permissionError = 'notificationsNeeded'
   let lastOperation = Promise.resolve()
 
   // Service calls run one at a time: an update that overtook a stop would restart the service.
@@ -56,7 +57,7 @@ export function createBackgroundSolving(dependencies) {
     // Android kills an app that starts a camera service while hidden or without the permission.
     const canStart = background.isSupported() && premium.canUse('background')
     if (releaseSolveLoop || !canStart || !lifecycle.isForeground()) return
-    const error = findCameraProblem() ?? (hasPermission ? null : 'noNotificationPermission')
+    const error = findCameraProblem() ?? (hasPermission ? null : permissionError)
 
     if (!error) {
       releaseSolveLoop = solveLoop.acquire()
@@ -94,16 +95,18 @@ export function createBackgroundSolving(dependencies) {
   // The user may be returning from the permission prompt or from the system settings.
   lifecycle.subscribe((isForeground) => {
     const { error } = stores.connections.getState().background
-    if (isForeground && error === 'noNotificationPermission') setEnabled(true)
+    if (isForeground && error === permissionError) setEnabled(true)
   })
 
   return {
     setEnabled,
 
-    /** Asks for the notification permission. After two refusals only system settings grant it. */
+    /** Asks for the notification permission, or opens the system settings after a refusal. */
     async allowNotifications() {
-      if (await background.requestPermission()) await setEnabled(true)
-      else await services.system.openSettings()
+      if (permissionError === 'notificationsDenied') return services.system.openSettings()
+      if (await background.requestPermission()) return setEnabled(true)
+      permissionError = 'notificationsDenied'
+      return enqueue(() => stopService(permissionError))
     },
   }
 }

@@ -1,7 +1,9 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ActivityPanel from '../components/connections/ActivityPanel'
 import BackgroundPanel from '../components/connections/BackgroundPanel'
+import ClientSetupDialog from '../components/connections/ClientSetupDialog'
 import ClientSetupPanel from '../components/connections/ClientSetupPanel'
 import EpochField from '../components/connections/EpochField'
 import RequestPanel from '../components/connections/RequestPanel'
@@ -40,6 +42,7 @@ function UnlockedConnections() {
   const localInterfaces = useLocalInterfaces()
   const backgroundSolving = useBackgroundSolving()
   const openScreen = useOpenScreen()
+  const [setupProgram, setSetupProgram] = useState(null)
   // Guide also leads through whatever is still missing: camera, location, telescope, alignment.
   const openGuide = () => openScreen('Guide')
 
@@ -58,13 +61,7 @@ function UnlockedConnections() {
   const activityPanel = <ActivityPanel clients={clients} lastCommand={lastCommand} />
   const helpPanels = (
     <>
-      <ClientSetupPanel
-        address={localInterfaces?.[0]?.address}
-        servers={servers}
-        lx200Epoch={lx200Epoch}
-        onChangeEnabled={setEnabled}
-        onChangeEpoch={setLx200Epoch}
-      />
+      <ClientSetupPanel onSelectProgram={setSetupProgram} />
       <Notice severity='info' message={t('connections.privacy')} />
     </>
   )
@@ -95,6 +92,18 @@ function UnlockedConnections() {
           {activityPanel}
           {helpPanels}
         </ScrollArea>
+      )}
+
+      {setupProgram && (
+        <ClientSetupDialog
+          program={setupProgram}
+          address={localInterfaces?.[0]?.address}
+          servers={servers}
+          lx200Epoch={lx200Epoch}
+          onChangeEnabled={setEnabled}
+          onChangeEpoch={setLx200Epoch}
+          onClose={() => setSetupProgram(null)}
+        />
       )}
     </View>
   )

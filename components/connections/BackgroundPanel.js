@@ -5,6 +5,8 @@ import Panel from '../Panel'
 import SystemPromptButton from '../SystemPromptButton'
 import ToggleRow from '../ToggleRow'
 
+const PERMISSION_ERRORS = ['notificationsNeeded', 'notificationsDenied']
+
 /** The "Keep solving in background" switch, or why the app must stay open on this phone. */
 export default function BackgroundPanel({
   isSupported,
@@ -37,9 +39,9 @@ export default function BackgroundPanel({
         onChange={onChange}
       />
       {error && <Notice message={t(`connections.background.errors.${error}`)} />}
-      {error === 'noNotificationPermission' && (
+      {PERMISSION_ERRORS.includes(error) && (
         <SystemPromptButton
-          label={t('connections.background.allowNotifications')}
+          label={t(`connections.background.actions.${error}`)}
           icon='notifications-outline'
           variant='primary'
           onPress={onAllowNotifications}

@@ -1,10 +1,8 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AppText from '../AppText'
 import Button from '../Button'
 import Panel from '../Panel'
-import ClientSetupDialog from './ClientSetupDialog'
 
 const CLIENT_PROGRAMS = [
   { id: 'skySafari', serverName: 'lx200', epoch: 'jnow' },
@@ -13,10 +11,9 @@ const CLIENT_PROGRAMS = [
   { id: 'kstars', serverName: 'indi' },
 ]
 
-/** Opens the set-up steps of each planetarium. Its props go to ClientSetupDialog. */
-export default function ClientSetupPanel(dialogProps) {
+/** A button for each planetarium that has set-up steps. */
+export default function ClientSetupPanel({ onSelectProgram }) {
   const { t } = useTranslation()
-  const [openProgram, setOpenProgram] = useState(null)
 
   return (
     <Panel className='gap-3'>
@@ -33,18 +30,11 @@ export default function ClientSetupPanel(dialogProps) {
           <Button
             key={program.id}
             label={t(`connections.setup.${program.id}.name`)}
-            onPress={() => setOpenProgram(program)}
+            onPress={() => onSelectProgram(program)}
             style={{ flexGrow: 1, minWidth: '34%' }}
           />
         ))}
       </View>
-      {openProgram && (
-        <ClientSetupDialog
-          program={openProgram}
-          onClose={() => setOpenProgram(null)}
-          {...dialogProps}
-        />
-      )}
     </Panel>
   )
 }

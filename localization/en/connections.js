@@ -79,11 +79,12 @@ export default {
     keepOpenTitle: 'Keep Skytiller open',
     keepOpen:
       'This phone cannot solve in the background. The servers pause when you leave the app and resume when you return.',
-    allowNotifications: 'Allow notifications',
+    actions: { notificationsNeeded: 'Allow notifications', notificationsDenied: 'Open settings' },
     errors: {
       noCameraPermission: 'Allow the camera first.',
-      noNotificationPermission:
-        'Solving in the background needs a notification, to show its state.',
+      notificationsNeeded:
+        'It needs a notification, which shows the distance and lets you stop it.',
+      notificationsDenied: 'Turn on notifications for Skytiller in the phone’s settings.',
       autoExposure: 'The Auto exposure preset stops in the background. Choose another in Settings.',
       failed: 'Android did not allow background solving. Try again, or keep Skytiller open.',
     },

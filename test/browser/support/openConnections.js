@@ -1,0 +1,24 @@
+import { findServerPorts } from '../../support/tcpClient'
+import { openApp } from './openApp'
+
+/** Opens Connections as a subscriber, with the servers set to free ports. */
+export async function openConnections({ serverPorts, ...options } = {}) {
+  const ports = { ...(await findServerPorts()), ...serverPorts }
+  const app = await openApp({
+    setup: 'located',
+    premium: true,
+    settings: { serverPorts: ports },
+    ...options,
+  })
+  const { page } = app
+  const getSwitch = (name, checked) => page.getByRole('switch', { name, checked })
+
+  async function turnOn(name) {
+    await getSwitch(name).click()
+    await getSwitch(name, true).waitFor()
+  }
+
+  await page.getByRole('tab', { name: 'Setup' }).click()
+  await page.getByRole('tab', { name: 'Connections' }).click()
+  return { app, page, ports, getSwitch, turnOn }
+}
