@@ -18,7 +18,7 @@ export function createAttitudeTracker(motion) {
 
   function isCarrying(monotonicMs) {
     return (
-      carry.hasAxes &&
+      carry.isCalibrated &&
       !carry.isInterrupted &&
       monotonicMs - carry.untilMs <= MAX_SAMPLE_DELAY_MS &&
       monotonicMs - anchor.acceptedAtMs <= MAX_ESTIMATE_AGE_MS
@@ -40,7 +40,7 @@ export function createAttitudeTracker(motion) {
 
   /** Returns the attitude that the gyroscope gives for a past moment, or null if it gives none. */
   function getCarriedAttitude(monotonicMs) {
-    if (!anchor || !isCarrying(monotonicMs) || !motion.hasAxes()) return null
+    if (!anchor || !isCarrying(monotonicMs) || !motion.isCalibrated()) return null
     const laterRotation = motion.getRotation(monotonicMs, carry.untilMs)
     if (!laterRotation) return null
     const rotation = quat.multiply([], carry.rotation, quat.conjugate([], laterRotation))
@@ -67,7 +67,7 @@ export function createAttitudeTracker(motion) {
     carry = {
       rotation: quat.identity([]),
       untilMs: monotonicMs,
-      hasAxes: motion.hasAxes(),
+      isCalibrated: motion.isCalibrated(),
       isInterrupted: motion.getSteadiness(monotonicMs) === null,
     }
     integrateNewSamples()
@@ -83,15 +83,15 @@ export function createAttitudeTracker(motion) {
     const turn = convertQuaternionToTurn(carry.rotation)
     const turnDeg = vec3.length(turn)
     const hasMoved = turnDeg > MAX_STILL_EXCURSION_DEG
-    const fraction = carry.hasAxes ? Math.min(1, (turnDeg / NOISE_TURN_DEG) ** 2) : 0
+    const fraction = carry.isCalibrated ? Math.min(1, (turnDeg / NOISE_TURN_DEG) ** 2) : 0
     const solveAgeMs = monotonicMs - anchor.acceptedAtMs
     const isFresh = solveAgeMs < LOST_AFTER_MS
-    const differsFromSolve = carry.hasAxes && (hasMoved || anchor.isMoving)
+    const differsFromSolve = carry.isCalibrated && (hasMoved || anchor.isMoving)
 
     return {
       attitude: applyTurn(getRestingAttitude(anchor, monotonicMs), turn, fraction),
       isEstimated: isFresh ? differsFromSolve : isCarrying(monotonicMs),
-      unmappedTurnDeg: hasMoved && !carry.hasAxes ? turnDeg : 0,
+      unmappedTurnDeg: hasMoved && !carry.isCalibrated ? turnDeg : 0,
       solveAgeMs,
       isFresh,
     }

@@ -63,13 +63,16 @@ export function createGyroCalibration() {
     // Rotations do not commute, so the scales are applied while integrating and then taken out.
     const axes = fit?.axes ?? IDENTITY_AXES
     const gyroTurn = convertQuaternionToTurn(integrateSteps(steps, bias.rate, axes))
-    const deviceTurn = vec3.transformMat3([], gyroTurn, mat3.invert([], axes))
+    const cameraToDevice = mat3.invert([], axes)
+    const deviceTurn = vec3.transformMat3([], gyroTurn, cameraToDevice)
     const seconds = getTotalSeconds(steps)
     const pathDeg = getPathDeg(steps, bias.rate)
     const noiseDeg = Math.hypot(solveErrorDeg, ANGLE_WALK_DEG * Math.sqrt(seconds))
 
     if (vec3.length(cameraTurn) < MIN_PUSH_DEG) {
-      const rate = vec3.scaleAndAdd([], bias.rate, deviceTurn, 1 / seconds)
+      const trueTurn = fit ? vec3.transformMat3([], cameraTurn, cameraToDevice) : [0, 0, 0]
+      const drift = vec3.subtract([], deviceTurn, trueTurn)
+      const rate = vec3.scaleAndAdd([], bias.rate, drift, 1 / seconds)
       const errorDeg = Math.hypot(noiseDeg, vec3.length(cameraTurn), MAX_PATH_ERROR * pathDeg)
       measureBias(rate, errorDeg / seconds, monotonicMs)
     } else {

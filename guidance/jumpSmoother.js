@@ -10,7 +10,7 @@ export function createJumpSmoother() {
   let previous = { monotonicMs: -Infinity }
   let jump = { offset: [0, 0, 0], startMs: -Infinity }
 
-  function smooth(vector, source, monotonicMs) {
+  function smoothVector(vector, source, monotonicMs) {
     // With nothing drawn just before, there is no jump to see.
     if (source !== previous.source && monotonicMs - previous.monotonicMs < EASING_DURATION_MS) {
       jump = { offset: vec3.subtract([], previous.vector, vector), startMs: previous.monotonicMs }
@@ -22,5 +22,5 @@ export function createJumpSmoother() {
     return smoothed
   }
 
-  return { smooth }
+  return { smoothVector }
 }

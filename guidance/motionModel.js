@@ -11,6 +11,7 @@ import { getGroundTurn } from './turns'
 
 // A frame that solves was exposed at about this rate or less, which bounds the bias at once.
 const MAX_SOLVABLE_RATE_DEG_PER_S = 0.1
+const MAX_PRECISE_BIAS_ERROR_DEG_PER_S = 0.04
 const MAX_CALIBRATION_SOLVE_ERROR_DEG = 0.1
 // The gyroscope is ignored once it has reported motion in this many solves at one position.
 const MAX_CONTRADICTION_COUNT = 3
@@ -26,8 +27,10 @@ export function createMotionModel(calibration) {
   let contradictionCount = 0
   let isSteady = true
 
+  const isContradicted = () => contradictionCount >= MAX_CONTRADICTION_COUNT
+
   function listTrustedSteps(fromMs, toMs) {
-    return contradictionCount < MAX_CONTRADICTION_COUNT ? history.listSteps(fromMs, toMs) : null
+    return isContradicted() ? null : history.listSteps(fromMs, toMs)
   }
 
   function addSample(sample) {
@@ -61,9 +64,9 @@ export function createMotionModel(calibration) {
    * `isStill` if it or else the previous solve proves there was none, and the solve's `errorDeg`.
    */
   function addSolve(solve) {
+    const isFirst = previousSolve === null
     const isRepeated =
-      previousSolve !== null &&
-      vec3.length(getGroundTurn(previousSolve, solve)) <= MAX_STILL_EXCURSION_DEG
+      !isFirst && vec3.length(getGroundTurn(previousSolve, solve)) <= MAX_STILL_EXCURSION_DEG
     const withoutGyroscope = { isMoving: false, isStill: isRepeated, errorDeg: 0 }
     previousSolve = solve
 
@@ -73,22 +76,29 @@ export function createMotionModel(calibration) {
     if (!(steps?.length > 0)) return withoutGyroscope
 
     calibrateWithSolve(solve, steps)
-    const biasRate = calibration.getBias().rate
-    const isMoving = getExcursionDeg(steps, biasRate) > MAX_STILL_EXCURSION_DEG
-    if (!isMoving) contradictionCount = 0
-    else if (isRepeated) contradictionCount += 1
-    else if (contradictionCount < MAX_CONTRADICTION_COUNT) contradictionCount = 0
-    if (contradictionCount >= MAX_CONTRADICTION_COUNT) return withoutGyroscope
+    const bias = calibration.getBias()
+    const isMoving = getExcursionDeg(steps, bias.rate) > MAX_STILL_EXCURSION_DEG
+    if (isMoving && isRepeated) contradictionCount += 1
+    else if (!isMoving || !isContradicted()) contradictionCount = 0
+    if (isContradicted()) return withoutGyroscope
+    if (isMoving) return { isMoving, isStill: false, errorDeg: getSolveErrorDeg(steps, bias.rate) }
 
-    const errorDeg = isMoving ? getSolveErrorDeg(steps, biasRate) : 0
-    return { isMoving, isStill: !isMoving, errorDeg }
+    // A roughly known bias can hide a slow, even push, which the solves then have to rule out.
+    const isStill = isRepeated || bias.errorDegPerS <= MAX_PRECISE_BIAS_ERROR_DEG_PER_S
+    return { isMoving: !isStill && !isFirst, isStill, errorDeg: 0 }
+  }
+
+  /** Returns whether the axes and the bias are both known well enough to carry an attitude. */
+  function isCalibrated() {
+    const isBiasMeasured = calibration.getBias().errorDegPerS <= MAX_SOLVABLE_RATE_DEG_PER_S
+    return isBiasMeasured && calibration.getAxes() !== null
   }
 
   return {
     addSample,
     addSolve,
+    isCalibrated,
     getLatestMs: history.getLatestMs,
-    hasAxes: () => calibration.getAxes() !== null,
     getSteadiness: (monotonicMs) => (listTrustedSteps(monotonicMs, monotonicMs) ? isSteady : null),
 
     getExcursionDeg(fromMs, toMs) {
@@ -96,7 +106,7 @@ export function createMotionModel(calibration) {
       return steps && getExcursionDeg(steps, calibration.getBias().rate)
     },
 
-    /** Returns a quaternion in camera axes. Until `hasAxes()`, only its angle has a meaning. */
+    /** Returns a quaternion in camera axes. Until `isCalibrated()`, only its angle has a meaning. */
     getRotation(fromMs, toMs) {
       const steps = listTrustedSteps(fromMs, toMs)
       const axes = calibration.getAxes() ?? IDENTITY_AXES

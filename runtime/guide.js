@@ -1,6 +1,8 @@
 import { getUpVector } from '../guidance/cues'
 import { getGuidance } from '../guidance/guideReadout'
+import { createJumpSmoother } from '../guidance/jumpSmoother'
 import { getTargetRefusal } from '../guidance/targetSafety'
+import { convertHorizontalToJ2000 } from '../sky/observerFrame'
 import { getSunVector } from '../sky/sun'
 import { getTargetVector } from '../sky/targetPosition'
 import { selectActiveTelescope } from '../stores/telescopesStore'
@@ -11,6 +13,7 @@ import { createGuideSkyReader } from './guideSky'
 export function createGuide({ services, stores, observer, targets, tracking, pointing }) {
   const readGuideSky = createGuideSkyReader({ stores, observer, targets })
   const session = createGuideSession({ services, stores, tracking, pointing, readGuideSky })
+  const smoother = createJumpSmoother()
 
   /** Returns null, or the refusal 'noLocation', 'nearSun' or 'belowHorizon'. */
   function checkTarget(target) {
@@ -27,20 +30,31 @@ export function createGuide({ services, stores, observer, targets, tracking, poi
     return refusal
   }
 
+  /** The chart eases into each solve. The numbers do not, so they always agree with the state. */
+  function smoothPointing(exactPointing, frame) {
+    const horizontalVector = smoother.smoothVector(
+      exactPointing.horizontalVector,
+      tracking.getLatestSolve(),
+      services.clock.getMonotonicMs()
+    )
+    const vector = convertHorizontalToJ2000(horizontalVector, frame)
+    return { ...exactPointing, horizontalVector, vector }
+  }
+
   /** Returns everything that Guide displays. It is cheap enough for every display frame. */
   function getReadout() {
     const sky = readGuideSky()
     const { target, observerFrame } = sky
     const telescope = selectActiveTelescope(stores.telescopes.getState())
-    const smoothedPointing = observerFrame && pointing.getSmoothedPointing(observerFrame)
+    const exactPointing = observerFrame && pointing.getPointing(observerFrame)
 
     return {
       state: stores.guide.getState().session?.state ?? null,
       target,
       observerFrame,
-      pointing: smoothedPointing,
+      pointing: exactPointing && smoothPointing(exactPointing, observerFrame),
       upVector: observerFrame && telescope && getUpVector(telescope, observerFrame.site.latitude),
-      ...getGuidance({ ...sky, pointing: smoothedPointing, telescope }),
+      ...getGuidance({ ...sky, pointing: exactPointing, telescope }),
       alignmentWarning: pointing.getAlignmentWarning(),
       failureReason: stores.solve.getState().result?.reason ?? null,
     }

@@ -1,6 +1,5 @@
 import { vec3 } from 'gl-matrix'
 import { convertOffsetToAxis } from '../guidance/alignmentOffset'
-import { createJumpSmoother } from '../guidance/jumpSmoother'
 import { selectAlignment } from '../guidance/selectAlignment'
 import { removeRefraction } from '../sky/refraction'
 import { convertPixelToCameraVector } from '../solver/lens'
@@ -11,8 +10,6 @@ function isSameCamera(alignment, solve) {
 
 /** Where the tube points: the camera's tracked attitude, carried onto the alignment's axis. */
 export function createPointing({ services, stores, observer, tracking }) {
-  const smoother = createJumpSmoother()
-
   function getAlignmentSelection() {
     const { alignments, activeTelescopeId } = stores.telescopes.getState()
     return selectAlignment(alignments, activeTelescopeId, services.clock.getTimeMs())
@@ -38,13 +35,14 @@ export function createPointing({ services, stores, observer, tracking }) {
       : convertOffsetToAxis(alignment)
   }
 
-  function describePointing(frame, adjustVector) {
+  /** Returns null without a solve or an alignment. `horizontalVector` is null with no location. */
+  function getPointing(frame = observer.getObserverFrame()) {
     const solve = tracking.getLatestSolve()
     const axis = solve && getTubeAxis(solve)
     if (!axis) return null
 
     const { attitude, isEstimated, isFresh, solveAgeMs } = tracking.getEstimate()
-    const apparentVector = adjustVector(vec3.transformQuat([], axis, attitude), solve)
+    const apparentVector = vec3.transformQuat([], axis, attitude)
     return {
       vector: frame ? removeRefraction(apparentVector, frame.zenith) : apparentVector,
       horizontalVector: frame && vec3.transformQuat([], apparentVector, frame.j2000ToHorizontal),
@@ -56,16 +54,5 @@ export function createPointing({ services, stores, observer, tracking }) {
     }
   }
 
-  /** Returns null without a solve or an alignment. `horizontalVector` is null with no location. */
-  function getPointing(frame = observer.getObserverFrame()) {
-    return describePointing(frame, (vector) => vector)
-  }
-
-  /** As `getPointing`, but each solve's correction is eased in. For display only. */
-  function getSmoothedPointing(frame) {
-    const monotonicMs = services.clock.getMonotonicMs()
-    return describePointing(frame, (vector, solve) => smoother.smooth(vector, solve, monotonicMs))
-  }
-
-  return { getPointing, getSmoothedPointing, getTubeAxis, getAlignmentWarning }
+  return { getPointing, getTubeAxis, getAlignmentWarning }
 }

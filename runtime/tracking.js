@@ -2,10 +2,8 @@ import { createAttitudeTracker } from '../guidance/attitudeTracker'
 import { REAR_CAMERA_AXES } from '../guidance/gyroAxes'
 import { createGyroCalibration } from '../guidance/gyroCalibration'
 import { createMotionModel } from '../guidance/motionModel'
+import { MAX_SOLVABLE_TRAIL_DEG } from '../guidance/stillness'
 import { createCalibrationCache } from './calibrationCache'
-
-// Trails of this length in both halves of an exposure leave no star to detect.
-const MIN_SMEAR_DEG = 0.5
 
 /**
  * Follows the camera's attitude from the solves and gyroscope samples that the solve loop hands in.
@@ -56,7 +54,8 @@ export function createTracking({ services, stores }) {
     }
     if (solve.geometryId !== calibratedGeometryId) switchGeometry(solve)
     latestSolve = { ...solve, ...tracker.addSolve(solve, clock.getMonotonicMs()) }
-    if (motion.hasAxes()) rememberedAxes.setValue(solve.geometryId, calibration.getAxes())
+    const axes = calibration.getAxes()
+    if (axes) rememberedAxes.setValue(solve.geometryId, axes)
     notifyListeners(latestSolve)
   }
 
@@ -66,10 +65,11 @@ export function createTracking({ services, stores }) {
     return tracker.getCarriedAttitude(midExposureMs) ?? tracker.getEstimate(midExposureMs).attitude
   }
 
+  /** Returns whether the stars trailed in both halves of the exposure. */
   function isSmeared({ startMonotonicMs, exposureMs }) {
     const halfMs = exposureMs / 2
     return [startMonotonicMs, startMonotonicMs + halfMs].every(
-      (fromMs) => motion.getExcursionDeg(fromMs, fromMs + halfMs) > MIN_SMEAR_DEG
+      (fromMs) => motion.getExcursionDeg(fromMs, fromMs + halfMs) > MAX_SOLVABLE_TRAIL_DEG
     )
   }
 
