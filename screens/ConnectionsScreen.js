@@ -13,6 +13,7 @@ import Notice from '../components/Notice'
 import Page from '../components/Page'
 import PremiumPrompt from '../components/PremiumPrompt'
 import ScrollArea from '../components/ScrollArea'
+import PlanetariumLinkSVG from '../components/svg/PlanetariumLinkSVG'
 import { useBackgroundSolving } from '../hooks/useBackgroundSolving'
 import { useLocalInterfaces } from '../hooks/useLocalInterfaces'
 import { useOpenScreen } from '../hooks/useOpenScreen'
@@ -25,7 +26,8 @@ function LockedConnections() {
   const openScreen = useOpenScreen()
 
   return (
-    <ScrollArea className='w-full max-w-lg grow justify-center gap-3 self-center p-3'>
+    <ScrollArea className='w-full max-w-lg grow justify-center gap-5 self-center p-3'>
+      <PlanetariumLinkSVG height={120} />
       <PremiumPrompt
         feature='servers'
         onOpenPaywall={() => openScreen('Paywall', { feature: 'servers' })}
@@ -59,12 +61,7 @@ function UnlockedConnections() {
     </>
   )
   const activityPanel = <ActivityPanel clients={clients} lastCommand={lastCommand} />
-  const helpPanels = (
-    <>
-      <ClientSetupPanel onSelectProgram={setSetupProgram} />
-      <Notice severity='info' message={t('connections.privacy')} />
-    </>
-  )
+  const setupPanel = <ClientSetupPanel onSelectProgram={setSetupProgram} />
 
   // The first column exists in both orientations, so that a rotation keeps a half-typed port.
   return (
@@ -83,14 +80,15 @@ function UnlockedConnections() {
         ))}
         {!isLandscape && activityPanel}
         <BackgroundPanel {...backgroundSolving} />
-        {!isLandscape && helpPanels}
+        {!isLandscape && setupPanel}
+        <Notice severity='info' message={t('connections.privacy')} />
       </ScrollArea>
 
       {isLandscape && (
         <ScrollArea style={{ flex: 1 }} className='gap-3 py-3 pr-3'>
           {statusPanels}
           {activityPanel}
-          {helpPanels}
+          {setupPanel}
         </ScrollArea>
       )}
 

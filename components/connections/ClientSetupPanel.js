@@ -31,7 +31,7 @@ export default function ClientSetupPanel({ onSelectProgram }) {
             key={program.id}
             label={t(`connections.setup.${program.id}.name`)}
             onPress={() => onSelectProgram(program)}
-            style={{ flexGrow: 1, minWidth: '34%' }}
+            style={{ flexGrow: 1, flexBasis: '40%' }}
           />
         ))}
       </View>

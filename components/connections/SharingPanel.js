@@ -7,6 +7,9 @@ import IconRow from '../IconRow'
 import Panel from '../Panel'
 import { formatAge } from './formatAge'
 
+// The longest IPv4 address fits a 360-point screen at this size.
+const ADDRESS_STYLE = { fontSize: 32, lineHeight: 40 }
+
 const POSITION_STYLES = {
   off: { icon: 'power-outline', tone: 'neutral' },
   noCamera: { icon: 'camera-outline', tone: 'warning', needsSetup: true },
@@ -41,7 +44,7 @@ export default function SharingPanel({ localInterfaces, position, onFinishSetup 
           <AppText variant='detail' color='muted'>
             {t(`connections.address.${kind}`)}
           </AppText>
-          <AppText variant='readout' numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant='readout' style={ADDRESS_STYLE} numberOfLines={1} adjustsFontSizeToFit>
             {address}
           </AppText>
         </View>
