@@ -1,5 +1,5 @@
 // The background holds only sky glow, cloud and scenery, so a small picture is enough.
-const MAX_WIDTH = 160
+const MAX_WIDTH = 128
 // Darkens the sky, so that stars stand out, while a washed-out frame still looks bright.
 const DISPLAY_GAMMA = 1.5
 const DISPLAY_LEVELS = Array.from({ length: 256 }, (_, level) => (level / 255) ** DISPLAY_GAMMA)

@@ -10,11 +10,8 @@ const MIN_CONTRAST = 6
 const MEDIUM_CONTRAST_RATIO = 1.5
 const BRIGHT_CONTRAST_RATIO = 3
 // These bound the work on frames of lit scenery, which the background shows well enough.
-const MAX_TILE_WORD_COUNT = 120
+const MAX_TILE_WORD_COUNT = 200
 const MAX_DOT_COUNT = 4000
-
-const EACH_BYTE = 0x01010101
-const HIGH_BITS = 0x80808080 | 0
 
 function measureTile({ pixels, width }, { left, top, right, bottom }) {
   const cellCount = (right - left) * (bottom - top)
@@ -33,20 +30,30 @@ function measureTile({ pixels, width }, { left, top, right, bottom }) {
   return { level, contrast: Math.max(MIN_CONTRAST, THRESHOLD_DEVIATIONS * meanDeviation) }
 }
 
-/** Returns the indices of the words in `bounds` that may hold a pixel above `threshold`. */
+/**
+ * Returns the indices of the words in and beside `bounds` that may hold a pixel above `threshold`.
+ * A star covers at least two rows, so alternate rows are scanned and a hit adds its neighbors.
+ */
 function findBrightWords(words, width, { left, top, right, bottom }, threshold) {
+  const highBits = 0x80808080 | 0
   // Adding the bias sets a byte's high bit when it exceeds the threshold, unless it overflows.
-  const bias = Math.imul(127 - threshold, EACH_BYTE)
-  const overflowBits = threshold < 128 ? HIGH_BITS : 0
-  const indices = []
-  for (let y = top; y < bottom && indices.length <= MAX_TILE_WORD_COUNT; y++) {
+  const bias = Math.imul(127 - threshold, 0x01010101)
+  const overflowBits = threshold < 128 ? highBits : 0
+  const wordsPerRow = Math.round(width / 4)
+  const indices = new Set()
+  for (let y = top; y < bottom; y += 2) {
     const endIndex = (y * width + right) >> 2
     for (let index = (y * width + left) >> 2; index < endIndex; index++) {
       const word = words[index]
-      if (((word + bias) & HIGH_BITS) | (word & overflowBits)) indices.push(index)
+      if (((word + bias) & highBits) | (word & overflowBits)) {
+        indices.add(index - wordsPerRow)
+        indices.add(index)
+        indices.add(index + wordsPerRow)
+        if (indices.size > MAX_TILE_WORD_COUNT) return []
+      }
     }
   }
-  return indices.length > MAX_TILE_WORD_COUNT ? [] : indices
+  return indices
 }
 
 function listTiles({ width, height }) {
@@ -70,7 +77,7 @@ function scaleBounds({ left, top, right, bottom }, scaleX, scaleY) {
 }
 
 /**
- * Traces every pixel that stands out from its surroundings, at the frame's full resolution, so
+ * Traces the pixels that stand out from their surroundings, at the frame's full resolution, so
  * that no star is lost when the picture is reduced. Returns SVG path data in frame pixels for
  * three layers, `{ faint, medium, bright }`, with one dot per pixel.
  */

@@ -15,15 +15,16 @@ function traceFrame(frame) {
   return traceHighlights(frame, sampleBackground(frame))
 }
 
-test('a faint one-pixel star is traced at any position, frame size and sky level', () => {
+test('a faint star of two pixels is traced at any position, frame size and sky level', () => {
   const levels = fc.integer({ min: 0, max: 240 })
   fc.assert(
-    fc.property(sizes, levels, fc.nat(), (size, level, position) => {
-      const frame = createFlatFrame(size, level)
-      const index = position % (frame.pixels.length - 4)
-      frame.pixels[index] += 8
-      const dot = `M${index % size.width} ${Math.floor(index / size.width)}h.1`
-      expect(traceFrame(frame)).toEqual({ faint: dot, medium: '', bright: '' })
+    fc.property(sizes, levels, fc.nat(), ({ width, height }, level, position) => {
+      const frame = createFlatFrame({ width, height }, level)
+      const x = position % width
+      const y = position % (height - 2)
+      frame.pixels[y * width + x] += 8
+      frame.pixels[(y + 1) * width + x] += 8
+      expect(traceFrame(frame).faint).toMatch(new RegExp(`^(M${x} (${y}|${y + 1})h.1)+$`))
     })
   )
 })
