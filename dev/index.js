@@ -8,6 +8,7 @@ import { skyData } from '../services/skyData'
 import { createStoreBilling } from '../services/storeBilling'
 import { createBrowserHost } from './browser/browserHost'
 import { createPhoneHost } from './phoneHost'
+import { reportMissingKeys } from './reportMissingKeys'
 import { createLocalBilling } from './services/localBilling'
 import { createLocalComets } from './services/localComets'
 import { createLocalDiagnostics } from './services/localDiagnostics'
@@ -34,4 +35,5 @@ const services = {
   storage: AsyncStorage,
 }
 
+reportMissingKeys()
 registerRootComponent(host.createRoot({ services, loadRuntime: createRuntimeLoader(services) }))

@@ -7,8 +7,6 @@ export default {
   brightMessage:
     'The next step is drawn by your phone and cannot be made red. Close your observing eye first.',
   continue: 'Continue',
-  decrease: 'Decrease {{label}}',
-  increase: 'Increase {{label}}',
   keypad: 'Keypad',
   keys: {
     erase: 'Erase',

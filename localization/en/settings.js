@@ -74,5 +74,24 @@ export default {
   diagnosticsHint: 'The app version and timings only. Never your location, notes or pictures.',
   version: 'Version {{version}}',
   dataCredits: 'Data credits',
-  credits: [],
+  credits: [
+    {
+      subject: 'Stars',
+      source: 'The Hipparcos catalog of the European Space Agency, by way of d3-celestial.',
+    },
+    {
+      subject: 'Star names and constellations',
+      source: 'd3-celestial, © Olaf Frohn. BSD 3-Clause license.',
+    },
+    {
+      subject: 'Galaxies, nebulae and clusters',
+      source:
+        'Adapted from OpenNGC by Mattia Verga. Licensed under CC BY-SA 4.0: creativecommons.org/licenses/by-sa/4.0',
+    },
+    { subject: 'Sun, Moon and planets', source: 'Astronomy Engine, © Don Cross. MIT license.' },
+    {
+      subject: 'Typeface and icons',
+      source: 'Baumans by Cyreal, SIL Open Font License. Ionicons by Ionic, MIT license.',
+    },
+  ],
 }
