@@ -3,6 +3,7 @@ import { describeSolution } from './describeSolution'
 import { diagnoseFailure } from './diagnoseFailure'
 import { findSolution } from './findSolution'
 import { runStepsInSlices, runStepsUntil } from './runSteps'
+import { assertFrame } from './validateInput'
 
 const DEFAULT_TIME_LIMIT_MS = 1500
 
@@ -11,29 +12,38 @@ const DEFAULT_TIME_LIMIT_MS = 1500
  * for the field of view has come. Options and results are described in docs/solver.md.
  */
 export function createSolver(starIndex) {
-  const sweepCursor = { taskIndex: 0 }
+  const deepSearch = { taskIndex: 0 }
 
-  function describeAttempt({ frame, options, detections }, { done, value: solution }) {
-    const image = describeImage(frame, detections)
-    if (solution) return { ...describeSolution(starIndex, solution, options.zenith), image }
-    return { solved: false, reason: done ? diagnoseFailure(image) : 'timeout', image }
+  function startAttempt(frame, options) {
+    assertFrame(frame)
+    const attempt = { frame, options, detections: [], hasTrails: false }
+    const timeLimitMs = options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS
+    return { attempt, timeLimitMs, steps: findSolution(attempt, starIndex, deepSearch) }
+  }
+
+  function finishAttempt(attempt, { done, value: solution }) {
+    const stars = solution
+      ? solution.matches.map((match) => match.detection)
+      : attempt.detections.filter((detection) => detection.isClearStar)
+    const image = describeImage(attempt.frame, stars)
+    if (!done) return { solved: false, reason: 'timeout', image }
+    if (!solution) return { solved: false, reason: diagnoseFailure(attempt, image), image }
+    deepSearch.taskIndex = 0
+    return { ...describeSolution(starIndex, solution, attempt.options.zenith), image }
   }
 
   function solveFrame(frame, options = {}) {
     const startMs = performance.now()
-    const attempt = { frame, options, detections: [] }
-    const deadlineMs = startMs + (options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS)
-    const steps = findSolution(attempt, starIndex, sweepCursor)
-    const state = runStepsUntil(steps, deadlineMs, () => performance.now())
-    return { ...describeAttempt(attempt, state), durationMs: performance.now() - startMs }
+    const { attempt, timeLimitMs, steps } = startAttempt(frame, options)
+    const state = runStepsUntil(steps, startMs + timeLimitMs, () => performance.now())
+    return { ...finishAttempt(attempt, state), durationMs: performance.now() - startMs }
   }
 
   async function solveFrameInSlices(frame, options, clock) {
     const startMs = clock.getMonotonicMs()
-    const attempt = { frame, options, detections: [] }
-    const steps = findSolution(attempt, starIndex, sweepCursor)
-    const state = await runStepsInSlices(steps, options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS, clock)
-    return { ...describeAttempt(attempt, state), durationMs: clock.getMonotonicMs() - startMs }
+    const { attempt, timeLimitMs, steps } = startAttempt(frame, options)
+    const state = await runStepsInSlices(steps, timeLimitMs, clock)
+    return { ...finishAttempt(attempt, state), durationMs: clock.getMonotonicMs() - startMs }
   }
 
   return { solveFrame, solveFrameInSlices }

@@ -1,22 +1,31 @@
-import { getMedian } from './statistics'
+import { getMedian, getSampleIndices } from './statistics'
 
-const SAMPLE_COUNT = 400
 const FWHM_PER_SIGMA = 2.355
+// Denoising makes closer pixels alike.
+const NOISE_DISTANCE_PX = 3
+// The mean absolute difference between two Gaussian samples, in sigmas.
+const MEAN_DIFFERENCE_SIGMAS = 1.128
+// The sizes of fainter stars are mostly noise.
+const SIZE_SAMPLE_COUNT = 15
 
-/** Returns the `image` part of a result, from a sparse sample of pixels and the detections. */
-export function describeImage({ pixels, width, height }, detections) {
-  const levels = []
-  const differences = []
-  for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
-    const index = Math.floor(((sample * 0.6180339887) % 1) * (width * height - 3))
-    levels.push(pixels[index])
-    differences.push(Math.abs(pixels[index] - pixels[index + 3]))
-  }
-  const stars = detections.filter((star) => star.peak.significance > 6)
+/** Returns the `image` part of a result, from a sparse sample of pixels and the detected stars. */
+export function describeImage({ pixels }, stars) {
+  const sigmas = stars.slice(0, SIZE_SAMPLE_COUNT).map((star) => star.sigmaPx)
+  const indices = getSampleIndices(pixels.length - NOISE_DISTANCE_PX)
   return {
     starCount: stars.length,
-    backgroundLevel: getMedian(levels),
-    noiseLevel: getMedian(differences) / 0.954,
-    starSizePx: FWHM_PER_SIGMA * (getMedian(stars.map((star) => star.sigmaPx)) ?? 0),
+    backgroundLevel: getMedian(indices.map((index) => pixels[index])),
+    noiseLevel: estimatePixelNoise(pixels, indices),
+    starSizePx: FWHM_PER_SIGMA * (getMedian(sigmas) ?? 0),
   }
+}
+
+// A clipped mean, because the median of whole gray levels is too coarse.
+function estimatePixelNoise(pixels, indices) {
+  const differences = indices.map((index) =>
+    Math.abs(pixels[index] - pixels[index + NOISE_DISTANCE_PX])
+  )
+  const limit = 4 * getMedian(differences) + 1
+  const sum = differences.reduce((total, difference) => total + Math.min(difference, limit), 0)
+  return sum / differences.length / MEAN_DIFFERENCE_SIGMAS
 }

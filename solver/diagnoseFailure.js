@@ -1,7 +1,36 @@
-/** Returns the likeliest reason that a frame did not solve. */
-export function diagnoseFailure(image) {
-  if (image.backgroundLevel > 180) return 'skyTooBright'
-  if (image.starCount === 0) return 'noStars'
-  if (image.starCount < 8) return 'tooFewStars'
-  return 'noMatch'
+import { getHalfDiagonalPx } from './lens'
+import { MIN_MATCH_COUNT } from './matching/fitSolution'
+import { getQuantile, getSampleIndices } from './statistics'
+
+const SATURATED_LEVEL = 240
+// Glare saturates at least this share of the frame, and leaves its darkest tenth below this level.
+const GLARE_AREA_FRACTION = 0.005
+const GLARE_DARK_LEVEL = 150
+// A sky brighter than the first level is to blame if stars are few; above the second, it always is.
+const BRIGHT_SKY_LEVEL = 140
+const WASHED_OUT_LEVEL = 220
+// Full width at half maximum in half diagonals: 6.4 px in a 1280×960 frame.
+const DEFOCUSED_STAR_SIZE = 0.008
+const MIN_DEFOCUSED_STAR_COUNT = 2
+
+/** Returns the likeliest reason that a frame did not solve. `image` is from `describeImage`. */
+export function diagnoseFailure({ frame, hasTrails }, image) {
+  const { starCount, backgroundLevel, starSizePx } = image
+  const hasFewStars = starCount < MIN_MATCH_COUNT
+  const hasWideStars = starSizePx > DEFOCUSED_STAR_SIZE * getHalfDiagonalPx(frame)
+
+  if (hasTrails) return 'moving'
+  if (hasGlare(frame)) return 'glare'
+  if (backgroundLevel > (hasFewStars ? BRIGHT_SKY_LEVEL : WASHED_OUT_LEVEL)) return 'skyTooBright'
+  if (hasWideStars && starCount >= MIN_DEFOCUSED_STAR_COUNT) return 'outOfFocus'
+  if (starCount === 0) return 'noStars'
+  return hasFewStars ? 'tooFewStars' : 'noMatch'
+}
+
+function hasGlare({ pixels }) {
+  const levels = getSampleIndices(pixels.length).map((index) => pixels[index])
+  return (
+    getQuantile(levels, 1 - GLARE_AREA_FRACTION) >= SATURATED_LEVEL &&
+    getQuantile(levels, 0.1) < GLARE_DARK_LEVEL
+  )
 }

@@ -6,16 +6,15 @@ import { getSeparationDeg } from '../sky/vectors'
 // which moves as the lens is refined. The camera frame's z axis passes through the center pixel,
 // which does not, so it is the only frame that leaves the solver.
 
-const NEWTON_ITERATION_COUNT = 6
-// The distortion polynomial is unconstrained beyond the corners, so it is held constant there.
-const MAX_SQUARED_RADIUS = 1.2
+// Each iteration cuts the error about tenfold for a phone's lens.
+const INVERSE_ITERATION_COUNT = 12
 
 /** Returns a pinhole lens whose principal point is the center of the frame. */
-export function createLens({ width, height, focalLengthPx, mirrored = false }) {
+export function createLens({ width, height, focalLengthPx }) {
   return {
     width,
     height,
-    mirrored,
+    mirrored: false,
     focalLengthPx,
     principalX: (width - 1) / 2,
     principalY: (height - 1) / 2,
@@ -31,9 +30,12 @@ export function getHalfDiagonalPx({ width, height }) {
   return Math.sqrt(width * width + height * height) / 2
 }
 
-/** Returns pinhole radius / measured radius. `squaredRadius` is 1 at the frame's corners. */
-export function getUndistortionScale({ distortion }, squaredRadius) {
-  const square = Math.min(squaredRadius, MAX_SQUARED_RADIUS)
+/** Returns pinhole radius / measured radius. Radii are in half diagonals. */
+export function getUndistortionScale(lens, squaredRadius) {
+  const { distortion } = lens
+  // The polynomial is unconstrained beyond the farthest corner, so it is held constant there.
+  const square =
+    squaredRadius <= 1 ? squaredRadius : Math.min(squaredRadius, getSquaredCornerRadius(lens))
   return 1 + square * (distortion[0] + square * (distortion[1] + square * distortion[2]))
 }
 
@@ -66,8 +68,11 @@ export function convertCameraVectorToPixel(lens, vector) {
   if (z <= 0) return null
 
   const pinholeRadius = (lens.focalLengthPx * Math.hypot(x, y)) / z / getHalfDiagonalPx(lens)
-  const radius = findMeasuredRadius(lens, pinholeRadius)
-  const scale = lens.focalLengthPx / z / getUndistortionScale(lens, radius * radius)
+  let undistortionScale = 1
+  for (let iteration = 0; iteration < INVERSE_ITERATION_COUNT; iteration++) {
+    undistortionScale = getUndistortionScale(lens, (pinholeRadius / undistortionScale) ** 2)
+  }
+  const scale = lens.focalLengthPx / z / undistortionScale
   return { x: lens.principalX + (lens.mirrored ? -x : x) * scale, y: lens.principalY + y * scale }
 }
 
@@ -80,19 +85,13 @@ export function getFovDeg(lens) {
   )
 }
 
-/** Returns the derivative of `getUndistortionScale` with respect to `squaredRadius`. */
+/** Returns the derivative of `getUndistortionScale` with respect to `squaredRadius`, in the frame. */
 export function getUndistortionSlope({ distortion }, squaredRadius) {
-  if (squaredRadius > MAX_SQUARED_RADIUS) return 0
   return distortion[0] + squaredRadius * (2 * distortion[1] + 3 * squaredRadius * distortion[2])
 }
 
-function findMeasuredRadius(lens, pinholeRadius) {
-  let radius = pinholeRadius
-  for (let iteration = 0; iteration < NEWTON_ITERATION_COUNT; iteration++) {
-    const square = radius * radius
-    const scale = getUndistortionScale(lens, square)
-    const derivative = scale + 2 * square * getUndistortionSlope(lens, square)
-    radius -= (radius * scale - pinholeRadius) / derivative
-  }
-  return radius
+function getSquaredCornerRadius(lens) {
+  const x = Math.max(lens.principalX + 0.5, lens.width - 0.5 - lens.principalX)
+  const y = Math.max(lens.principalY + 0.5, lens.height - 0.5 - lens.principalY)
+  return (x * x + y * y) / getHalfDiagonalPx(lens) ** 2
 }

@@ -1,3 +1,12 @@
+const SAMPLE_COUNT = 400
+// Multiples of the golden ratio spread evenly and do not lock onto one column of an image.
+const SAMPLE_FRACTIONS = Array.from({ length: SAMPLE_COUNT }, (_, n) => (n * 0.6180339887) % 1)
+
+/** Returns a fixed sample of indices below `length`. */
+export function getSampleIndices(length) {
+  return SAMPLE_FRACTIONS.map((fraction) => (fraction * length) | 0)
+}
+
 /** Returns the value that `fraction` of `values` lie below, or undefined if there are none. */
 export function getQuantile(values, fraction) {
   const index = Math.min(Math.floor(values.length * fraction), values.length - 1)

@@ -1,6 +1,7 @@
 import { binFrame, halveImage } from './binning'
 import { findPeaks } from './findPeaks'
-import { selectStars } from './selectStars'
+import { hasStarTrails } from './hasStarTrails'
+import { selectBrightestStars, selectClearestStars } from './selectStars'
 
 // The first pass scans no binned image larger than this.
 const MAX_COARSE_CELL_COUNT = 260000
@@ -8,32 +9,40 @@ const MAX_COARSE_CELL_COUNT = 260000
 const MIN_CELL_COUNT = 4000
 
 /**
- * Star detection in two passes. `detectBrightStars` scans coarsely binned images, which is enough
- * for most frames. `detectFaintStars` then adds the next finer image.
+ * Star detection in three passes. `detectClearStars` scans coarsely binned images, which is enough
+ * for most frames, and must run first. `detectBrightestStars` ranks the same peaks another way.
+ * `detectFaintStars` adds the next finer image.
  */
 export function createDetector(frame) {
-  const pixelCount = frame.width * frame.height
   let peaks = []
+  let coarseImage = null
   let fineImage = null
 
-  function* detectBrightStars() {
-    let image = yield* binFrame(frame, 4)
-    while (image.cells.length > MAX_COARSE_CELL_COUNT) {
-      fineImage = image
-      image = yield* halveImage(image)
+  function* detectClearStars() {
+    coarseImage = yield* binFrame(frame, 4)
+    while (coarseImage.cells.length > MAX_COARSE_CELL_COUNT) {
+      fineImage = coarseImage
+      coarseImage = yield* halveImage(fineImage)
     }
+
+    let image = coarseImage
     peaks = yield* findPeaks(image)
-    while (pixelCount / (2 * image.binSize) ** 2 >= MIN_CELL_COUNT) {
+    while (image.cells.length / 4 >= MIN_CELL_COUNT) {
       image = yield* halveImage(image)
       peaks = peaks.concat(yield* findPeaks(image))
     }
-    return yield* selectStars(frame, peaks)
+    return yield* selectClearestStars(frame, peaks)
   }
 
   function* detectFaintStars() {
     const finePeaks = yield* findPeaks(fineImage ?? (yield* binFrame(frame, 2)))
-    return yield* selectStars(frame, peaks.concat(finePeaks))
+    return yield* selectClearestStars(frame, peaks.concat(finePeaks))
   }
 
-  return { detectBrightStars, detectFaintStars }
+  return {
+    detectClearStars,
+    detectBrightestStars: () => selectBrightestStars(frame, peaks),
+    detectFaintStars,
+    detectTrails: () => hasStarTrails(coarseImage),
+  }
 }

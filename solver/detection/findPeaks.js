@@ -1,14 +1,13 @@
-import { getQuantile } from '../statistics'
+import { getQuantile, getSampleIndices } from '../statistics'
 import { CELL_SCALE, processRows } from './binning'
 import { measurePeak, PEAK_MARGIN } from './measurePeak'
 
-const NOISE_SAMPLE_COUNT = 400
 // A low quantile still measures the sky when foliage fills half of the frame.
 const NOISE_QUANTILE = 0.4
 // That quantile of the absolute difference between two Gaussian samples, in sigmas.
 const NOISE_QUANTILE_SIGMAS = 0.742
 // In gray levels per pixel. Denoised or clipped skies measure as noiseless, but are still quantized.
-const MIN_PIXEL_NOISE = 0.8
+const MIN_PIXEL_NOISE = 0.35
 const THRESHOLD_SIGMAS = 3
 
 /** Returns the star-like peaks of a binned image, each `{x, y, binSize, score}` in frame pixels. */
@@ -25,19 +24,17 @@ export function* findPeaks(image) {
   return peaks
 }
 
-function estimateCellNoise({ cells, binSize }) {
-  const differences = []
-  for (let sample = 0; sample < NOISE_SAMPLE_COUNT; sample++) {
-    // Multiples of the golden ratio spread evenly and cannot lock onto a column.
-    const index = Math.floor(((sample * 0.6180339887) % 1) * (cells.length - 2))
-    differences.push(Math.abs(cells[index] - cells[index + 2]))
-  }
+/** Returns the standard deviation of a cell in clear sky. */
+export function estimateCellNoise({ cells, binSize }) {
+  const differences = getSampleIndices(cells.length - 2).map((index) =>
+    Math.abs(cells[index] - cells[index + 2])
+  )
   const noise = getQuantile(differences, NOISE_QUANTILE) / NOISE_QUANTILE_SIGMAS
   return Math.max(noise, (MIN_PIXEL_NOISE * CELL_SCALE) / Math.sqrt(binSize))
 }
 
-// This loop visits every cell, so its first test is a single comparison that rejects nearly all.
-function findLocalMaxima({ cells, width, height }, threshold, startRow, endRow) {
+/** Returns the indices of the local maxima that exceed their surroundings by `threshold`. */
+export function findLocalMaxima({ cells, width, height }, threshold, startRow, endRow) {
   const margin = PEAK_MARGIN
   const sideThreshold = (3 * threshold) >> 2
   const lastRow = Math.min(endRow, height - margin) - 1
@@ -46,6 +43,7 @@ function findLocalMaxima({ cells, width, height }, threshold, startRow, endRow) 
     const endIndex = (row + 1) * width - margin
     for (let index = row * width + margin; index < endIndex; index++) {
       const value = cells[index]
+      // Every cell meets this first comparison, and nearly all end here.
       if (value - cells[index - 2] < sideThreshold) continue
       if (value <= cells[index + 1] || value < cells[index - 1]) continue
       const above = index - width

@@ -1,56 +1,58 @@
 import { createLens, getHalfDiagonalPx } from '../lens'
-import { invertSymmetric } from './cholesky'
+import { getLensParameters, LENS_PARAMETER_COUNT } from './cameraParameters'
 
-// A prior is a Gaussian over the lens parameters: `{mean, information}` (inverse covariance).
+// A prior is a Gaussian over the lens parameters: `{mean, covariance}`.
 
-export const LENS_PARAMETER_COUNT = 6
-
-// Standard deviations among phone cameras: relative, in half diagonals, and per coefficient.
-const GENERIC_SIGMAS = { focalLength: 0.2, principalPoint: 0.03, distortion: 0.03 }
+// Standard deviations: relative, in half diagonals, and as a multiple of DISTORTION_MODES.
+const GENERIC_SIGMAS = { focalLength: 0.05, principalPoint: 0.015, distortion: 1 }
+const CROPPED_PRINCIPAL_POINT_SIGMA = 0.3
 // Drift from one frame to the next, through focus, temperature and a floating stabilizer. It also
 // stops many frames of one star field from counting as independent measurements.
-const DRIFT_SIGMAS = { focalLength: 0.0001, principalPoint: 0.0003, distortion: 0.0001 }
+const DRIFT_SIGMAS = { focalLength: 0.0001, principalPoint: 0.0003, distortion: 0.005 }
 
-export function getLensParameters(lens) {
-  return [lens.focalLengthPx, lens.principalX, lens.principalY].concat(lens.distortion)
-}
-
-export function applyLensParameters({ width, height, mirrored }, parameters) {
-  return {
-    width,
-    height,
-    mirrored,
-    focalLengthPx: parameters[0],
-    principalX: parameters[1],
-    principalY: parameters[2],
-    distortion: parameters.slice(3),
-  }
-}
+// Independent kinds of distortion, each as the coefficients of its typical amount: barrel, the
+// mustache shape of phone lenses that vanishes at the corners, and a smaller ripple.
+const DISTORTION_MODES = [
+  [0.025, 0, 0],
+  [0.05, -0.05, 0],
+  [0.015, -0.05, 0.035],
+]
 
 /** What is known of any phone's lens with about this focal length. */
-export function createGenericPrior(lens) {
-  const information = new Array(LENS_PARAMETER_COUNT ** 2).fill(0)
-  getVariances(lens, GENERIC_SIGMAS).forEach((variance, index) => {
-    information[index * (LENS_PARAMETER_COUNT + 1)] = 1 / variance
-  })
-  return { mean: getLensParameters(createLens(lens)), information }
+export function createGenericPrior(lens, mayBeCropped = false) {
+  const covariance = new Float64Array(LENS_PARAMETER_COUNT * LENS_PARAMETER_COUNT)
+  const pinhole = createLens(lens)
+  // A principal point far from the center means a cropped picture, where it could be anywhere.
+  const offsetPx = Math.hypot(
+    lens.principalX - pinhole.principalX,
+    lens.principalY - pinhole.principalY
+  )
+  const principalPoint = Math.max(
+    mayBeCropped ? CROPPED_PRINCIPAL_POINT_SIGMA : GENERIC_SIGMAS.principalPoint,
+    offsetPx / getHalfDiagonalPx(lens)
+  )
+  addUncertainty(covariance, lens, { ...GENERIC_SIGMAS, principalPoint })
+  return { mean: getLensParameters(pinhole), covariance }
 }
 
 /** What earlier frames have measured of this lens. */
 export function createKeptPrior(lens) {
-  const covariance = lens.covariance.slice()
-  getVariances(lens, DRIFT_SIGMAS).forEach((variance, index) => {
-    covariance[index * (LENS_PARAMETER_COUNT + 1)] += variance
-  })
-  return { mean: getLensParameters(lens), information: invertSymmetric(covariance) }
+  const covariance = Float64Array.from(lens.covariance)
+  addUncertainty(covariance, lens, DRIFT_SIGMAS)
+  return { mean: getLensParameters(lens), covariance }
 }
 
-function getVariances(lens, { focalLength, principalPoint, distortion }) {
-  const principalPointPx = principalPoint * getHalfDiagonalPx(lens)
-  return getLensParameters({
-    focalLengthPx: focalLength * lens.focalLengthPx,
-    principalX: principalPointPx,
-    principalY: principalPointPx,
-    distortion: [distortion, distortion, distortion],
-  }).map((sigma) => sigma * sigma)
+function addUncertainty(covariance, lens, { focalLength, principalPoint, distortion }) {
+  const size = LENS_PARAMETER_COUNT
+  const principalPointVariance = (principalPoint * getHalfDiagonalPx(lens)) ** 2
+  covariance[0] += (focalLength * lens.focalLengthPx) ** 2
+  covariance[size + 1] += principalPointVariance
+  covariance[2 * size + 2] += principalPointVariance
+  for (const mode of DISTORTION_MODES) {
+    for (let row = 0; row < 3; row++) {
+      for (let column = 0; column < 3; column++) {
+        covariance[(3 + row) * size + 3 + column] += distortion ** 2 * mode[row] * mode[column]
+      }
+    }
+  }
 }

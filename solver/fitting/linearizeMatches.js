@@ -3,8 +3,7 @@ import { getHalfDiagonalPx, getUndistortionScale, getUndistortionSlope } from '.
 
 /**
  * For each match, returns its residual (undistorted detection minus projected star, in pixels) and
- * the gradients by which a parameter step reduces it. The parameters are three small rotations of
- * the sky about the optical frame's axes, followed by those of `getLensParameters`.
+ * the gradients by which a parameter step reduces it.
  */
 export function linearizeMatches({ lens, rotation }, matches) {
   const skyToOptical = mat3.fromQuat([], quat.conjugate([], rotation))

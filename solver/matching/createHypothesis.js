@@ -1,5 +1,5 @@
 import { mat3, quat, vec3 } from 'gl-matrix'
-import { convertPixelToOpticalVector, createLens } from '../lens'
+import { convertPixelToOpticalVector } from '../lens'
 import { getChordLength, getEdges } from './pattern'
 
 const FOCAL_ITERATION_COUNT = 2
@@ -7,20 +7,20 @@ const FOCAL_ITERATION_COUNT = 2
 const SOLVED_TOLERANCE_FACTOR = 0.7
 
 /**
- * Returns the camera `{lens, rotation}` that maps the four `pattern` pixels onto `starVectors`, or
- * null if none does. `rotation` turns optical-frame vectors into J2000. `edges` are the pattern's
- * under the assumed `lens`, and `tolerance` is a fraction of the longest edge.
+ * Returns the hypothesis `{camera, matches}` in which a camera explains a pattern's four
+ * matches, or null if none does. `edges` are the detections' under the assumed `lens`, and
+ * `tolerance` is a fraction of the longest edge.
  */
-export function createHypothesis({ lens, pattern, edges, starVectors, tolerance }) {
+export function createHypothesis({ lens, matches, edges, tolerance }) {
+  const starVectors = matches.map((match) => match.vector)
   const starEdges = getEdges(starVectors)
   const maxError = tolerance * Math.max(starEdges[2], starEdges[4], starEdges[5])
   if (!haveSameShape(edges, starEdges, maxError)) return null
 
-  const focalLengthPx = solveFocalLength(lens, pattern, sumEdges(edges), sumEdges(starEdges))
-  const { width, height } = lens
+  const focalLengthPx = solveFocalLength(lens, matches, sumEdges(edges), sumEdges(starEdges))
   for (const mirrored of [false, true]) {
-    const solvedLens = createLens({ width, height, focalLengthPx, mirrored })
-    const vectors = unprojectPattern(solvedLens, pattern)
+    const solvedLens = { ...lens, focalLengthPx, mirrored }
+    const vectors = unprojectPattern(solvedLens, matches)
     if (!haveSameShape(getEdges(vectors), starEdges, maxError * SOLVED_TOLERANCE_FACTOR)) break
 
     const matrix = mat3.multiply([], getBasis(starVectors), mat3.transpose([], getBasis(vectors)))
@@ -28,7 +28,8 @@ export function createHypothesis({ lens, pattern, edges, starVectors, tolerance 
       (vector, index) =>
         getChordLength(vec3.transformMat3([], vector, matrix), starVectors[index]) < 2 * maxError
     )
-    if (isAligned) return { lens: solvedLens, rotation: quat.fromMat3([], matrix) }
+    if (isAligned)
+      return { camera: { lens: solvedLens, rotation: quat.fromMat3([], matrix) }, matches }
   }
   return null
 }
@@ -42,18 +43,18 @@ function haveSameShape(edges, starEdges, maxError) {
   return edges.every((edge, index) => Math.abs(edge * scale - starEdges[index]) <= maxError)
 }
 
-function unprojectPattern(lens, pattern) {
-  return pattern.map(({ x, y }) => convertPixelToOpticalVector(lens, x, y))
+function unprojectPattern(lens, matches) {
+  return matches.map(({ detection }) => convertPixelToOpticalVector(lens, detection.x, detection.y))
 }
 
 // The secant method on log(perimeter) against log(focal length), whose slope is -1 in a narrow field.
-function solveFocalLength(lens, pattern, assumedPerimeter, starPerimeter) {
-  const trialLens = createLens(lens)
+function solveFocalLength(lens, matches, assumedPerimeter, starPerimeter) {
+  const trialLens = { ...lens }
   let error = Math.log(assumedPerimeter / starPerimeter)
   let step = error
   for (let iteration = 0; iteration < FOCAL_ITERATION_COUNT && Math.abs(step) > 1e-4; iteration++) {
     trialLens.focalLengthPx *= Math.exp(step)
-    const perimeter = sumEdges(getEdges(unprojectPattern(trialLens, pattern)))
+    const perimeter = sumEdges(getEdges(unprojectPattern(trialLens, matches)))
     const nextError = Math.log(perimeter / starPerimeter)
     step *= nextError / (error - nextError)
     error = nextError

@@ -1,57 +1,38 @@
-import { applyRefraction } from '../../sky/refraction'
-import { fitCamera } from '../fitting/fitCamera'
-import { createGenericPrior } from '../fitting/lensPrior'
-import { getConfidence } from './confidence'
+import { fitSolution } from './fitSolution'
 import { matchStars } from './matchStars'
+import { weighEvidence } from './weighEvidence'
 
-export const MIN_MATCH_COUNT = 8
 const MIN_CONFIDENCE = 0.9
+// Scales the chance of a false match, so that a confidence of 0.9 admits one in a million frames.
+const CHANCE_SAFETY_FACTOR = 1e5
 
-// Before any fit, a hypothesis must match this many of the brightest detections.
-const SCREENING_DETECTION_COUNT = 30
+// A pattern's hypothesis is weighed only if it matches this many of the brightest detections.
+const SCREENING_DETECTION_COUNT = 24
 const SCREENING_MATCH_COUNT = 7
-const MAX_REFIT_COUNT = 6
 
 /**
- * Returns the verifier for one frame, which counts the hypotheses tried on it. The verifier
- * returns an accepted solution `{camera, matches, confidence, ...}` or null.
+ * Returns the verifier for one frame, which counts the hypotheses tried on it. Given `{camera,
+ * matches}`, it returns an accepted solution (a fit with its `confidence`) or null.
  */
-export function createVerifier(starIndex, zenith) {
+export function createVerifier(sky, keptLens) {
   let hypothesisCount = 0
 
-  return function* verifyHypothesis(detections, camera) {
+  return function* verifyHypothesis(detections, hypothesis) {
     hypothesisCount++
-    const brightest = detections.slice(0, SCREENING_DETECTION_COUNT)
-    const matches = matchStars(starIndex, brightest, camera)
     yield
-    if (matches.length < SCREENING_MATCH_COUNT) return null
+    if (hypothesis.matches.length > 0 && !passesScreening(sky, detections, hypothesis)) return null
 
-    const fit = yield* growMatches({ starIndex, detections, zenith }, camera, matches)
-    if (!fit || fit.matches.length < MIN_MATCH_COUNT) return null
-    const confidence = getConfidence(detections, fit.matches, hypothesisCount)
-    return confidence >= MIN_CONFIDENCE ? { ...fit, confidence } : null
+    const { camera, evidence } = weighEvidence(sky, detections, hypothesis)
+    const confidence = 1 - (CHANCE_SAFETY_FACTOR * hypothesisCount) / evidence
+    if (!(confidence >= MIN_CONFIDENCE)) return null
+
+    const solution = yield* fitSolution({ sky, detections, keptLens }, camera)
+    return solution && { ...solution, confidence }
   }
 }
 
-// Each fit predicts the frame's edges better, which finds more stars for the next fit.
-function* growMatches({ starIndex, detections, zenith }, camera, initialMatches) {
-  const prior = createGenericPrior(camera.lens)
-  let fit = fitCamera(camera, refractMatches(initialMatches, zenith), prior)
-  let previousCount = 0
-
-  for (let refitCount = 0; fit && refitCount < MAX_REFIT_COUNT; refitCount++) {
-    yield
-    const matches = matchStars(starIndex, detections, fit.camera, zenith)
-    if (matches.length < MIN_MATCH_COUNT) return null
-    yield
-    fit = fitCamera(fit.camera, refractMatches(matches, zenith), prior)
-    if (matches.length <= previousCount) break
-    previousCount = matches.length
-  }
-  return fit
-}
-
-function refractMatches(matches, zenith) {
-  if (!zenith) return matches
-  return matches.map((match) => ({ ...match, vector: applyRefraction(match.vector, zenith) }))
+// The camera was solved from airless directions, so it is screened against them.
+function passesScreening({ starIndex }, detections, { camera }) {
+  const brightest = detections.slice(0, SCREENING_DETECTION_COUNT)
+  return matchStars({ starIndex, zenith: null }, brightest, camera).length >= SCREENING_MATCH_COUNT
 }

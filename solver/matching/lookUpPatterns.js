@@ -2,13 +2,13 @@ import { getBucket, getSizeCode, RATIO_BIN_COUNT, RATIO_CHECK_SCALE } from './pa
 
 /**
  * Appends to `patternIds` the indexed patterns that resemble `edges` (six, ascending): their
- * ratios agree within `tolerance`, and their size is within the focal step's range.
+ * ratios agree within `tolerance`, and their size is within the range of the lens `guess`.
  */
-export function lookUpPatterns(starIndex, edges, tolerance, focalStep, patternIds) {
+export function lookUpPatterns(starIndex, edges, tolerance, guess, patternIds) {
   const { bucketOffsets, patternChecks } = starIndex
   const longestEdge = edges[5]
-  const minSizeCode = getSizeCode(longestEdge * focalStep.minScale)
-  const maxSizeCode = getSizeCode(longestEdge * focalStep.maxScale)
+  const minSizeCode = getSizeCode(longestEdge * guess.minScale)
+  const maxSizeCode = getSizeCode(longestEdge * guess.maxScale)
 
   const checkScale = RATIO_CHECK_SCALE / longestEdge
   const checkMargin = tolerance * RATIO_CHECK_SCALE + 0.5

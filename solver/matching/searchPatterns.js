@@ -1,4 +1,4 @@
-import { convertPixelToOpticalVector, createLens, getHalfDiagonalPx } from '../lens'
+import { convertPixelToOpticalVector, getHalfDiagonalPx } from '../lens'
 import { getStarVector } from '../starIndex'
 import { createHypothesis } from './createHypothesis'
 import { lookUpPatterns } from './lookUpPatterns'
@@ -13,19 +13,21 @@ const MIN_PATTERN_SIZE = 0.15
 const LOOKUPS_PER_STEP = 40
 
 /**
- * Tries every pattern whose faintest star has a rank in [task.startRank, task.endRank), at the
- * focal length of `task.focalStep`. Returns the first solution that `verify` accepts, or null.
+ * Tries every pattern whose faintest star has a rank in [task.startRank, task.endRank), through the
+ * lens of `task.guess`. Returns the first solution that `verify` accepts, or null.
  */
-export function* searchPatterns({ starIndex, frame, detections, verify }, task) {
-  const { focalLengthPx } = task.focalStep
-  const lens = createLens({ width: frame.width, height: frame.height, focalLengthPx })
+export function* searchPatterns({ starIndex, detections, verify }, task) {
+  const { lens } = task.guess
   const vertices = detections
     .slice(0, task.endRank)
-    .map(({ x, y }) => ({ x, y, vector: convertPixelToOpticalVector(lens, x, y) }))
+    .map((detection) => ({
+      detection,
+      vector: convertPixelToOpticalVector(lens, detection.x, detection.y),
+    }))
   const search = {
     starIndex,
-    focalStep: task.focalStep,
-    halfDiagonalRad: Math.atan(getHalfDiagonalPx(frame) / focalLengthPx),
+    guess: task.guess,
+    halfDiagonalRad: Math.atan(getHalfDiagonalPx(lens) / lens.focalLengthPx),
     chords: vertices.map(({ vector }, rank) =>
       vertices.slice(0, rank).map((brighter) => getChordLength(vector, brighter.vector))
     ),
@@ -38,9 +40,9 @@ export function* searchPatterns({ starIndex, frame, detections, verify }, task) 
       const pattern = sortVertices(ranks.map((rank) => vertices[rank]))
       const edges = getEdges(pattern.map((vertex) => vertex.vector))
       for (const patternId of patternIds) {
-        const starVectors = getPatternVectors(starIndex, patternId)
-        const camera = createHypothesis({ lens, pattern, edges, starVectors, tolerance })
-        const solution = camera && (yield* verify(camera))
+        const matches = pairPatternStars(starIndex, pattern, patternId)
+        const hypothesis = createHypothesis({ lens, matches, edges, tolerance })
+        const solution = hypothesis && (yield* verify(hypothesis))
         if (solution) return solution
       }
     }
@@ -50,7 +52,7 @@ export function* searchPatterns({ starIndex, frame, detections, verify }, task) 
 }
 
 // The hot loop is outside the generator, where both V8 and Hermes run it faster.
-function lookUpNextPatterns({ starIndex, focalStep, halfDiagonalRad, chords, ranks, edges }) {
+function lookUpNextPatterns({ starIndex, guess, halfDiagonalRad, chords, ranks, edges }) {
   const hits = []
   let patternIds = []
   for (let count = 0; count < LOOKUPS_PER_STEP && ranks[3] < chords.length; count++) {
@@ -58,7 +60,7 @@ function lookUpNextPatterns({ starIndex, focalStep, halfDiagonalRad, chords, ran
     const size = edges[5] / halfDiagonalRad
     if (size >= MIN_PATTERN_SIZE) {
       const tolerance = RATIO_TOLERANCE + EDGE_TOLERANCE / size
-      lookUpPatterns(starIndex, edges, tolerance, focalStep, patternIds)
+      lookUpPatterns(starIndex, edges, tolerance, guess, patternIds)
       if (patternIds.length > 0) {
         hits.push({ ranks: ranks.slice(), patternIds, tolerance })
         patternIds = []
@@ -89,8 +91,9 @@ function advanceCombination(ranks) {
   ranks[index]++
 }
 
-function getPatternVectors(starIndex, patternId) {
-  return [0, 1, 2, 3].map((vertex) =>
-    getStarVector(starIndex, starIndex.patternStars[4 * patternId + vertex])
-  )
+function pairPatternStars(starIndex, pattern, patternId) {
+  return pattern.map(({ detection }, vertex) => {
+    const starId = starIndex.patternStars[4 * patternId + vertex]
+    return { detection, starId, vector: getStarVector(starIndex, starId) }
+  })
 }

@@ -1,63 +1,63 @@
-import { convertFovToFocalLengthPx, getHalfDiagonalPx } from '../lens'
+import { convertFovToFocalLengthPx, createLens } from '../lens'
+import { createFocalSweep, createGuess, createOffCenterGuesses } from './lensGuesses'
 
-// The supported 10° to 90°, with a margin.
-const MIN_FOV_DEG = 8
-const MAX_FOV_DEG = 95
-// Half diagonal / focal length of a phone's main camera (26 mm equivalent), which is tried first.
-const MAIN_CAMERA_TANGENT = 0.83
+const KEPT_FOCAL_LENGTH_ERROR = 0.02
+const HINTED_FOCAL_LENGTH_ERROR = 0.12
 
-// A wrong focal length stretches off-axis patterns radially. Steps are even in that stretch, so
-// one step covers all narrow fields, while wide fields get one for each 10% of focal length.
-const STRETCH_PER_STEP = 0.026
-// Room for distortion in a pattern's size.
-const SCALE_MARGIN = 1.03
+// Patterns come from the detections up to these ranks, in turn. Their number grows as rank⁴.
+const EXPECTED_BRIGHT_RANKS = [0, 13]
+const EXPECTED_FAINT_RANKS = [0, 20]
+const SHALLOW_RANKS = [0, 5, 7, 9]
+const DEEP_RANKS = [9, 12, 14, 16, 18, 20]
 
-/** Returns a focal step: a focal length, and the range of true / assumed pattern sizes it covers. */
-export function createFocalStep(focalLengthPx, relativeError) {
-  const maxScale = (1 + relativeError) * SCALE_MARGIN
-  return { focalLengthPx, minScale: 1 / maxScale, maxScale }
-}
+// With a kept lens or a field hint, a failure is rarely the focal length's fault. Each frame then
+// takes only a few of the deep tasks, which fails quickly and still recovers over later frames.
+const DEEP_TASKS_PER_FRAME = 4
 
-/** Returns focal steps that cover every supported field, nearest to the expected one first. */
-export function createFocalSweep(frame, expectedFocalLengthPx) {
-  const halfDiagonalPx = getHalfDiagonalPx(frame)
-  const longSidePx = Math.max(frame.width, frame.height)
-  const minTangent = halfDiagonalPx / convertFovToFocalLengthPx(MIN_FOV_DEG, longSidePx)
-  const maxTangent = halfDiagonalPx / convertFovToFocalLengthPx(MAX_FOV_DEG, frame.width)
-  const maxStretch = convertTangentToStretch(maxTangent)
+/**
+ * Decides which lenses to try, and how deeply. A task is `{guess, startRank, endRank}`. The lists
+ * are built on demand, because the first task solves most frames.
+ */
+export function createSearchPlan(frame, { keptLens, fovDeg }) {
+  const expected = createExpectedGuesses(frame, keptLens, fovDeg)
+  const sweep = createFocalSweep(frame, expected[0]?.lens)
+  const isBlind = expected.length === 0
 
-  const steps = []
-  let stretch = convertTangentToStretch(minTangent)
-  for (; stretch < maxStretch; stretch += STRETCH_PER_STEP) {
-    const lowTangent = convertStretchToTangent(stretch)
-    const highTangent = convertStretchToTangent(stretch + STRETCH_PER_STEP)
-    const tangent = (lowTangent + highTangent) / 2
-    steps.push({
-      focalLengthPx: halfDiagonalPx / tangent,
-      minScale: lowTangent / tangent / SCALE_MARGIN,
-      maxScale: (highTangent / tangent) * SCALE_MARGIN,
-    })
+  function listBrightTasks() {
+    return isBlind
+      ? createTasks(sweep, SHALLOW_RANKS)
+      : createTasks(expected, EXPECTED_BRIGHT_RANKS)
   }
 
-  const firstFocalLengthPx = expectedFocalLengthPx ?? halfDiagonalPx / MAIN_CAMERA_TANGENT
-  const getDistance = (step) => Math.abs(Math.log(step.focalLengthPx / firstFocalLengthPx))
-  return steps.sort((first, second) => getDistance(first) - getDistance(second))
-}
-
-/** Returns search tasks that take all `focalSteps` to each of the ascending `ranks` in turn. */
-export function createTasks(focalSteps, ranks) {
-  return ranks
-    .slice(1)
-    .flatMap((endRank, index) =>
-      focalSteps.map((focalStep) => ({ focalStep, startRank: ranks[index], endRank }))
+  function listFaintTasks() {
+    const offCenter = keptLens ? [] : (isBlind ? sweep : expected).flatMap(createOffCenterGuesses)
+    return createTasks(expected, EXPECTED_FAINT_RANKS).concat(
+      createTasks(sweep, SHALLOW_RANKS),
+      createTasks(offCenter, SHALLOW_RANKS)
     )
+  }
+
+  return {
+    listBrightTasks,
+    listFaintTasks,
+    listDeepTasks: () => createTasks(sweep, DEEP_RANKS),
+    maxDeepTaskCount: isBlind ? Infinity : DEEP_TASKS_PER_FRAME,
+  }
 }
 
-// The log of radial / tangential magnification at 0.7 of the half diagonal.
-function convertTangentToStretch(tangent) {
-  return Math.log(1 + (tangent * tangent) / 2) / 2
+function createExpectedGuesses({ width, height }, keptLens, fovDeg) {
+  if (keptLens) return [createGuess(keptLens, KEPT_FOCAL_LENGTH_ERROR)]
+  if (!(fovDeg > 0 && fovDeg < 180)) return []
+  const focalLengthPx = convertFovToFocalLengthPx(fovDeg, width)
+  return [createGuess(createLens({ width, height, focalLengthPx }), HINTED_FOCAL_LENGTH_ERROR)]
 }
 
-function convertStretchToTangent(stretch) {
-  return Math.sqrt(2 * (Math.exp(2 * stretch) - 1))
+function createTasks(guesses, ranks) {
+  const tasks = []
+  for (let index = 1; index < ranks.length; index++) {
+    for (const guess of guesses) {
+      tasks.push({ guess, startRank: ranks[index - 1], endRank: ranks[index] })
+    }
+  }
+  return tasks
 }

@@ -1,23 +1,41 @@
-// Matrices are flat, row-major, symmetric and positive definite. Only the lower triangle is read.
+// Matrices are flat, row-major, symmetric and positive definite. gl-matrix stops at 4×4.
 
-/** Solves `matrix × solution = vector`. The solution holds NaN if the matrix is singular. */
-export function solveSymmetric(matrix, vector) {
-  return substitute(factorize(matrix, vector.length), vector)
+export function getDotProduct(first, second) {
+  let sum = 0
+  for (let index = first.length - 1; index >= 0; index--) sum += first[index] * second[index]
+  return sum
 }
 
+export function multiplyMatrixByVector(matrix, vector) {
+  const size = vector.length
+  const product = []
+  for (let rowOffset = 0; rowOffset < size * size; rowOffset += size) {
+    let sum = 0
+    for (let column = 0; column < size; column++) sum += matrix[rowOffset + column] * vector[column]
+    product.push(sum)
+  }
+  return product
+}
+
+/** Solves `matrix × solution = vector` from the lower triangle. A singular matrix gives NaN. */
+export function solveSymmetric(matrix, vector) {
+  return solveWithFactor(getCholeskyFactor(matrix, vector.length), vector)
+}
+
+/** Returns the whole inverse from the lower triangle. */
 export function invertSymmetric(matrix) {
-  const size = Math.sqrt(matrix.length)
-  const factor = factorize(matrix, size)
-  const inverse = []
+  const size = Math.round(Math.sqrt(matrix.length))
+  const factor = getCholeskyFactor(matrix, size)
+  const inverse = new Float64Array(matrix.length)
   for (let row = 0; row < size; row++) {
     const unitVector = new Array(size).fill(0)
     unitVector[row] = 1
-    inverse.push(...substitute(factor, unitVector))
+    inverse.set(solveWithFactor(factor, unitVector), row * size)
   }
   return inverse
 }
 
-function factorize(matrix, size) {
+function getCholeskyFactor(matrix, size) {
   const factor = matrix.slice()
   for (let row = 0; row < size; row++) {
     for (let column = 0; column <= row; column++) {
@@ -32,7 +50,7 @@ function factorize(matrix, size) {
   return factor
 }
 
-function substitute(factor, vector) {
+function solveWithFactor(factor, vector) {
   const size = vector.length
   const solution = vector.slice()
   for (let row = 0; row < size; row++) {
