@@ -37,7 +37,7 @@ export const nightPalette = {
   hairline: '#5c0000',
   highlight: '#330000',
   foreground: '#ff1400',
-  muted: '#f50000',
+  muted: '#fa0000',
   faint: '#700000',
   control: '#1f0000',
   controlBorder: '#5c0000',
