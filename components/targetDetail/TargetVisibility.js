@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import AltitudeChart from './AltitudeChart'
-import AppText from './AppText'
+import AltitudeChart from '../AltitudeChart'
+import AppText from '../AppText'
 import PassTimes from './PassTimes'
 
 /** Tonight's altitude curve above the rise, transit and set times. */

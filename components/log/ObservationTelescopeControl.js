@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import AppText from './AppText'
-import SegmentedControl from './SegmentedControl'
+import AppText from '../AppText'
+import SegmentedControl from '../SegmentedControl'
 
 /** Chooses among `telescopes`. The entry's own `telescope` stays on offer even if it was deleted. */
 export default function ObservationTelescopeControl({ telescope, telescopes, onChange }) {

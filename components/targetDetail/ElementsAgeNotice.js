@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { getElementsAgeDays } from '../sky/comet'
-import Notice from './Notice'
+import { getElementsAgeDays } from '../../sky/comet'
+import Notice from '../Notice'
 
 // The planets perturb an orbit enough to move a comet by degrees within a few years.
 const DAYS_PER_YEAR = 365.25

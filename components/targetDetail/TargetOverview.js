@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { getTargetRaDec } from '../sky/targetPosition'
-import { formatTargetSize, formatTargetSummary, joinDetails } from '../sky/targetSummary'
-import { useTheme } from '../theme/useTheme'
-import { formatDeclination, formatRightAscension } from '../utils/formatAngles'
-import AppText from './AppText'
-import EyepieceViewSVG from './svg/EyepieceViewSVG'
-import TargetGlyphSVG from './svg/TargetGlyphSVG'
+import { getTargetRaDec } from '../../sky/targetPosition'
+import { formatTargetSize, formatTargetSummary, joinDetails } from '../../sky/targetSummary'
+import { useTheme } from '../../theme/useTheme'
+import { formatDeclination, formatRightAscension } from '../../utils/formatAngles'
+import AppText from '../AppText'
+import EyepieceViewSVG from '../svg/EyepieceViewSVG'
+import TargetGlyphSVG from '../svg/TargetGlyphSVG'
 
 /** The target's identity, coordinates and size under `heading`, beside its eyepiece drawing. */
 export default function TargetOverview({ detail, heading, drawingSize }) {

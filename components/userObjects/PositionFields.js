@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { formatDeclination, formatRightAscension } from '../utils/formatAngles'
-import { parseDeclination, parseRightAscension } from '../utils/parseCoordinates'
-import FormTextField from './FormTextField'
+import { formatDeclination, formatRightAscension } from '../../utils/formatAngles'
+import { parseDeclination, parseRightAscension } from '../../utils/parseCoordinates'
+import FormTextField from '../FormTextField'
 
 const FIELDS = [
   { name: 'raDeg', parseText: parseRightAscension, formatValue: formatRightAscension },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import Button from './Button'
+import Button from '../Button'
 
 /** Guide, Favorite and Log, and Edit for an own target, as the children of a row. */
 export default function TargetActions({ detail }) {

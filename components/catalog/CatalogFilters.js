@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Chip from './Chip'
-import MagnitudeLimitButton from './MagnitudeLimitButton'
+import Chip from '../Chip'
+import MagnitudeLimitButton from '../MagnitudeLimitButton'
 import TypeFilterButton from './TypeFilterButton'
 
 /** The type, magnitude and horizon filters. The last one needs a location (`hasSite`). */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { formatTime } from '../utils/formatTime'
-import { convertJulianDateToTimeMs } from '../utils/julianDate'
-import AppText from './AppText'
-import Button from './Button'
-import Dialog from './Dialog'
-import Touchable from './Touchable'
+import { formatTime } from '../../utils/formatTime'
+import { convertJulianDateToTimeMs } from '../../utils/julianDate'
+import AppText from '../AppText'
+import Button from '../Button'
+import Dialog from '../Dialog'
+import Touchable from '../Touchable'
 
 // A survey's name, such as ATLAS, matches far more comets than anyone reads through.
 const MAX_CHOICE_COUNT = 20

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../utils/units'
-import Chip from './Chip'
-import FormTextField from './FormTextField'
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/units'
+import Chip from '../Chip'
+import FormTextField from '../FormTextField'
 
 const STEP_OFFSETS_MS = {
   dayEarlier: -MS_PER_DAY,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import Notice from './Notice'
+import Notice from '../Notice'
 
 /** Says why Guide is unavailable for the target of `detail`, if it is. */
 export default function GuideRefusalNotice({ detail }) {

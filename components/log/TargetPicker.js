@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { formatTargetSummary } from '../sky/targetSummary'
-import { useTheme } from '../theme/useTheme'
-import AppText from './AppText'
-import Button from './Button'
-import TargetGlyphSVG from './svg/TargetGlyphSVG'
-import TargetRow from './TargetRow'
-import TargetSearchField from './TargetSearchField'
+import { formatTargetSummary } from '../../sky/targetSummary'
+import { useTheme } from '../../theme/useTheme'
+import AppText from '../AppText'
+import Button from '../Button'
+import TargetGlyphSVG from '../svg/TargetGlyphSVG'
+import TargetRow from '../TargetRow'
+import TargetSearchField from '../TargetSearchField'
 
 // As many as show between the field and a keyboard on a small phone.
 const MAX_MATCH_COUNT = 4

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { parseMpcLine } from '../utils/mpcElements'
-import Button from './Button'
+import { parseMpcLine } from '../../utils/mpcElements'
+import Button from '../Button'
 import CometChoiceDialog from './CometChoiceDialog'
-import Notice from './Notice'
-import TextField from './TextField'
+import Notice from '../Notice'
+import TextField from '../TextField'
 
 const NOTICE_SEVERITIES = {
   noName: 'warning',

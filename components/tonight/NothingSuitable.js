@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { formatTime } from '../utils/formatTime'
-import Button from './Button'
-import EmptyState from './EmptyState'
+import { formatTime } from '../../utils/formatTime'
+import Button from '../Button'
+import EmptyState from '../EmptyState'
 
 function explainEmptyRanking(t, night, timeMs) {
   const { darkness, darkStartMs, darkEndMs } = night

@@ -1,12 +1,12 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { joinDetails } from '../sky/targetSummary'
-import { useTheme } from '../theme/useTheme'
-import { formatTime } from '../utils/formatTime'
-import AppText from './AppText'
-import TargetGlyphSVG from './svg/TargetGlyphSVG'
-import Touchable from './Touchable'
+import { joinDetails } from '../../sky/targetSummary'
+import { useTheme } from '../../theme/useTheme'
+import { formatTime } from '../../utils/formatTime'
+import AppText from '../AppText'
+import TargetGlyphSVG from '../svg/TargetGlyphSVG'
+import Touchable from '../Touchable'
 
 /** One log entry. `target` is null once an own target has been deleted. */
 function ObservationTile({ observation, target, onPress }) {

@@ -1,12 +1,12 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import { formatTime } from '../utils/formatTime'
-import { createLogRows } from '../utils/observationNights'
-import AppText from './AppText'
+import { useViewport } from '../../theme/useViewport'
+import { formatTime } from '../../utils/formatTime'
+import { createLogRows } from '../../utils/observationNights'
+import AppText from '../AppText'
 import ObservationTile from './ObservationTile'
-import VirtualList from './VirtualList'
+import VirtualList from '../VirtualList'
 
 function NightHeading({ nightStartMs, count }) {
   const { t } = useTranslation()

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { getMoonPhase } from '../sky/moon'
-import { joinDetails } from '../sky/targetSummary'
-import { useTheme } from '../theme/useTheme'
-import { formatTime } from '../utils/formatTime'
-import AltitudeChart from './AltitudeChart'
-import AppText from './AppText'
-import Panel from './Panel'
-import MoonPhaseSVG from './svg/MoonPhaseSVG'
+import { getMoonPhase } from '../../sky/moon'
+import { joinDetails } from '../../sky/targetSummary'
+import { useTheme } from '../../theme/useTheme'
+import { formatTime } from '../../utils/formatTime'
+import AltitudeChart from '../AltitudeChart'
+import AppText from '../AppText'
+import Panel from '../Panel'
+import MoonPhaseSVG from '../svg/MoonPhaseSVG'
 
 function describeDarkness(t, { darkness, darkStartMs, darkEndMs }, timeMs) {
   if (darkness !== 'normal') return t(`tonight.darkness.${darkness}`)

@@ -1,14 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { TARGET_TYPES } from '../sky/targetTypes'
-import { useTheme } from '../theme/useTheme'
-import AppText from './AppText'
-import Button from './Button'
-import Chip from './Chip'
-import Dialog from './Dialog'
-import TargetGlyphSVG from './svg/TargetGlyphSVG'
-import Touchable from './Touchable'
+import { TARGET_TYPES } from '../../sky/targetTypes'
+import { useTheme } from '../../theme/useTheme'
+import AppText from '../AppText'
+import Button from '../Button'
+import Chip from '../Chip'
+import Dialog from '../Dialog'
+import TargetGlyphSVG from '../svg/TargetGlyphSVG'
+import Touchable from '../Touchable'
 
 const TILE_PLACEMENT = { flexGrow: 1, flexBasis: '45%' }
 

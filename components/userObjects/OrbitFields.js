@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import AppText from './AppText'
-import FormTextField from './FormTextField'
-import Panel from './Panel'
+import AppText from '../AppText'
+import FormTextField from '../FormTextField'
+import Panel from '../Panel'
 
 // In the order in which the Minor Planet Center publishes them.
 const FIELDS = [

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { SEEING_LEVELS } from '../utils/observationSchema'
-import AppText from './AppText'
-import SegmentedControl from './SegmentedControl'
+import { SEEING_LEVELS } from '../../utils/observationSchema'
+import AppText from '../AppText'
+import SegmentedControl from '../SegmentedControl'
 
 const SEEING_OPTIONS = SEEING_LEVELS.map((value) => ({ value, label: String(value) }))
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { getTargetConstellation } from '../sky/targetAppearance'
-import { formatAngle, formatDecimal } from '../utils/formatAngles'
-import { formatTime } from '../utils/formatTime'
-import { convertJulianDateToTimeMs } from '../utils/julianDate'
-import Fact from './Fact'
+import { getTargetConstellation } from '../../sky/targetAppearance'
+import { formatAngle, formatDecimal } from '../../utils/formatAngles'
+import { formatTime } from '../../utils/formatTime'
+import { convertJulianDateToTimeMs } from '../../utils/julianDate'
+import Fact from '../Fact'
 
 /** What the overview leaves out: constellation, exact altitude and azimuth, and other names. */
 export default function TargetFacts({ detail }) {

@@ -1,9 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { formatAngle } from '../utils/formatAngles'
-import { formatTime } from '../utils/formatTime'
-import Fact from './Fact'
+import { formatAngle } from '../../utils/formatAngles'
+import { formatTime } from '../../utils/formatTime'
+import Fact from '../Fact'
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw']
 

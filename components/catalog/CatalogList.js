@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import Button from './Button'
+import { useViewport } from '../../theme/useViewport'
+import Button from '../Button'
 import CatalogFilters from './CatalogFilters'
-import EmptyState from './EmptyState'
-import TargetRow from './TargetRow'
-import TargetSearchField from './TargetSearchField'
-import VirtualList from './VirtualList'
+import EmptyState from '../EmptyState'
+import TargetRow from '../TargetRow'
+import TargetSearchField from '../TargetSearchField'
+import VirtualList from '../VirtualList'
 
 // Below this height the filters scroll away with the rows instead of staying pinned.
 const MIN_HEIGHT_FOR_PINNED_FILTERS = 500
