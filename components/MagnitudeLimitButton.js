@@ -1,15 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import AppText from './AppText'
 import Button from './Button'
 import Chip from './Chip'
 import Dialog from './Dialog'
-import SegmentedControl from './SegmentedControl'
 
-const LIMIT_OPTIONS = [5, 6, 7, 8, 9, 10, 11, 12, 13, 14].map((value) => ({
-  value,
-  label: String(value),
-}))
+const MAGNITUDE_LIMITS = [5, 6, 7, 8, 9, 10, 11, 12, 13, 14]
+const FIVE_PER_ROW = { flexGrow: 1, flexBasis: '17%' }
 
 /** Shows and edits `magLimit`. With `isOptional`, the user may also choose null, no limit. */
 export default function MagnitudeLimitButton({ magLimit, isOptional = false, onChange }) {
@@ -31,12 +29,19 @@ export default function MagnitudeLimitButton({ magLimit, isOptional = false, onC
       {isOpen && (
         <Dialog title={t('catalog.magLimitTitle')} onClose={() => setIsOpen(false)}>
           <AppText color='muted'>{t('catalog.magLimitHint')}</AppText>
-          <SegmentedControl
-            label={t('catalog.magLimitTitle')}
-            options={LIMIT_OPTIONS}
-            value={magLimit}
-            onChange={chooseLimit}
-          />
+          <View role='radiogroup' className='flex-row flex-wrap gap-1.5'>
+            {MAGNITUDE_LIMITS.map((limit) => (
+              <Chip
+                key={limit}
+                role='radio'
+                aria-checked={limit === magLimit}
+                label={String(limit)}
+                isActive={limit === magLimit}
+                onPress={() => chooseLimit(limit)}
+                style={FIVE_PER_ROW}
+              />
+            ))}
+          </View>
           {isOptional && (
             <Button
               label={t('catalog.noMagLimit')}

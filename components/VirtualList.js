@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { Keyboard } from 'react-native'
 import { useTheme } from '../theme/useTheme'
 
 const CONTENT_STYLE = { paddingHorizontal: 12, paddingBottom: 4 }
@@ -14,7 +15,7 @@ export default function VirtualList(listProps) {
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps='handled'
-      keyboardDismissMode='on-drag'
+      onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={!isNight}
       overScrollMode='never'
       {...listProps}

@@ -1,7 +1,10 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { MS_PER_MINUTE } from '../utils/units'
 import { useAppStore } from './useAppStore'
+import { useFavoriteIds } from './useFavoriteIds'
+import { usePremiumFeature } from './usePremiumFeature'
 import { useRuntime } from './useRuntime'
+import { useThrottledTimeMs } from './useThrottledTimeMs'
 
 const RANKING_INTERVAL_MS = 10 * MS_PER_MINUTE
 
@@ -12,9 +15,9 @@ const RANKING_INTERVAL_MS = 10 * MS_PER_MINUTE
 export function useBestTonight(frame, magLimit) {
   const { rankBestTonight } = useRuntime().targets
   const userObjects = useAppStore('userObjects', (state) => state.userObjects)
-  const [rankedAtMs, setRankedAtMs] = useState(frame.timeMs)
-  // Comparing times, unlike a ten-minute timer, also notices sleep and clock changes.
-  if (Math.abs(frame.timeMs - rankedAtMs) >= RANKING_INTERVAL_MS) setRankedAtMs(frame.timeMs)
+  const isUnlocked = usePremiumFeature('bestTonight')
+  const favoriteIds = useFavoriteIds()
+  const rankedAtMs = useThrottledTimeMs(frame.timeMs, RANKING_INTERVAL_MS)
 
   const suggestions = useMemo(
     () => rankBestTonight(magLimit, rankedAtMs),
@@ -22,5 +25,5 @@ export function useBestTonight(frame, magLimit) {
     [rankBestTonight, magLimit, rankedAtMs, frame.site, userObjects]
   )
 
-  return { suggestions, rankedAtMs }
+  return { suggestions, rankedAtMs, isUnlocked, favoriteIds }
 }

@@ -1,8 +1,13 @@
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
+import { MS_PER_MINUTE } from '../utils/units'
 import { useAppStore } from './useAppStore'
 import { useFavoriteIds } from './useFavoriteIds'
 import { useObserverFrame } from './useObserverFrame'
 import { useRuntime } from './useRuntime'
+import { useThrottledTimeMs } from './useThrottledTimeMs'
+
+// Each target that rises or sets shifts the rows below it, so the list is not refiltered often.
+const REFILTER_INTERVAL_MS = 2 * MS_PER_MINUTE
 
 /**
  * The Catalog's query, filters and matching `targets`. `collection` is `all`, `favorites` or
@@ -11,7 +16,8 @@ import { useRuntime } from './useRuntime'
  */
 export function useCatalogSearch() {
   const { searchTargets } = useRuntime().targets
-  const { timeMs, frame } = useObserverFrame()
+  const { timeMs, site, frame } = useObserverFrame()
+  const filteredAtMs = useThrottledTimeMs(timeMs, REFILTER_INTERVAL_MS)
   const favoriteIds = useFavoriteIds()
   const userObjects = useAppStore('userObjects', (state) => state.userObjects)
   const magLimit = useAppStore('settings', (settings) => settings.magLimit)
@@ -25,25 +31,33 @@ export function useCatalogSearch() {
     [magLimit, filterChanges]
   )
 
-  const matches = useMemo(() => {
+  // The field shows a keystroke before the rows and the detail pane catch up with it.
+  const matchedQuery = useDeferredValue(query).trim()
+
+  function findMatches() {
     if (collection !== 'all') {
       const scope = collection === 'own' ? { isOwnOnly: true } : { favoriteIds }
-      return { targets: searchTargets(query, scope), hiddenCount: 0 }
+      return { targets: searchTargets(matchedQuery, scope), hiddenCount: 0 }
     }
-    const targets = searchTargets(query, areFiltersBypassed ? {} : filters)
-    const hiddenCount = query.trim() ? searchTargets(query, {}).length - targets.length : 0
+    const targets = searchTargets(matchedQuery, areFiltersBypassed ? {} : filters)
+    const hiddenCount = matchedQuery ? searchTargets(matchedQuery).length - targets.length : 0
     return { targets, hiddenCount }
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- searchTargets reads userObjects
-  }, [
-    searchTargets,
-    collection,
-    query,
-    filters,
-    areFiltersBypassed,
-    favoriteIds,
-    frame,
-    userObjects,
-  ])
+  }
+
+  const matches = useMemo(
+    () => findMatches(),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- searchTargets reads the last three
+    [
+      collection,
+      matchedQuery,
+      filters,
+      areFiltersBypassed,
+      favoriteIds,
+      userObjects,
+      site,
+      filteredAtMs,
+    ]
+  )
 
   function changeQuery(text) {
     setQuery(text)
@@ -64,6 +78,7 @@ export function useCatalogSearch() {
     ...matches,
     collection,
     query,
+    matchedQuery,
     filters,
     favoriteIds,
     timeMs,

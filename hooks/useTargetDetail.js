@@ -1,7 +1,10 @@
 import { useReducer } from 'react'
+import { getTargetRaDec } from '../sky/targetPosition'
+import { getNightStartMs } from '../utils/observationNights'
 import { useAppStore } from './useAppStore'
 import { useEyepieceView } from './useEyepieceView'
 import { useFavoriteIds } from './useFavoriteIds'
+import { useObservations } from './useObservations'
 import { useObserverFrame } from './useObserverFrame'
 import { useOpenScreen } from './useOpenScreen'
 import { useRuntime } from './useRuntime'
@@ -15,6 +18,8 @@ export function useTargetDetail(target) {
   const visibility = useVisibility(target, frame)
   const eyepieceView = useEyepieceView(target, timeMs)
   const isFavorite = useFavoriteIds().has(target.id)
+  const { observations } = useObservations()
+  const lastObservedAt = observations.find(({ targetId }) => targetId === target.id)?.observedAt
   const angleUnit = useAppStore('settings', (settings) => settings.angleUnit)
   const [, refreshRefusal] = useReducer((count) => count + 1, 0)
 
@@ -34,11 +39,13 @@ export function useTargetDetail(target) {
   return {
     target,
     timeMs,
-    site,
+    raDec: getTargetRaDec(target, site, timeMs),
     angleUnit,
     visibility,
     eyepieceView,
     isFavorite,
+    lastObservedAt,
+    isLoggedTonight: lastObservedAt >= getNightStartMs(timeMs),
     refusal: guide.checkTarget(target),
     actions: {
       startGuiding,

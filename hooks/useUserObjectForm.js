@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createUserObjectFormSchema, createUserObjectValues } from '../sky/userObjectForm'
@@ -31,12 +31,13 @@ export function useUserObjectForm(userObjectId) {
     resolver: zodResolver(createUserObjectFormSchema(t)),
   })
   const values = useWatch({ control: form.control })
-  const { isDirty, isSubmitSuccessful } = form.formState
-  const guard = useDiscardGuard(isDirty)
+  const guard = useDiscardGuard(form.formState.isDirty)
+  const isStoredRef = useRef(false)
 
   function storeFields(fields) {
-    // A second tap can arrive while the screen fades out.
-    if (isSubmitSuccessful) return
+    // A double tap can submit twice before the screen closes.
+    if (isStoredRef.current) return
+    isStoredRef.current = true
     guard.allowLeaving()
     if (existing) {
       updateUserObject(existing.id, fields)
@@ -52,9 +53,11 @@ export function useUserObjectForm(userObjectId) {
     existing,
     isLocked: !existing && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
     discardDialogProps: guard.dialogProps,
-    saveTarget: form.handleSubmit(storeFields),
+    saveTarget: () => form.handleSubmit(storeFields)(),
     changeKind: (kind) => form.setValue('kind', kind),
     fillComet(comet) {
+      // A slow lookup can finish after the user has switched to a fixed position.
+      if (form.getValues('kind') !== 'comet') return
       const cometValues = createUserObjectValues({ kind: 'comet', ...comet })
       form.setValues(cometValues, { shouldDirty: true, shouldValidate: true })
     },

@@ -1,115 +1,43 @@
-import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
 import MagnitudeLimitButton from '../components/MagnitudeLimitButton'
-import NightSummary from '../components/tonight/NightSummary'
-import NothingSuitable from '../components/tonight/NothingSuitable'
 import Page from '../components/Page'
-import PremiumPrompt from '../components/PremiumPrompt'
 import ScrollArea from '../components/ScrollArea'
-import TargetRow from '../components/TargetRow'
-import VirtualList from '../components/VirtualList'
-import { useAppStore } from '../hooks/useAppStore'
+import NightSummary from '../components/tonight/NightSummary'
+import SuggestionList from '../components/tonight/SuggestionList'
 import { useBestTonight } from '../hooks/useBestTonight'
-import { useFavoriteIds } from '../hooks/useFavoriteIds'
 import { useObserverFrame } from '../hooks/useObserverFrame'
 import { useOpenScreen } from '../hooks/useOpenScreen'
-import { usePremiumFeature } from '../hooks/usePremiumFeature'
+import { useSettings } from '../hooks/useSettings'
 import { useTarget } from '../hooks/useTarget'
 import { useVisibility } from '../hooks/useVisibility'
 import { useViewport } from '../theme/useViewport'
 
-const PORTRAIT_CHART_HEIGHT = 84
-const LANDSCAPE_CHART_HEIGHT = 180
+const PORTRAIT_CHART_HEIGHT = 80
+const LANDSCAPE_CHART_HEIGHT_RATIO = 0.44
 
-/** The ranked rows. `header` scrolls with them. */
-function Ranking({ frame, night, magLimit, header }) {
-  const openScreen = useOpenScreen()
-  const favoriteIds = useFavoriteIds()
-  const { suggestions, rankedAtMs } = useBestTonight(frame, magLimit)
-  const openTarget = useCallback(
-    (target) => openScreen('TargetDetail', { targetId: target.id }),
-    [openScreen]
-  )
-
-  function renderRow({ item: { target, isNearBrightMoon, moonSeparationDeg } }) {
-    return (
-      <TargetRow
-        target={target}
-        timeMs={frame.timeMs}
-        frame={frame}
-        moonSeparationDeg={isNearBrightMoon ? moonSeparationDeg : undefined}
-        isFavorite={favoriteIds.has(target.id)}
-        onPress={openTarget}
-      />
-    )
-  }
-
-  if (suggestions.length === 0) {
-    return (
-      <>
-        {header && <View className='px-3 pt-3'>{header}</View>}
-        <NothingSuitable
-          night={night}
-          timeMs={rankedAtMs}
-          onOpenCatalog={() => openScreen('Catalog')}
-        />
-      </>
-    )
-  }
-  return (
-    <VirtualList
-      data={suggestions}
-      renderItem={renderRow}
-      ListHeaderComponent={<View className={header ? 'py-3' : 'pt-3'}>{header}</View>}
-    />
-  )
-}
-
-/** Tonight's darkness and Moon for everyone, and the ranked suggestions with Premium. */
-export default function BestTonightScreen() {
+function RankingPage({ frame }) {
   const { t } = useTranslation()
-  const { isLandscape } = useViewport()
+  const { height, isLandscape } = useViewport()
   const openScreen = useOpenScreen()
-  const isUnlocked = usePremiumFeature('bestTonight')
-  const magLimit = useAppStore('settings', (settings) => settings.magLimit)
-  const updateSettings = useAppStore('settings', (settings) => settings.updateFields)
-  const { site, frame } = useObserverFrame()
+  const { magLimit, updateFields } = useSettings()
+  const ranking = useBestTonight(frame, magLimit)
   const moonVisibility = useVisibility(useTarget('Moon'), frame)
-
-  if (!site) {
-    return (
-      <Page title={t('tonight.title')}>
-        <EmptyState
-          icon='location-outline'
-          title={t('tonight.noLocationTitle')}
-          message={t('tonight.noLocationMessage')}
-        >
-          <Button
-            label={t('tonight.openSettings')}
-            variant='primary'
-            onPress={() => openScreen('Settings')}
-          />
-        </EmptyState>
-      </Page>
-    )
-  }
 
   const summary = (
     <NightSummary
       moonVisibility={moonVisibility}
-      site={site}
-      chartHeight={isLandscape ? LANDSCAPE_CHART_HEIGHT : PORTRAIT_CHART_HEIGHT}
+      site={frame.site}
+      chartHeight={isLandscape ? height * LANDSCAPE_CHART_HEIGHT_RATIO : PORTRAIT_CHART_HEIGHT}
     />
   )
-  const portraitSummary = isLandscape ? null : summary
-  const headerActions = isUnlocked && (
+  const headerActions = ranking.isUnlocked && (
     <View>
       <MagnitudeLimitButton
         magLimit={magLimit}
-        onChange={(limit) => updateSettings({ magLimit: limit })}
+        onChange={(limit) => updateFields({ magLimit: limit })}
       />
     </View>
   )
@@ -123,24 +51,39 @@ export default function BestTonightScreen() {
           </View>
         )}
         <View className='flex-1'>
-          {isUnlocked ? (
-            <Ranking
-              frame={frame}
-              night={moonVisibility.night}
-              magLimit={magLimit}
-              header={portraitSummary}
-            />
-          ) : (
-            <ScrollArea>
-              {portraitSummary}
-              <PremiumPrompt
-                feature='bestTonight'
-                onOpenPaywall={() => openScreen('Paywall', { feature: 'bestTonight' })}
-              />
-            </ScrollArea>
-          )}
+          <SuggestionList
+            ranking={ranking}
+            frame={frame}
+            night={moonVisibility.night}
+            header={isLandscape ? null : summary}
+            openScreen={openScreen}
+          />
         </View>
       </View>
+    </Page>
+  )
+}
+
+/** Tonight's darkness and Moon for everyone, and the ranked suggestions with Premium. */
+export default function BestTonightScreen() {
+  const { t } = useTranslation()
+  const openScreen = useOpenScreen()
+  const { frame } = useObserverFrame()
+
+  if (frame) return <RankingPage frame={frame} />
+  return (
+    <Page title={t('tonight.title')}>
+      <EmptyState
+        icon='location-outline'
+        title={t('tonight.noLocationTitle')}
+        message={t('tonight.noLocationMessage')}
+      >
+        <Button
+          label={t('tonight.openSettings')}
+          variant='primary'
+          onPress={() => openScreen('Settings')}
+        />
+      </EmptyState>
     </Page>
   )
 }

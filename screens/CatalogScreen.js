@@ -1,25 +1,30 @@
-import { useCallback, useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import CatalogList from '../components/catalog/CatalogList'
 import FolderTabs from '../components/FolderTabs'
 import Page from '../components/Page'
+import StarFieldSVG from '../components/svg/StarFieldSVG'
 import TargetDetailPane from '../components/targetDetail/TargetDetailPane'
 import { useCatalogSearch } from '../hooks/useCatalogSearch'
 import { useOpenScreen } from '../hooks/useOpenScreen'
 import { useTargetDetail } from '../hooks/useTargetDetail'
+import { useKeyboard } from '../theme/useKeyboard'
+import { useTheme } from '../theme/useTheme'
 import { useViewport } from '../theme/useViewport'
 
 const COLLECTIONS = ['all', 'favorites', 'own']
 
-function SelectedTargetPane({ target }) {
+const SelectedTargetPane = memo(function SelectedTargetPane({ target }) {
   return <TargetDetailPane detail={useTargetDetail(target)} />
-}
+})
 
 /** Search and filters over every target. In landscape, the selected one's detail is beside them. */
 export default function CatalogScreen({ route }) {
   const { t } = useTranslation()
   const { isLandscape } = useViewport()
+  const { colors } = useTheme()
+  const { isCompact } = useKeyboard()
   const openScreen = useOpenScreen()
   const search = useCatalogSearch()
   const [tappedId, setTappedId] = useState(null)
@@ -51,7 +56,9 @@ export default function CatalogScreen({ route }) {
     <Page>
       <View className='flex-1 flex-row'>
         <View className='flex-1'>
-          <FolderTabs tabs={tabs} value={search.collection} onChange={search.changeCollection} />
+          {!isCompact && (
+            <FolderTabs tabs={tabs} value={search.collection} onChange={search.changeCollection} />
+          )}
           <CatalogList
             search={search}
             selectedId={selectedTarget?.id}
@@ -61,7 +68,11 @@ export default function CatalogScreen({ route }) {
         </View>
         {isLandscape && (
           <View className='flex-1 border-l border-hairline bg-dialog'>
-            {selectedTarget && <SelectedTargetPane target={selectedTarget} />}
+            {selectedTarget ? (
+              <SelectedTargetPane target={selectedTarget} />
+            ) : (
+              <StarFieldSVG color={colors.muted} />
+            )}
           </View>
         )}
       </View>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import ElementsAgeNotice from '../components/targetDetail/ElementsAgeNotice'
 import EmptyState from '../components/EmptyState'
 import GuideRefusalNotice from '../components/targetDetail/GuideRefusalNotice'
 import Page from '../components/Page'
@@ -15,7 +14,7 @@ import { useTargetDetail } from '../hooks/useTargetDetail'
 import { useViewport } from '../theme/useViewport'
 
 // Shares of the viewport's shorter side, so that the pictures grow on a tablet.
-const DRAWING_SIZE_RATIO = 0.28
+const DRAWING_SIZE_RATIO = 0.32
 const CHART_HEIGHT_RATIO = 0.42
 
 function TargetPage({ target, onBack }) {
@@ -24,28 +23,20 @@ function TargetPage({ target, onBack }) {
   const shorterSide = Math.min(width, height)
 
   const overviewPanel = (
-    <Panel>
-      <TargetOverview detail={detail} drawingSize={shorterSide * DRAWING_SIZE_RATIO} />
-    </Panel>
+    <TargetOverview detail={detail} drawingSize={Math.round(shorterSide * DRAWING_SIZE_RATIO)} />
   )
   const visibilityPanel = (
     <Panel className='gap-2'>
-      {target.orbit && <ElementsAgeNotice orbit={target.orbit} timeMs={detail.timeMs} />}
       <TargetVisibility
-        visibility={detail.visibility}
-        chartHeight={shorterSide * CHART_HEIGHT_RATIO}
+        detail={detail}
+        chartHeight={Math.round(shorterSide * CHART_HEIGHT_RATIO)}
       />
-    </Panel>
-  )
-  const factsPanel = (
-    <Panel>
-      <TargetFacts detail={detail} />
     </Panel>
   )
 
   if (isLandscape) {
     const headerActions = (
-      <View className='w-1/2 flex-row gap-2 pl-1.5'>
+      <View className='w-1/2 pl-1.5'>
         <TargetActions detail={detail} />
       </View>
     )
@@ -54,7 +45,7 @@ function TargetPage({ target, onBack }) {
         <ScrollArea className='flex-row gap-3 p-3'>
           <View className='flex-1 gap-3'>
             {overviewPanel}
-            {factsPanel}
+            <TargetFacts detail={detail} />
           </View>
           <View className='flex-1 gap-3'>
             <GuideRefusalNotice detail={detail} />
@@ -68,9 +59,7 @@ function TargetPage({ target, onBack }) {
   const footer = (
     <View className='flex-1 gap-2'>
       <GuideRefusalNotice detail={detail} />
-      <View className='flex-row flex-wrap gap-2'>
-        <TargetActions detail={detail} />
-      </View>
+      <TargetActions detail={detail} />
     </View>
   )
   return (
@@ -78,7 +67,7 @@ function TargetPage({ target, onBack }) {
       <ScrollArea>
         {overviewPanel}
         {visibilityPanel}
-        {factsPanel}
+        <TargetFacts detail={detail} />
       </ScrollArea>
     </Page>
   )
@@ -93,7 +82,7 @@ export default function TargetDetailScreen({ navigation, route }) {
   return (
     <Page title={t('navigation.catalog')} onBack={navigation.goBack}>
       <EmptyState
-        icon='pin-outline'
+        icon='flag-outline'
         title={t('targetDetail.deletedTitle')}
         message={t('targetDetail.deletedMessage')}
       />

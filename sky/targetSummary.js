@@ -1,4 +1,5 @@
 import { formatAngularSize, formatDecimal } from '../utils/formatAngles'
+import { getMoonPhase } from './moon'
 import { getTargetSizeArcmin } from './targetAppearance'
 import { getTargetMagnitude } from './targetPosition'
 
@@ -11,21 +12,33 @@ export function joinDetails(parts) {
 export function formatTargetSize(target, timeMs) {
   const sizeArcmin = getTargetSizeArcmin(target, timeMs)
   if (!sizeArcmin) return null
-  const axes = [sizeArcmin, target.minorSizeArcmin ?? sizeArcmin].map(formatAngularSize)
-  return [...new Set(axes)].join(' × ')
+  const major = formatAngularSize(sizeArcmin)
+  const minor = formatAngularSize(target.minorSizeArcmin ?? sizeArcmin, sizeArcmin)
+  return minor === major ? major : `${major} × ${minor}`
+}
+
+/** Returns "4.0", "≈9.8" for an estimate, or null when the magnitude is unknown. */
+export function formatTargetMagnitude(target, timeMs) {
+  const magnitude = getTargetMagnitude(target, timeMs)
+  if (magnitude === null) return null
+  const isEstimated = target.isMagnitudeEstimated || target.type === 'comet'
+  return (isEstimated ? '≈' : '') + formatDecimal(magnitude, 1)
+}
+
+/** Returns what the name leaves unsaid: "M42 · Nebula", or the Moon's phase. */
+export function formatTargetIdentity(t, target, timeMs, { isShort = false } = {}) {
+  if (target.type === 'moon') return t(`tonight.phases.${getMoonPhase(timeMs).phaseName}`)
+  const [designation = target.name] = target.designations
+  const typeKey = `catalog.types.${target.type}`
+  if (designation === target.name) return t(typeKey)
+  return joinDetails([designation, t(typeKey, { context: isShort ? 'short' : undefined })])
 }
 
 /** Returns the line shown under a target's name, such as "M42 · Nebula · mag 4.0". */
 export function formatTargetSummary(t, target, timeMs) {
-  const [designation] = target.designations
-  const magnitude = getTargetMagnitude(target, timeMs)
-  const magnitudeKey = target.isMagnitudeEstimated
-    ? 'catalog.estimatedMagnitude'
-    : 'catalog.magnitude'
-
+  const magnitude = formatTargetMagnitude(target, timeMs)
   return joinDetails([
-    designation !== target.name && designation,
-    t(`catalog.types.${target.type}`),
-    magnitude !== null && t(magnitudeKey, { magnitude: formatDecimal(magnitude, 1) }),
+    formatTargetIdentity(t, target, timeMs, { isShort: true }),
+    magnitude && t('catalog.magnitude', { magnitude }),
   ])
 }

@@ -1,13 +1,14 @@
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useKeyboard } from '../../theme/useKeyboard'
 import { useViewport } from '../../theme/useViewport'
 import Button from '../Button'
-import CatalogFilters from './CatalogFilters'
 import EmptyState from '../EmptyState'
 import TargetRow from '../TargetRow'
-import TargetSearchField from '../TargetSearchField'
 import VirtualList from '../VirtualList'
+import CatalogFilters from './CatalogFilters'
+import CatalogSearchBar from './CatalogSearchBar'
 
 // Below this height the filters scroll away with the rows instead of staying pinned.
 const MIN_HEIGHT_FOR_PINNED_FILTERS = 500
@@ -15,23 +16,26 @@ const EMPTY_STATE_ICONS = {
   noMatch: 'search-outline',
   all: 'funnel-outline',
   favorites: 'heart-outline',
-  own: 'pin-outline',
+  own: 'flag-outline',
 }
 
 /** The search field, filters and rows of the Catalog. It takes the result of `useCatalogSearch`. */
 export default function CatalogList({ search, selectedId, onSelect, onAddTarget }) {
   const { t } = useTranslation()
   const { height } = useViewport()
+  const { isCompact } = useKeyboard()
   const listRef = useRef(null)
-  const { collection, query, filters, targets, hiddenCount, favoriteIds, frame, timeMs } = search
+  const { collection, matchedQuery, filters, targets, hiddenCount, favoriteIds, frame, timeMs } =
+    search
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [collection, query, filters])
+  }, [collection, matchedQuery, filters])
 
   const areFiltersPinned = height >= MIN_HEIGHT_FOR_PINNED_FILTERS || targets.length === 0
-  const emptyReason = query && hiddenCount === 0 ? 'noMatch' : collection
-  const filterControls = collection === 'all' && (
+  const isCollectionEmpty = collection !== 'all' && !matchedQuery && targets.length === 0
+  const emptyReason = matchedQuery && hiddenCount === 0 ? 'noMatch' : collection
+  const filterControls = collection === 'all' && !isCompact && (
     <CatalogFilters filters={filters} hasSite={frame !== null} onChange={search.changeFilters} />
   )
   const showHiddenButton = hiddenCount > 0 && (
@@ -60,33 +64,13 @@ export default function CatalogList({ search, selectedId, onSelect, onAddTarget 
     <View className='flex-1'>
       {/* Search and filters */}
       <View className='px-3 pt-2'>
-        <View className='flex-row gap-2 pb-2'>
-          <View className='flex-1'>
-            <TargetSearchField
-              label={t('catalog.search')}
-              isLabelHidden
-              value={query}
-              onChangeText={search.changeQuery}
-            />
-          </View>
-          {query !== '' && (
-            <Button
-              label={t('catalog.clearSearch')}
-              icon='close'
-              isIconOnly
-              onPress={() => search.changeQuery('')}
-            />
-          )}
-          {collection === 'own' && (
-            <Button
-              label={t('userObjects.add')}
-              icon='add'
-              variant='primary'
-              isIconOnly
-              onPress={onAddTarget}
-            />
-          )}
-        </View>
+        {!isCollectionEmpty && (
+          <CatalogSearchBar
+            query={search.query}
+            onChangeQuery={search.changeQuery}
+            onAddTarget={collection === 'own' ? onAddTarget : null}
+          />
+        )}
         {areFiltersPinned && filterControls}
       </View>
 
@@ -94,10 +78,11 @@ export default function CatalogList({ search, selectedId, onSelect, onAddTarget 
       {targets.length > 0 ? (
         <VirtualList
           ref={listRef}
+          testID='catalog-list'
           data={targets}
           renderItem={renderRow}
-          ListHeaderComponent={areFiltersPinned ? null : filterControls}
-          ListFooterComponent={showHiddenButton}
+          ListHeaderComponent={<>{!areFiltersPinned && filterControls}</>}
+          ListFooterComponent={<>{showHiddenButton}</>}
         />
       ) : (
         <EmptyState

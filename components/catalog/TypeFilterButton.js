@@ -10,7 +10,7 @@ import Dialog from '../Dialog'
 import TargetGlyphSVG from '../svg/TargetGlyphSVG'
 import Touchable from '../Touchable'
 
-const TILE_PLACEMENT = { flexGrow: 1, flexBasis: '45%' }
+const TILE_PLACEMENT = { flexGrow: 1, flexBasis: 124 }
 
 function TypeTile({ type, isChecked, onPress }) {
   const { t } = useTranslation()
@@ -55,7 +55,7 @@ export default function TypeFilterButton({ types, onChange }) {
     <>
       <Chip
         label={t('catalog.typeFilter', { count: types.length })}
-        icon='shapes-outline'
+        icon={types.length === 0 ? 'shapes-outline' : undefined}
         isActive={types.length > 0}
         onPress={() => setIsOpen(true)}
       />

@@ -50,5 +50,7 @@ export default function ObservationList({ observations, findTarget, onOpen }) {
     )
   }
 
-  return <VirtualList data={rows} renderItem={renderRow} getItemType={getRowKind} />
+  return (
+    <VirtualList testID='log-list' data={rows} renderItem={renderRow} getItemType={getRowKind} />
+  )
 }

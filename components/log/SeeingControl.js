@@ -12,16 +12,18 @@ export default function SeeingControl({ value, onChange }) {
 
   return (
     <View className='gap-1'>
-      <AppText variant='label'>{t('log.seeing')}</AppText>
+      <View className='flex-row flex-wrap justify-between gap-x-3'>
+        <AppText variant='label'>{t('log.seeing')}</AppText>
+        <AppText variant='detail' color='muted'>
+          {t(`log.seeingLevels.${value}`)}
+        </AppText>
+      </View>
       <SegmentedControl
         label={t('log.seeing')}
         options={SEEING_OPTIONS}
         value={value}
         onChange={onChange}
       />
-      <AppText variant='detail' color='muted'>
-        {t(`log.seeingLevels.${value}`)}
-      </AppText>
     </View>
   )
 }

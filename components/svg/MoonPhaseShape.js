@@ -1,4 +1,15 @@
-import { Circle, G, Path } from 'react-native-svg'
+import { Circle, Ellipse, G, Path } from 'react-native-svg'
+
+// The large maria as ellipses on a disk of radius 100.
+const MARIA = [
+  { cx: -62, cy: -8, rx: 24, ry: 42 },
+  { cx: -26, cy: -50, rx: 28, ry: 23 },
+  { cx: -30, cy: 32, rx: 20, ry: 16 },
+  { cx: 24, cy: -44, rx: 17, ry: 17 },
+  { cx: 46, cy: -14, rx: 21, ry: 19 },
+  { cx: 70, cy: 16, rx: 12, ry: 18 },
+  { cx: 79, cy: -30, rx: 9, ry: 13 },
+]
 
 /**
  * The Moon's disk in its `phase`, centered on the origin of the enclosing Svg, north up.
@@ -6,16 +17,21 @@ import { Circle, G, Path } from 'react-native-svg'
  */
 export default function MoonPhaseShape({ phase, radius, colors }) {
   const { illuminatedFraction, isWaxing } = phase
-  const terminatorRadius = radius * Math.abs(2 * illuminatedFraction - 1)
+  const terminatorRadius = 100 * Math.abs(2 * illuminatedFraction - 1)
   const limbSweep = isWaxing ? 1 : 0
   const terminatorSweep = illuminatedFraction > 0.5 ? limbSweep : 1 - limbSweep
-  const limb = `A${radius} ${radius} 0 0 ${limbSweep} 0 ${radius}`
-  const terminator = `A${terminatorRadius} ${radius} 0 0 ${terminatorSweep} 0 ${-radius}`
+  const limb = `A100 100 0 0 ${limbSweep} 0 100`
+  const terminator = `A${terminatorRadius} 100 0 0 ${terminatorSweep} 0 -100`
 
   return (
-    <G>
-      <Circle r={radius} fill={colors.faint} fillOpacity={0.6} />
-      <Path d={`M0 ${-radius}${limb}${terminator}z`} fill={colors.muted} />
+    <G transform={`scale(${radius / 100})`}>
+      <Circle r={100} fill={colors.faint} fillOpacity={0.55} />
+      <Path d={`M0 -100${limb}${terminator}z`} fill={colors.foreground} fillOpacity={0.7} />
+      <G fill={colors.frame} opacity={0.22}>
+        {MARIA.map((mare) => (
+          <Ellipse key={mare.cx} {...mare} />
+        ))}
+      </G>
     </G>
   )
 }

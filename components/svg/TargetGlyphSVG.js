@@ -27,7 +27,7 @@ const OPEN_CLUSTER_STARS = [
   [11.5, 20, 1.6],
 ]
 
-// Each glyph is one stroked and one filled path on a 24 grid, so a recycled row only swaps data.
+// A glyph is at most one stroked and one filled path on a 24 grid, which keeps list rows light.
 const GLYPHS = {
   galaxy: {
     stroked: 'M8.5 13.5C6 9 12 3.5 19.5 5.5M15.5 10.5C18 15 12 20.5 4.5 18.5',
@@ -62,19 +62,21 @@ const GLYPHS = {
 
 /** The symbol of a target `type`. */
 function TargetGlyphSVG({ type, size, color }) {
-  const { stroked = '', filled = '' } = GLYPHS[type]
+  const { stroked, filled } = GLYPHS[type]
 
   return (
     <Svg width={size} height={size} viewBox='0 0 24 24'>
-      <Path
-        d={stroked}
-        fill='none'
-        stroke={color}
-        strokeWidth={1.5}
-        strokeLinecap='round'
-        strokeLinejoin='round'
-      />
-      <Path d={filled} fill={color} />
+      {stroked && (
+        <Path
+          d={stroked}
+          fill='none'
+          stroke={color}
+          strokeWidth={1.5}
+          strokeLinecap='round'
+          strokeLinejoin='round'
+        />
+      )}
+      {filled && <Path d={filled} fill={color} />}
     </Svg>
   )
 }

@@ -1,39 +1,66 @@
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { formatTargetSize, formatTargetSummary, joinDetails } from '../../sky/targetSummary'
 import { useViewport } from '../../theme/useViewport'
-import ElementsAgeNotice from './ElementsAgeNotice'
-import GuideRefusalNotice from './GuideRefusalNotice'
+import { formatDeclination, formatRightAscension } from '../../utils/formatAngles'
+import { clampToRange } from '../../utils/numbers'
+import AppText from '../AppText'
 import ScrollArea from '../ScrollArea'
+import { describeEyepieceFit } from './describeEyepieceFit'
+import EyepieceDrawing from './EyepieceDrawing'
+import GuideRefusalNotice from './GuideRefusalNotice'
 import TargetActions from './TargetActions'
 import TargetFacts from './TargetFacts'
-import TargetOverview from './TargetOverview'
 import TargetVisibility from './TargetVisibility'
 
-const MIN_TABLET_HEIGHT = 600
-// On a phone, these leave the times and the actions visible without scrolling.
-const PHONE_SIZES = { drawingSize: 88, chartHeight: 120 }
-const TABLET_SIZES = { drawingSize: 180, chartHeight: 220 }
+const DRAWING_SIZE_RATIO = 0.225
+// The chart takes the height that the rest leaves, so the times show without scrolling.
+const TIMES_AND_ACTIONS_HEIGHT = 172
+const REFUSAL_HEIGHT = 46
+const CHART_HEIGHT_RANGE = [64, 240]
 
 /** Target detail as the Catalog's right pane. `detail` comes from `useTargetDetail`. */
 export default function TargetDetailPane({ detail }) {
+  const { t } = useTranslation()
   const { height } = useViewport()
-  const { target, timeMs, visibility } = detail
-  const { drawingSize, chartHeight } = height < MIN_TABLET_HEIGHT ? PHONE_SIZES : TABLET_SIZES
+  const { target, timeMs, raDec, eyepieceView, refusal } = detail
+  const drawingSize = Math.round(height * DRAWING_SIZE_RATIO)
+  const spareHeight =
+    height - drawingSize - TIMES_AND_ACTIONS_HEIGHT - (refusal ? REFUSAL_HEIGHT : 0)
 
   return (
     <>
-      <ScrollArea className='gap-2 px-4 pb-3 pt-3'>
-        <TargetOverview detail={detail} heading={target.name} drawingSize={drawingSize} />
-        {target.orbit && <ElementsAgeNotice orbit={target.orbit} timeMs={timeMs} />}
-        <TargetVisibility visibility={visibility} chartHeight={chartHeight} />
-        <View className='mt-2 border-t border-hairline pt-3'>
-          <TargetFacts detail={detail} />
+      {/* The key scrolls back to the top for another target. */}
+      <ScrollArea key={target.id} className='gap-2 p-3'>
+        <View className='flex-row items-center gap-3'>
+          <View className='flex-1'>
+            <AppText role='heading' variant='title'>
+              {target.name}
+            </AppText>
+            <AppText variant='detail' color='muted'>
+              {formatTargetSummary(t, target, timeMs)}
+            </AppText>
+            <AppText variant='detail' color='muted'>
+              {joinDetails([formatRightAscension(raDec.raDeg), formatDeclination(raDec.decDeg)])}
+            </AppText>
+            <AppText variant='detail'>
+              {joinDetails([
+                formatTargetSize(target, timeMs),
+                describeEyepieceFit(t, eyepieceView),
+              ])}
+            </AppText>
+          </View>
+          <EyepieceDrawing detail={detail} size={drawingSize} />
         </View>
+        <TargetVisibility
+          detail={detail}
+          chartHeight={clampToRange(spareHeight, ...CHART_HEIGHT_RANGE)}
+        />
+        <TargetFacts detail={detail} />
       </ScrollArea>
       <View className='gap-2 border-t border-hairline p-3'>
         <GuideRefusalNotice detail={detail} />
-        <View className='flex-row flex-wrap gap-2'>
-          <TargetActions detail={detail} />
-        </View>
+        <TargetActions detail={detail} />
       </View>
     </>
   )

@@ -1,48 +1,37 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { getTargetRaDec } from '../../sky/targetPosition'
-import { formatTargetSize, formatTargetSummary, joinDetails } from '../../sky/targetSummary'
-import { useTheme } from '../../theme/useTheme'
-import { formatDeclination, formatRightAscension } from '../../utils/formatAngles'
+import {
+  formatTargetIdentity,
+  formatTargetMagnitude,
+  formatTargetSize,
+} from '../../sky/targetSummary'
 import AppText from '../AppText'
-import EyepieceViewSVG from '../svg/EyepieceViewSVG'
-import TargetGlyphSVG from '../svg/TargetGlyphSVG'
+import Fact from '../Fact'
+import Panel from '../Panel'
+import { describeEyepieceFit } from './describeEyepieceFit'
+import EyepieceDrawing from './EyepieceDrawing'
 
-/** The target's identity, coordinates and size under `heading`, beside its eyepiece drawing. */
-export default function TargetOverview({ detail, heading, drawingSize }) {
+/** What the target is, how bright and how large, beside its eyepiece drawing. */
+export default function TargetOverview({ detail, drawingSize }) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
-  const { target, site, timeMs, eyepieceView } = detail
-  const { raDeg, decDeg } = getTargetRaDec(target, site, timeMs)
-  const fitText = eyepieceView
-    ? t(`targetDetail.fits.${eyepieceView.fit}`, { fovArcmin: eyepieceView.fovArcmin })
-    : t('targetDetail.fits.noTelescope')
+  const { target, timeMs, eyepieceView } = detail
+  const size = formatTargetSize(target, timeMs)
+  const sizeKey = target.type === 'doubleStar' ? 'targetDetail.separation' : 'targetDetail.size'
 
   return (
-    <View className='flex-row items-center gap-3'>
-      <View className='flex-1'>
-        {heading && (
-          <AppText role='heading' variant='title'>
-            {heading}
-          </AppText>
-        )}
-        <AppText variant={heading ? 'detail' : 'heading'} color={heading ? 'muted' : 'foreground'}>
-          {formatTargetSummary(t, target, timeMs)}
-        </AppText>
-        <AppText variant='detail' color='muted'>
-          {`${formatRightAscension(raDeg)}  ${formatDeclination(decDeg)}`}
-        </AppText>
-        <AppText variant='detail'>
-          {joinDetails([formatTargetSize(target, timeMs), fitText])}
-        </AppText>
-      </View>
-      {eyepieceView ? (
-        <View className='overflow-hidden rounded-full'>
-          <EyepieceViewSVG target={target} view={eyepieceView} size={drawingSize} colors={colors} />
+    <Panel className='flex-row items-center gap-3'>
+      <View className='flex-1 gap-2'>
+        <AppText variant='heading'>{formatTargetIdentity(t, target, timeMs)}</AppText>
+        <View className='flex-row flex-wrap gap-x-5'>
+          <Fact
+            label={t('targetDetail.magnitude')}
+            value={formatTargetMagnitude(target, timeMs) ?? t('targetDetail.unknown')}
+          />
+          {size && <Fact label={t(sizeKey)} value={size} />}
         </View>
-      ) : (
-        <TargetGlyphSVG type={target.type} size={56} color={colors.muted} />
-      )}
-    </View>
+        <AppText variant='detail'>{describeEyepieceFit(t, eyepieceView)}</AppText>
+      </View>
+      <EyepieceDrawing detail={detail} size={drawingSize} />
+    </Panel>
   )
 }

@@ -18,15 +18,16 @@ export default {
   showHidden: 'Show {{count}} hidden by filters',
   altitude: 'Alt {{angle}}',
   azimuth: 'Az {{angle}}',
-  // No-break spaces keep the word with its number when a summary wraps.
+  // A no-break space keeps the word with its number when a summary wraps.
   magnitude: 'mag\u00a0{{magnitude}}',
-  estimatedMagnitude: 'mag\u00a0≈{{magnitude}}',
   types: {
     galaxy: 'Galaxy',
     nebula: 'Nebula',
     openCluster: 'Open cluster',
     globularCluster: 'Globular cluster',
+    globularCluster_short: 'Globular',
     planetaryNebula: 'Planetary nebula',
+    planetaryNebula_short: 'Planetary',
     star: 'Star',
     doubleStar: 'Double star',
     planet: 'Planet',
