@@ -22,8 +22,8 @@ function RankingPage({ frame }) {
   const { t } = useTranslation()
   const { height, isLandscape } = useViewport()
   const openScreen = useOpenScreen()
-  const { magLimit, updateFields } = useSettings()
-  const ranking = useBestTonight(frame, magLimit)
+  const { settings, updateSettings } = useSettings()
+  const ranking = useBestTonight(frame, settings.magLimit)
   const moonVisibility = useVisibility(useTarget('Moon'), frame)
 
   const summary = (
@@ -36,8 +36,8 @@ function RankingPage({ frame }) {
   const headerActions = ranking.isUnlocked && (
     <View>
       <MagnitudeLimitButton
-        magLimit={magLimit}
-        onChange={(limit) => updateFields({ magLimit: limit })}
+        magLimit={settings.magLimit}
+        onChange={(magLimit) => updateSettings({ magLimit })}
       />
     </View>
   )
