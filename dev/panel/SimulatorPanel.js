@@ -46,7 +46,11 @@ export default function SimulatorPanel({
             </button>
             {title === openTitle && (
               <div ref={scrollIntoView}>
-                <Content simulator={simulator} services={runtime.services} />
+                <Content
+                  simulator={simulator}
+                  services={runtime.services}
+                  stores={runtime.stores}
+                />
               </div>
             )}
           </section>

@@ -7,7 +7,7 @@ import SkySection from './sections/SkySection'
 
 export const PHONE_SECTION_TITLE = 'Phone and permissions'
 
-/** The panel's sections. Each `Content` receives `simulator` and `services`. */
+/** The panel's sections. Each `Content` receives `simulator`, `services` and the app's `stores`. */
 export const SECTIONS = [
   { title: 'Time, site and weather', Content: SkySection },
   { title: 'Mount and holder', Content: MountSection },

@@ -5,13 +5,14 @@ import { DEFAULT_CONDITIONS } from '../../simulator/conditions'
 import ChoiceRow from '../controls/ChoiceRow'
 import PanelButton from '../controls/PanelButton'
 import SwitchRow from '../controls/SwitchRow'
+import LastSolveRows from './LastSolveRows'
 
 const MAX_EXPOSURE_OPTIONS = [100, 250, DEFAULT_CONDITIONS.phone.maxExposureMs].map((value) => ({
   value,
   label: `${value / 1000} s`,
 }))
 
-export default function CameraSection({ simulator }) {
+export default function CameraSection({ simulator, stores }) {
   const { isLensCapped, isCameraInterrupted, phone } = useStore(simulator.store)
   const [hasPhoto, setHasPhoto] = useState(simulator.hasPhoto)
   const [unreadableName, setUnreadableName] = useState(null)
@@ -65,6 +66,7 @@ export default function CameraSection({ simulator }) {
       {unreadableName && (
         <p role='alert'>{unreadableName} could not be read. Choose a JPEG or PNG.</p>
       )}
+      <LastSolveRows solveStore={stores.solve} />
     </>
   )
 }

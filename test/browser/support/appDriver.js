@@ -17,12 +17,16 @@ export function createAppDriver(page) {
     )
   }
 
-  function advanceClock(durationMs) {
-    return page.evaluate(async (advanceMs) => {
-      // The index downloads in real time, which simulated time must not run ahead of.
+  function waitForStarIndex() {
+    return page.evaluate(async () => {
       await window.skytillerDev.starIndex.loadBytes()
-      await window.skytillerDev.clock.advance(advanceMs)
-    }, durationMs)
+    })
+  }
+
+  async function advanceClock(durationMs) {
+    // The index downloads in real time, which simulated time must not run ahead of.
+    await waitForStarIndex()
+    await callDev('clock.advance', durationMs)
   }
 
   const waitForStart = () => page.getByTestId('viewport').waitFor()
@@ -32,6 +36,7 @@ export function createAppDriver(page) {
     callDev,
     advanceClock,
     waitForStart,
+    waitForStarIndex,
     pauseClock: () => callDev('clock.setPaused', true),
     setTime: (time) => callDev('clock.setTimeMs', new Date(time).getTime()),
     setConditions: (changes) => callDev('simulator.setConditions', changes),

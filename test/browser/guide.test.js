@@ -1,0 +1,93 @@
+import { getButton, getStatus, startGuiding } from './support/observerSteps'
+import { openApp } from './support/openApp'
+
+const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
+
+async function openGuide(options) {
+  const app = await openApp({ setup: 'aligned', nightMode: 'off', ...options })
+  await startGuiding(app, 'M42')
+  return app
+}
+
+test('Guide leads through each missing prerequisite in turn', async () => {
+  const app = await openApp({ setup: 'located', nightMode: 'off' })
+  const guideTab = app.page.getByRole('tab', { name: 'Guide' })
+
+  await guideTab.click()
+  await getButton(app.page, 'Choose a telescope').click()
+  await getButton(app.page, 'Add telescope').waitFor()
+  await app.callDev('shortcuts.addTelescope')
+  await guideTab.click()
+  await getButton(app.page, 'Align').click()
+
+  await getButton(app.page, 'Aligned').waitFor()
+  expect(await app.page.getByRole('tab', { selected: true }).innerText()).toContain('Setup')
+})
+
+test('"I have it centered" corrects a knocked phone, and Undo takes that back', async () => {
+  const app = await openGuide()
+  await app.callDev('simulator.knockPhone', 2)
+  await app.pointAt(ORION_NEBULA)
+  await app.advanceClock(3000)
+  await getStatus(app.page, 'Guiding').waitFor()
+
+  await getButton(app.page, 'I have it centered').click()
+  await app.advanceUntilVisible(getStatus(app.page, 'Centered'))
+  await getButton(app.page, 'Undo').click()
+
+  await app.advanceUntilVisible(getStatus(app.page, 'Guiding'))
+  expect(await getButton(app.page, 'Undo').count()).toBe(0)
+})
+
+test('under cloud, an arrival on the gyroscope is shown as an estimate', async () => {
+  const app = await openGuide()
+  for (const push of [{ rightDeg: 15 }, { upDeg: -15 }]) {
+    await app.pushTube(push)
+    await app.advanceClock(3000)
+  }
+
+  await app.setConditions({ cloudCover: 1 })
+  await app.advanceClock(1500)
+  await app.pointAt(ORION_NEBULA)
+
+  await app.advanceUntilVisible(getStatus(app.page, 'About there (estimated)'))
+  expect(await app.page.getByTestId('crosshair-estimated').count()).toBe(1)
+})
+
+test('a target that sets gives way to "Below horizon"', async () => {
+  const app = await openGuide()
+  await app.setTime('2027-01-08T04:30:00Z')
+
+  await app.advanceUntilVisible(app.page.getByText('This target has set'))
+  expect(await app.page.getByTestId('cue-altitude').innerText()).not.toContain('°')
+})
+
+test('the arrows give way to a warning when the tube nears the Sun', async () => {
+  const app = await openGuide()
+  await app.pointAt({ altitudeDeg: 30, azimuthDeg: 180 })
+  await app.advanceClock(3000)
+  await app.setTime('2027-01-08T11:30:00Z')
+
+  await app.advanceUntilVisible(app.page.getByText('Stop: the Sun is near'))
+  expect(await app.page.getByTestId('cue-azimuth').innerText()).not.toContain('°')
+})
+
+test('the next night, the session is restored and its old alignment only warns', async () => {
+  const app = await openGuide()
+  await app.setTime('2027-01-08T21:00:00Z')
+  await app.restart()
+
+  await app.advanceUntilVisible(getStatus(app.page, 'Guiding'))
+  expect(await app.page.getByRole('alert').innerText()).toContain('Aligned over 12 hours ago.')
+})
+
+test('Back returns to Catalog and releases the camera', async () => {
+  const app = await openGuide()
+  await getButton(app.page, 'Back').click()
+  await app.page.getByRole('textbox', { name: 'Search' }).waitFor()
+  await app.advanceClock(60_000)
+  const { frameCount } = await app.getOutputs()
+
+  await app.advanceClock(5000)
+  expect(await app.getOutputs()).toMatchObject({ frameCount, isKeptAwake: false })
+})
