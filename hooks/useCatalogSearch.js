@@ -37,11 +37,9 @@ export function useCatalogSearch() {
   function findMatches() {
     if (collection !== 'all') {
       const scope = collection === 'own' ? { isOwnOnly: true } : { favoriteIds }
-      return { targets: searchTargets(matchedQuery, scope), hiddenCount: 0 }
+      return { ...searchTargets(matchedQuery, scope), hiddenCount: 0 }
     }
-    const targets = searchTargets(matchedQuery, areFiltersBypassed ? {} : filters)
-    const hiddenCount = matchedQuery ? searchTargets(matchedQuery).length - targets.length : 0
-    return { targets, hiddenCount }
+    return searchTargets(matchedQuery, areFiltersBypassed ? {} : filters)
   }
 
   const matches = useMemo(

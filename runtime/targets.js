@@ -46,7 +46,10 @@ export function createTargets({ services, stores, observer }) {
       return findNearestTarget(getCollections(), j2000Vector, radiusDeg, frame)
     },
 
-    /** `filters`: `{ types, magLimit, isAboveHorizon, favoriteIds, isOwnOnly }`, each optional. */
+    /**
+     * Returns `{ targets, hiddenCount }`.
+     * `filters`: `{ types, magLimit, isAboveHorizon, favoriteIds, isOwnOnly }`, each optional.
+     */
     searchTargets(query, filters = {}) {
       const timeMs = observer.getTimeMs()
       const frame = observer.getObserverFrame(timeMs)

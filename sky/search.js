@@ -1,6 +1,11 @@
 import { RADIANS_PER_DEGREE } from './angles'
 import { getAirlessAltitudeDeg } from './refraction'
-import { MATCH_QUALITY, rateMatches, rateMisspelledMatches } from './searchMatches'
+import {
+  MATCH_QUALITY,
+  rateMatches,
+  rateMisspelledMatches,
+  rateSingleWordMatches,
+} from './searchMatches'
 import { splitIntoSearchWords } from './searchTerms'
 import { getTargetMagnitude } from './targetPosition'
 
@@ -8,6 +13,7 @@ const HORIZON_SINE = Math.sin(getAirlessAltitudeDeg(0) * RADIANS_PER_DEGREE)
 const MIN_USEFUL_ALTITUDE_DEG = 10
 // Longer than any name. It bounds the work that pasted text can cause.
 const MAX_QUERY_LENGTH = 80
+const NO_MATCHES = { targets: [], hiddenCount: 0 }
 
 /** Returns a function that tells whether the target at an index of `collection` passes. */
 function createFilter({ targets, getCosine }, filters, { frame, timeMs }) {
@@ -50,10 +56,10 @@ function listAllTargets(collections, filters, sky) {
   return highTargets.concat(lowTargets)
 }
 
-/** Returns the rated targets that pass the filters, best first, or null when none was rated. */
+/** Returns `{ targets, hiddenCount }` for the rated targets, or null when none was rated. */
 function listMatches(collections, filters, sky, rateCollection) {
   const groups = Array.from({ length: MATCH_QUALITY.exact + 1 }, () => [])
-  let hasMatch = false
+  let matchCount = 0
   for (const collection of collections) {
     const { targets } = collection
     const passesFilters = createFilter(collection, filters, sky)
@@ -61,30 +67,34 @@ function listMatches(collections, filters, sky, rateCollection) {
     for (let index = 0; index < targets.length; index++) {
       const quality = qualities[index]
       if (quality === 0) continue
-      hasMatch = true
+      matchCount++
       if (quality === MATCH_QUALITY.exact || passesFilters(index)) {
         groups[quality].push(targets[index])
       }
     }
   }
-  return hasMatch ? [].concat(...groups.reverse()) : null
+  if (matchCount === 0) return null
+  const targets = [].concat(...groups.reverse())
+  return { targets, hiddenCount: matchCount - targets.length }
 }
 
 /**
- * Returns the targets of `collections` that match `query` and pass `filters`, best first. An exact
- * name or designation passes any filter. `sky` is `{ frame, timeMs }`; `frame` is null with no
- * site, and the horizon filter is then ignored.
+ * Returns the `targets` of `collections` that match `query` and pass `filters`, best first, and the
+ * `hiddenCount` of the query's other matches. An exact name or designation passes any filter.
+ * `sky` is `{ frame, timeMs }`; with no site `frame` is null and the horizon filter is ignored.
  */
 export function searchCollections(collections, query, filters, sky) {
-  if (query.trim() === '') return listAllTargets(collections, filters, sky)
+  if (query.trim() === '') {
+    return { targets: listAllTargets(collections, filters, sky), hiddenCount: 0 }
+  }
   const words = splitIntoSearchWords(query.trim().slice(0, MAX_QUERY_LENGTH))
-  if (words.length === 0) return []
+  if (words.length === 0) return NO_MATCHES
 
-  return (
-    listMatches(collections, filters, sky, (collection) => rateMatches(collection, words)) ??
-    listMatches(collections, filters, sky, (collection) =>
-      rateMisspelledMatches(collection, words)
-    ) ??
-    []
-  )
+  for (const rateTargets of [rateMatches, rateMisspelledMatches, rateSingleWordMatches]) {
+    const matches = listMatches(collections, filters, sky, (collection) =>
+      rateTargets(collection, words)
+    )
+    if (matches) return matches
+  }
+  return NO_MATCHES
 }

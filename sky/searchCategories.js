@@ -10,7 +10,16 @@ const TYPE_DESCRIPTIONS = {
   star: 'stars',
   doubleStar: 'doubles stars binary',
   planet: 'planets',
+  moon: 'luna',
   comet: 'comets',
+}
+// Star patterns that are better known than the constellation that they lie in.
+const ASTERISM_NAMES = {
+  Cru: 'southern cross',
+  Cyg: 'northern cross',
+  Sgr: 'teapot',
+  UMa: 'big dipper plough',
+  UMi: 'little dipper',
 }
 
 // A category is a value of a target's `type` or `constellation`.
@@ -18,7 +27,7 @@ const CATEGORY_WORDS = [
   ...Object.entries(TYPE_DESCRIPTIONS),
   ...CONSTELLATIONS.map((constellation) => [
     constellation.name,
-    Object.values(constellation).join(' '),
+    [...Object.values(constellation), ASTERISM_NAMES[constellation.abbreviation]].join(' '),
   ]),
 ].flatMap(([category, text]) => splitIntoWords(text).map((word) => ({ word, category })))
 

@@ -1,6 +1,8 @@
+import { GREEK_LETTER_NAMES } from '../utils/searchText'
 import { lookUpCategories } from './searchCategories'
 import { lookUpPrefix, lookUpTerm } from './searchIndex'
 import { listLikelySpellings } from './searchSpelling'
+import { repeatCatalogPrefixes } from './searchTerms'
 
 /** How well a target matches a query. Higher is better, and 0 is no match. */
 export const MATCH_QUALITY = { category: 1, catalogPrefix: 2, words: 3, prefix: 4, exact: 5 }
@@ -9,6 +11,17 @@ const IMPLIED_CATALOGS = ['m', 'ngc', 'ic']
 
 function listImpliedNumbers(word) {
   return /^\d/.test(word) ? IMPLIED_CATALOGS.map((catalog) => catalog + word) : []
+}
+
+/** Reads the first of several `words` as the start of a Greek letter: `a cma` is `alphacma`. */
+function listImpliedStarAliases([firstWord, ...otherWords]) {
+  if (otherWords.length === 0) return []
+  const letters = GREEK_LETTER_NAMES.filter((letter) => letter.startsWith(firstWord))
+  return letters.map((letter) => letter + otherWords.join(''))
+}
+
+function lookUpWholeName({ names, aliases, numbers }, term) {
+  return [names, aliases, numbers].flatMap((termList) => lookUpTerm(termList, term))
 }
 
 function raiseQualities(qualities, targetIndexes, quality) {
@@ -60,9 +73,10 @@ export function rateMatches(collection, words) {
   const term = words.join('')
   raiseQualities(qualities, lookUpPrefix(aliases, term), MATCH_QUALITY.words)
   raiseQualities(qualities, lookUpPrefix(names, term), MATCH_QUALITY.prefix)
-  for (const termList of [names, aliases, numbers]) {
-    raiseQualities(qualities, lookUpTerm(termList, term), MATCH_QUALITY.exact)
+  for (const alias of listImpliedStarAliases(words)) {
+    raiseQualities(qualities, lookUpTerm(aliases, alias), MATCH_QUALITY.prefix)
   }
+  raiseQualities(qualities, lookUpWholeName(collection.searchIndex, term), MATCH_QUALITY.exact)
   for (const number of listImpliedNumbers(term)) {
     raiseQualities(qualities, lookUpTerm(numbers, number), MATCH_QUALITY.exact)
   }
@@ -75,4 +89,16 @@ export function rateMisspelledMatches(collection, words) {
     collection,
     words.map((word) => listLikelySpellings(word, collection.searchIndex))
   )
+}
+
+/**
+ * Rates the targets that one word names in full, for a list such as `m81/82` or a name with a
+ * surplus word. A bare number is ignored, because `abell 39` is not M39.
+ */
+export function rateSingleWordMatches({ targets, searchIndex }, words) {
+  const qualities = new Uint8Array(targets.length)
+  for (const word of repeatCatalogPrefixes(words)) {
+    raiseQualities(qualities, lookUpWholeName(searchIndex, word), MATCH_QUALITY.exact)
+  }
+  return qualities
 }

@@ -18,7 +18,7 @@ const GREEK_ABBREVIATIONS = new Map([
   ['tet', 'theta'],
   ['ksi', 'xi'],
 ])
-const STOP_WORDS = ['the', 'in', 'of']
+const STOP_WORDS = ['the', 'in', 'of', 'object', 'number', 'no']
 const SUPERSCRIPT_DIGITS = /[¹²³⁴-⁹]/
 
 function joinCatalogNumber(_match, prefix, number) {
@@ -34,6 +34,16 @@ export function splitIntoSearchWords(text) {
   if (words.length <= 1) return words
   words[0] = GREEK_ABBREVIATIONS.get(words[0]) ?? words[0]
   return words.join(' ').replace(CATALOG_NUMBER_PATTERN, joinCatalogNumber).split(' ')
+}
+
+/** Gives a bare number the catalog of the one before it: `m81 82` is `m81 m82`. */
+export function repeatCatalogPrefixes(words) {
+  let prefix = ''
+  return words.map((word) => {
+    if (/^\d/.test(word)) return prefix + word
+    if (word !== 'and') prefix = /^[a-z]+(?=\d)/.exec(word)?.[0] ?? ''
+    return word
+  })
 }
 
 /** α¹ Cen is also typed as α Cen, and either of them with Centauri or Centaurus. */

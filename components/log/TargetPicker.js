@@ -16,7 +16,7 @@ function TargetSearch({ timeMs, error, searchTargets, onChange }) {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
   const matches = useMemo(
-    () => (query.trim() ? searchTargets(query).slice(0, MAX_MATCH_COUNT) : null),
+    () => (query.trim() ? searchTargets(query).targets.slice(0, MAX_MATCH_COUNT) : null),
     [query, searchTargets]
   )
 

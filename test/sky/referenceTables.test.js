@@ -85,7 +85,6 @@ describe('comets.json', () => {
 
 describe('riseset.json', () => {
   const { seconds, transitAltArcsec } = riseSetTable.header.tolerance
-  const twilightCases = riseSetTable.cases.filter(({ target }) => target.body === 'Sun')
   const TWILIGHT_FIELDS = {
     dusk6: 'civilDuskMs',
     dawn6: 'civilDawnMs',
@@ -102,18 +101,7 @@ describe('riseset.json', () => {
     expectNear(actualMs, expectedUtc && Date.parse(expectedUtc), seconds * 1000)
   }
 
-  test.each(riseSetTable.cases)('$id ($tag)', ({ startUtc, site, target, expect: expected }) => {
-    const appTarget = target.body ? findBody(target.body) : createTarget(target)
-    const events = getRiseTransitSet(appTarget, site, Date.parse(startUtc))
-
-    expect(events.state).toBe(expected.state)
-    expectTime(events.riseMs, expected.rise)
-    expectTime(events.transitMs, expected.transit)
-    expectTime(events.setMs, expected.set)
-    expectNear(events.transitAltitudeDeg, expected.transitAltDeg, transitAltArcsec / 3600)
-  })
-
-  test.each(twilightCases)('$id twilight ($tag)', ({ startUtc, site, expect: expected }) => {
+  function expectTwilight(site, startUtc, expected) {
     // The table covers 24 hours from any moment, which can touch three of the app's nights.
     const startMs = Date.parse(startUtc)
     const nights = [0, 0.5, 1].map((days) => getNight(site, startMs + days * MS_PER_DAY))
@@ -123,5 +111,17 @@ describe('riseset.json', () => {
       const actualMs = nights.map((night) => night[nightField]).find(isInWindow) ?? null
       expectTime(actualMs, expected[tableField])
     }
+  }
+
+  test.each(riseSetTable.cases)('$id ($tag)', ({ startUtc, site, target, expect: expected }) => {
+    const appTarget = target.body ? findBody(target.body) : createTarget(target)
+    const events = getRiseTransitSet(appTarget, site, Date.parse(startUtc))
+
+    expect(events.state).toBe(expected.state)
+    expectTime(events.riseMs, expected.rise)
+    expectTime(events.transitMs, expected.transit)
+    expectTime(events.setMs, expected.set)
+    expectNear(events.transitAltitudeDeg, expected.transitAltDeg, transitAltArcsec / 3600)
+    if (target.body === 'Sun') expectTwilight(site, startUtc, expected)
   })
 })

@@ -16,8 +16,12 @@ beforeAll(async () => {
   targets = setup.targets
 })
 
+function listMatches(query, filters) {
+  return targets.searchTargets(query, filters).targets
+}
+
 function searchIds(query, filters) {
-  return targets.searchTargets(query, filters).map(({ id }) => id)
+  return listMatches(query, filters).map(({ id }) => id)
 }
 
 describe.each([
@@ -33,6 +37,13 @@ describe.each([
   ['NGC104', ['47 Tuc', '47 tucanae']],
   ['NGC5139', ['omega cen', 'ω Centauri']],
   ['NGC4486B', ['NGC 4486B', 'ngc 4486 b', '4486b']],
+  ['M31', ['andromeda nebula', 'Messier object 31', 'NGC no. 224', 'ndromeda']],
+  ['NGC869', ['h and chi', 'h+chi persei']],
+  ['NGC7000', ['ngc7000', 'NGC-7000', 'c20', 'north america']],
+  ['HIP32349', ['α CMa', 'a cma', 'alph canis majoris', 'sirus', 'sirrius', 'Sirius B']],
+  ['HIP91919', ['eps lyr', 'e lyr', 'ϵ Lyrae', 'double double']],
+  ['HIP95947', ['albireo', 'alberio', 'beta cygni']],
+  ['HIP91262', ['vega', 'wega']],
   ['Saturn', ['saturn', 'SAT', 'satrun']],
 ])('%s is the first result', (expectedId, queries) => {
   test.each(queries)('of "%s"', (query) => {
@@ -69,7 +80,24 @@ test('a type and a constellation list those objects, best first', () => {
   expect(searchIds('globulars in hercules')).toEqual(['M13', 'M92', 'NGC6229'])
 })
 
-test.each(['M111', 'NGC 9999', 'qzxv', '???'])('"%s" finds nothing', (query) => {
+test.each([
+  ['m81 m82', ['M81', 'M82']],
+  ['M81/82', ['M81', 'M82']],
+  ['ngc 869 and 884', ['NGC869', 'NGC884']],
+  ['Mizar & Alcor', ['HIP65378', 'HIP65477']],
+])('the list "%s" finds each of its targets', (query, expectedIds) => {
+  expect(searchIds(query)).toEqual(expectedIds)
+})
+
+test('an asterism stands for its constellation', () => {
+  expect(searchIds('galaxies in the big dipper')).toEqual(searchIds('galaxies uma'))
+})
+
+test('hiddenCount counts the matches that the filters leave out', () => {
+  expect(targets.searchTargets('globulars in hercules', { magLimit: 7 }).hiddenCount).toBe(1)
+})
+
+test.each(['M111', 'NGC 9999', 'Abell 39', 'qzxv', '???'])('"%s" finds nothing', (query) => {
   expect(searchIds(query)).toEqual([])
 })
 
@@ -86,13 +114,13 @@ test('any text gives a list without repeats', () => {
 test.each(['C/2023 A3', '2023 a3', 'tsuchinshan', 'c2023 atlas', 'квазар', '3c273'])(
   'an own target is found by "%s"',
   (query) => {
-    expect(targets.searchTargets(query)[0].isUserObject).toBe(true)
+    expect(listMatches(query)[0].isUserObject).toBe(true)
   }
 )
 
 describe('with no query', () => {
   test('own targets come first, then showpieces that the site can see', () => {
-    const results = targets.searchTargets('').slice(0, 22)
+    const results = listMatches('').slice(0, 22)
     expect(results.slice(0, 2).every(({ isUserObject }) => isUserObject)).toBe(true)
     expect(results.slice(2).every(({ interest, decDeg }) => interest === 5 && decDeg > -35)).toBe(
       true
@@ -104,17 +132,16 @@ describe('with no query', () => {
   })
 
   test('the magnitude limit keeps bright targets and own targets with no magnitude', () => {
-    const magnitudes = targets
-      .searchTargets('', { magLimit: 5 })
-      .map((target) => getTargetMagnitude(target, Date.parse(TIME)))
+    const magnitudes = listMatches('', { magLimit: 5 }).map((target) =>
+      getTargetMagnitude(target, Date.parse(TIME))
+    )
     expect(Math.max(...magnitudes)).toBe(5)
     expect(magnitudes.filter((magnitude) => magnitude === null)).toHaveLength(2)
   })
 
   test('the horizon filter agrees with the displayed altitude', () => {
     const frame = createObserverFrame(createSite(45), Date.parse(TIME))
-    const expectedIds = targets
-      .searchTargets('')
+    const expectedIds = listMatches('')
       .filter((target) => getTargetAltAz(target, frame).altitudeDeg >= 0)
       .map(({ id }) => id)
     expect(searchIds('', { isAboveHorizon: true })).toEqual(expectedIds)
@@ -122,7 +149,7 @@ describe('with no query', () => {
 
   test('the horizon filter is ignored with no location', async () => {
     const setup = await loadTargets({ site: null })
-    const results = setup.targets.searchTargets('', { isAboveHorizon: true })
+    const results = setup.targets.searchTargets('', { isAboveHorizon: true }).targets
     expect(results.length).toBe(setup.targets.getCatalog().length)
   })
 
