@@ -46,12 +46,11 @@ async function buildBundle(url) {
 
 async function serveApp() {
   const { values: options } = parseArgs({
-    options: { port: { type: 'string' }, production: { type: 'boolean' } },
+    options: { port: { type: 'string' } },
   })
   const port = await choosePort(options.port)
   process.env.RELAY_PORT = (await startRelayServer(port)).port
-  const modeArguments = options.production ? ['--no-dev'] : []
-  startExpo(['--localhost', '--port', String(port), ...modeArguments])
+  startExpo(['--localhost', '--port', String(port)])
   await buildBundle(`http://127.0.0.1:${port}`)
 
   const url = `http://localhost:${port}`

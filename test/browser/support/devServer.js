@@ -5,12 +5,12 @@ import path from 'node:path'
 const ROOT_DIRECTORY = path.join(__dirname, '../../..')
 
 /** Runs `npm run dev` on a free port. Resolves to `{ url, stop }` once the bundle is built. */
-export function startDevServer({ isProduction = false } = {}) {
-  const server = fork('dev/serve.js', ['--port', '0', ...(isProduction ? ['--production'] : [])], {
+export function startDevServer() {
+  const server = fork('dev/serve.js', ['--port', '0'], {
     cwd: ROOT_DIRECTORY,
     execArgv: ['-r', 'esbuild-register'],
     // CI turns off file watching, so that an edit cannot reload a page under test.
-    env: { ...process.env, CI: '1', NODE_ENV: isProduction ? 'production' : 'development' },
+    env: { ...process.env, CI: '1', NODE_ENV: 'development' },
     silent: true,
   })
   const outputChunks = []

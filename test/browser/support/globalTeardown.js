@@ -1,3 +1,3 @@
 export default async function stopSharedServer() {
-  await globalThis.devServer?.stop()
+  await globalThis.sharedServer?.stop()
 }

@@ -5,6 +5,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 const FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
+  // Each profile would otherwise render two hidden address bar pages. Playwright's list is replaced.
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding',
   '--disable-gpu',
   '--disable-quic',
   '--disable-sync',

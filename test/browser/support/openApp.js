@@ -24,10 +24,7 @@ afterAll(() => browser?.close())
 
 /** Opens the app for the current test, which then fails on any console error. */
 export async function openApp(options) {
-  const app = await startApp(browser, process.env.DEV_SERVER_URL, {
-    ...options,
-    bundleUrl: process.env.BUNDLE_COPY_URL,
-  })
+  const app = await startApp(browser, process.env.DEV_SERVER_URL, options)
   openApps.push(app)
   return app
 }

@@ -50,9 +50,6 @@ export async function startApp(browser, url, options = {}) {
   })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS)
-  if (options.bundleUrl) {
-    await context.route(/\/index\.bundle\?/, (route) => route.continue({ url: options.bundleUrl }))
-  }
   const page = await context.newPage()
   const app = { ...createAppDriver(page), errors: collectErrors(page) }
 
