@@ -32,9 +32,11 @@ module.exports = () => ({
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -8,7 +8,9 @@ import {
 import { Platform } from 'react-native'
 
 // Low enough to keep dark adaptation, and still readable if night mode is turned on indoors.
-const NIGHT_BRIGHTNESS = 0.08
+// iOS takes a slider position. Android takes a linear level, where 0.08 is half of its slider.
+const NIGHT_BRIGHTNESS = Platform.OS === 'ios' ? 0.08 : 0.01
+const FULL_BRIGHTNESS = 1
 
 const LOCKS_BY_NAME = {
   auto: OrientationLock.DEFAULT,
@@ -33,7 +35,8 @@ function enqueueChange(applyChange) {
 }
 
 async function dimScreen() {
-  undimmedBrightness ??= await Brightness.getBrightnessAsync()
+  // With adaptive brightness, Android's read depends on a system setting that may not exist.
+  undimmedBrightness ??= await Brightness.getBrightnessAsync().catch(() => FULL_BRIGHTNESS)
   await Brightness.setBrightnessAsync(Math.min(undimmedBrightness, NIGHT_BRIGHTNESS))
 }
 

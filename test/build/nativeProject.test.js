@@ -17,6 +17,7 @@ const ANDROID_PERMISSIONS = {
   INTERNET: 'the servers, comet lookup and diagnostics',
   POST_NOTIFICATIONS: 'the background solving notification',
   VIBRATE: 'the arrival haptic',
+  'com.android.vending.BILLING': 'Premium',
 }
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
