@@ -9,6 +9,6 @@ module.exports = () => {
     version,
     userInterfaceStyle,
     backgroundColor,
-    platforms: ['android', 'ios', 'web'],
+    platforms: ['web'],
   }
 }

@@ -1,0 +1,3 @@
+const createDevConfig = require('../app.config')
+
+module.exports = () => ({ ...createDevConfig(), platforms: ['android', 'ios'] })
