@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
     <style>
       /* Black from the first frame, as the phone's splash is. */
       html,
