@@ -1,0 +1,38 @@
+/** Taps the button whose whole label is `name`. */
+export function tapButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click()
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click()
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name })
+}
+
+/** Waits for visible `text`. Screens below the current one keep theirs, hidden. */
+export function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor()
+}
+
+export function getTargetRow(page, text) {
+  return page.getByTestId('target-row').filter({ hasText: text, visible: true })
+}
+
+/** Returns the text of each row with `testId`, top first. Recycling shuffles their DOM order. */
+export function readRows(page, testId) {
+  return page.getByTestId(testId).evaluateAll((rows) =>
+    rows
+      .filter((row) => row.checkVisibility())
+      .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+      .map((row) => row.innerText)
+  )
+}
+
+/** Searches the Catalog for `name` and taps the row that shows it. */
+export async function openTarget(page, name) {
+  await openTab(page, 'Catalog')
+  await getField(page, 'Search').fill(name)
+  await getTargetRow(page, name).first().click()
+}
