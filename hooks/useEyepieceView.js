@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { findFieldStars } from '../sky/fieldStars'
 import { getMoonPhase } from '../sky/moon'
+import { getPlanetAspect } from '../sky/planets'
 import { getEyepieceFit } from '../sky/targetAppearance'
 import { clampToRange } from '../utils/numbers'
 import { useActiveTelescope } from './useActiveTelescope'
@@ -8,10 +9,13 @@ import { useRuntime } from './useRuntime'
 
 // The drawing widens for a large target, but only until the field circle is a third of it.
 const MAX_SPAN_IN_FIELDS = 3
+// Drawn to scale, a target below this share of the field would be a featureless dot.
+const MIN_FIELD_FRACTION_TO_SCALE = 0.07
 
 /**
  * Returns `target` as the active telescope's eyepiece frames it: the result of `getEyepieceFit`
- * plus `{ fovArcmin, spanArcmin, stars, moonPhase }`. Returns null with no active telescope.
+ * plus `{ fovArcmin, spanArcmin, isEnlarged, stars, moonPhase, planetAspect }`. Returns null with
+ * no active telescope.
  */
 export function useEyepieceView(target, timeMs) {
   const { getChartData } = useRuntime().targets
@@ -25,6 +29,14 @@ export function useEyepieceView(target, timeMs) {
     return spanArcmin && isFixed ? findFieldStars(getChartData(), target, spanArcmin / 2) : []
   }, [getChartData, target, spanArcmin])
 
-  const moonPhase = target.type === 'moon' ? getMoonPhase(timeMs) : null
-  return fit && { ...fit, fovArcmin, spanArcmin, stars, moonPhase }
+  if (!fit) return null
+  return {
+    ...fit,
+    fovArcmin,
+    spanArcmin,
+    isEnlarged: fit.fit === 'fits' && fit.fieldFraction < MIN_FIELD_FRACTION_TO_SCALE,
+    stars,
+    moonPhase: target.type === 'moon' ? getMoonPhase(timeMs) : null,
+    planetAspect: target.type === 'planet' ? getPlanetAspect(target, timeMs) : null,
+  }
 }

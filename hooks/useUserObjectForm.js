@@ -54,7 +54,10 @@ export function useUserObjectForm(userObjectId) {
     isLocked: !existing && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
     discardDialogProps: guard.dialogProps,
     saveTarget: () => form.handleSubmit(storeFields)(),
-    changeKind: (kind) => form.setValue('kind', kind),
+    changeKind(kind) {
+      // A failed Save of the other kind must not mark this kind's empty fields.
+      form.reset({ ...form.getValues(), kind }, { keepDefaultValues: true })
+    },
     fillComet(comet) {
       // A slow lookup can finish after the user has switched to a fixed position.
       if (form.getValues('kind') !== 'comet') return

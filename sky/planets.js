@@ -1,4 +1,4 @@
-import { KM_PER_AU } from 'astronomy-engine'
+import { Illumination, KM_PER_AU, PairLongitude } from 'astronomy-engine'
 import { vec3 } from 'gl-matrix'
 import { DEGREES_PER_RADIAN } from './angles'
 import { getBodyPositionAu } from './targetPosition'
@@ -37,4 +37,15 @@ export const PLANETS_AND_MOON = [
 export function getDiskRadiusDeg(body, site, timeMs) {
   const distanceKm = vec3.length(getBodyPositionAu(body, site, timeMs)) * KM_PER_AU
   return Math.asin(EQUATORIAL_RADII_KM[body.id] / distanceKm) * DEGREES_PER_RADIAN
+}
+
+/** Returns `{ illuminatedFraction, isLitFromWest, ringTiltDeg }`. Only Saturn has a ring tilt. */
+export function getPlanetAspect(planet, timeMs) {
+  const date = new Date(timeMs)
+  const illumination = Illumination(planet.id, date)
+  return {
+    illuminatedFraction: illumination.phase_fraction,
+    isLitFromWest: PairLongitude(planet.id, 'Sun', date) < 180,
+    ringTiltDeg: illumination.ring_tilt ?? null,
+  }
 }

@@ -35,7 +35,8 @@ export default function CatalogList({ search, selectedId, onSelect, onAddTarget 
   const areFiltersPinned = height >= MIN_HEIGHT_FOR_PINNED_FILTERS || targets.length === 0
   const isCollectionEmpty = collection !== 'all' && !matchedQuery && targets.length === 0
   const emptyReason = matchedQuery && hiddenCount === 0 ? 'noMatch' : collection
-  const filterControls = collection === 'all' && !isCompact && (
+  const isUnmatched = targets.length === 0 && emptyReason === 'noMatch'
+  const filterControls = collection === 'all' && !isCompact && !isUnmatched && (
     <CatalogFilters filters={filters} hasSite={frame !== null} onChange={search.changeFilters} />
   )
   const showHiddenButton = hiddenCount > 0 && (

@@ -5,6 +5,7 @@ import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg'
 const TOP_ALTITUDE_DEG = 97
 // Best Tonight's threshold: below it, the air blurs and dims a target noticeably.
 const GOOD_ALTITUDE_DEG = 25
+const LABEL_MARGIN = 8
 // The sky's brightness in each band of `night.bands`.
 const BAND_OPACITIES = { day: 0.62, civil: 0.46, nautical: 0.32, astronomical: 0.18, night: 0 }
 
@@ -18,6 +19,9 @@ export default function AltitudeCurveSVG({ visibility, width, height, colors }) 
   const line = `M${points.join('L')}`
   const goodY = getY(GOOD_ALTITUDE_DEG)
   const nowX = getX(timeMs)
+  // The threshold's label goes at the end where the curve is farther from it.
+  const getLabelGap = ({ altitudeDeg }) => Math.abs(getY(altitudeDeg) - goodY + LABEL_MARGIN)
+  const isLabelLeft = getLabelGap(curve[0]) > getLabelGap(curve[curve.length - 1])
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
@@ -37,7 +41,13 @@ export default function AltitudeCurveSVG({ visibility, width, height, colors }) 
       <Line x2={width} y1={goodY} y2={goodY} stroke={colors.faint} strokeDasharray={[3, 4]} />
       <Path d={`${line}V${height}H0z`} fill={colors.accent} fillOpacity={0.18} />
       <Path d={line} fill='none' stroke={colors.accent} strokeWidth={2} strokeLinejoin='round' />
-      <Text x={width - 8} y={goodY - 4} textAnchor='end' fontSize={12} fill={colors.muted}>
+      <Text
+        x={isLabelLeft ? LABEL_MARGIN : width - LABEL_MARGIN}
+        y={goodY - LABEL_MARGIN / 2}
+        textAnchor={isLabelLeft ? 'start' : 'end'}
+        fontSize={12}
+        fill={colors.muted}
+      >
         {`${GOOD_ALTITUDE_DEG}°`}
       </Text>
 

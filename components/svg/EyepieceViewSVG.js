@@ -2,10 +2,10 @@ import { useId } from 'react'
 import Svg, { Circle, Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg'
 import { clampToRange } from '../../utils/numbers'
 import MoonPhaseShape from './MoonPhaseShape'
+import PlanetShape from './PlanetShape'
 
 const FIELD_STROKE_WIDTH = 1.5
-// A target smaller than this is drawn as a dot inside a marker ring.
-const MIN_OUTLINE_RADIUS_PX = 3
+const ENLARGED_FIELD_FRACTION = 0.36
 const MARKER_RADIUS_PX = 7
 // These brighten toward a core; the other extended types are lit evenly.
 const CONDENSED_TYPES = ['galaxy', 'globularCluster']
@@ -41,35 +41,62 @@ function TargetOutline({ target, majorRadius, minorRadius, colors }) {
   )
 }
 
-/** The target to scale against the eyepiece's field circle, among its real stars, north up. */
+function StarPair({ target, radius, colors }) {
+  const primaryRadius = radius / 3
+  const magnitudeGap = target.companionMagnitude - target.magnitude
+  const companionRadius = primaryRadius * clampToRange(1 - magnitudeGap / 6, 0.3, 1)
+
+  return (
+    <>
+      <Circle cx={-radius} r={primaryRadius} fill={colors.foreground} />
+      <Circle cx={radius} r={companionRadius} fill={colors.foreground} />
+    </>
+  )
+}
+
+function TargetShape({ target, view, radius, colors }) {
+  const { sizeArcmin, minorSizeArcmin, moonPhase, planetAspect } = view
+
+  if (moonPhase) return <MoonPhaseShape phase={moonPhase} radius={radius} colors={colors} />
+  if (planetAspect) {
+    return <PlanetShape id={target.id} aspect={planetAspect} radius={radius} colors={colors} />
+  }
+  if (target.type === 'doubleStar')
+    return <StarPair target={target} radius={radius} colors={colors} />
+  if (sizeArcmin) {
+    const minorRadius = (radius * (minorSizeArcmin || sizeArcmin)) / sizeArcmin
+    return (
+      <TargetOutline
+        target={target}
+        majorRadius={radius}
+        minorRadius={minorRadius}
+        colors={colors}
+      />
+    )
+  }
+  return (
+    <>
+      <Circle r={MARKER_RADIUS_PX} fill={colors.accentTint} stroke={colors.accent} />
+      <Circle r={2} fill={colors.foreground} />
+    </>
+  )
+}
+
+/**
+ * The target against the eyepiece's field circle, north up: to scale among its real stars, or alone
+ * when `view.isEnlarged`.
+ */
 export default function EyepieceViewSVG({ target, view, size, colors }) {
-  const { fovArcmin, spanArcmin, sizeArcmin, minorSizeArcmin, stars, moonPhase } = view
+  const { fovArcmin, spanArcmin, fieldFraction, isEnlarged } = view
   const pxPerArcmin = (size - 2 * FIELD_STROKE_WIDTH) / spanArcmin
   const fieldRadius = (fovArcmin / 2) * pxPerArcmin
-  const majorRadius = ((sizeArcmin ?? 0) / 2) * pxPerArcmin
-  const minorRadius = minorSizeArcmin ? (minorSizeArcmin / 2) * pxPerArcmin : majorRadius
-  const isPoint = majorRadius < MIN_OUTLINE_RADIUS_PX
+  const radius = fieldRadius * (isEnlarged ? ENLARGED_FIELD_FRACTION : fieldFraction)
+  const stars = isEnlarged ? [] : view.stars
 
   return (
     <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
       <Circle r={fieldRadius} fill={colors.frame} />
-
-      {/* Target */}
-      {moonPhase && <MoonPhaseShape phase={moonPhase} radius={majorRadius} colors={colors} />}
-      {!moonPhase && !isPoint && (
-        <TargetOutline
-          target={target}
-          majorRadius={majorRadius}
-          minorRadius={minorRadius}
-          colors={colors}
-        />
-      )}
-      {isPoint && (
-        <>
-          <Circle r={MARKER_RADIUS_PX} fill={colors.accentTint} stroke={colors.accent} />
-          <Circle r={2} fill={colors.foreground} />
-        </>
-      )}
+      <TargetShape target={target} view={view} radius={radius} colors={colors} />
 
       {/* Stars, with east to the left as on the sky */}
       {stars.map(({ eastArcmin, northArcmin, magnitude }, index) => (

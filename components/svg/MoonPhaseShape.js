@@ -1,4 +1,5 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg'
+import { describeLitSide } from './describeLitSide'
 
 // The large maria as ellipses on a disk of radius 100.
 const MARIA = [
@@ -11,22 +12,15 @@ const MARIA = [
   { cx: 79, cy: -30, rx: 9, ry: 13 },
 ]
 
-/**
- * The Moon's disk in its `phase`, centered on the origin of the enclosing Svg, north up.
- * The terminator is half an ellipse whose width follows the illuminated fraction.
- */
+/** The Moon's disk in its `phase`, centered on the origin of the enclosing Svg, north up. */
 export default function MoonPhaseShape({ phase, radius, colors }) {
   const { illuminatedFraction, isWaxing } = phase
-  const terminatorRadius = 100 * Math.abs(2 * illuminatedFraction - 1)
-  const limbSweep = isWaxing ? 1 : 0
-  const terminatorSweep = illuminatedFraction > 0.5 ? limbSweep : 1 - limbSweep
-  const limb = `A100 100 0 0 ${limbSweep} 0 100`
-  const terminator = `A${terminatorRadius} 100 0 0 ${terminatorSweep} 0 -100`
+  const litSide = describeLitSide({ illuminatedFraction, isLitFromWest: isWaxing })
 
   return (
     <G transform={`scale(${radius / 100})`}>
       <Circle r={100} fill={colors.faint} fillOpacity={0.55} />
-      <Path d={`M0 -100${limb}${terminator}z`} fill={colors.foreground} fillOpacity={0.7} />
+      <Path d={litSide} fill={colors.foreground} fillOpacity={0.7} />
       <G fill={colors.frame} opacity={0.22}>
         {MARIA.map((mare) => (
           <Ellipse key={mare.cx} {...mare} />

@@ -30,7 +30,9 @@ export default function PassTimes({ visibility }) {
         <Fact label={t('targetDetail.fromHere')} value={t(`targetDetail.${pass.state}`)} />
       )}
       <EventTime label={t('targetDetail.rises')} eventMs={pass.riseMs} timeMs={timeMs} />
-      <EventTime label={t('targetDetail.transits')} eventMs={pass.transitMs} timeMs={timeMs} />
+      {pass.state !== 'alwaysDown' && (
+        <EventTime label={t('targetDetail.transits')} eventMs={pass.transitMs} timeMs={timeMs} />
+      )}
       <EventTime label={t('targetDetail.sets')} eventMs={pass.setMs} timeMs={timeMs} />
       <Fact
         label={t('targetDetail.now')}

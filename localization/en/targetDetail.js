@@ -14,6 +14,7 @@ export default {
     unknown: 'Size unknown',
     noTelescope: 'Add a telescope to see if it fits',
   },
+  enlarged: 'enlarged',
   magnitude: 'Magnitude',
   size: 'Size',
   separation: 'Separation',
