@@ -2,24 +2,24 @@
 const PAIRING_WINDOW_MS = 1000
 
 /**
- * Serves protocols that read right ascension and declination with separate requests. Both come
+ * Serves one client that reads right ascension and declination with separate requests. Both come
  * from one `getPosition()` result, even when a solve lands between the two requests.
  */
 export function createPositionReader(getPosition, clock) {
-  const pendingReads = new Map()
+  let pendingRead = null
 
   return {
-    readRaDeg(address) {
+    readRaDeg() {
       const { raDeg, decDeg } = getPosition()
-      pendingReads.set(address, { decDeg, expiryMs: clock.getMonotonicMs() + PAIRING_WINDOW_MS })
+      pendingRead = { decDeg, expiryMs: clock.getMonotonicMs() + PAIRING_WINDOW_MS }
       return raDeg
     },
 
-    readDecDeg(address) {
-      const pendingRead = pendingReads.get(address)
-      pendingReads.delete(address)
+    readDecDeg() {
       const isPaired = pendingRead && clock.getMonotonicMs() < pendingRead.expiryMs
-      return isPaired ? pendingRead.decDeg : getPosition().decDeg
+      const { decDeg } = isPaired ? pendingRead : getPosition()
+      pendingRead = null
+      return decDeg
     },
   }
 }

@@ -13,12 +13,13 @@ export function isPortInUseError(error) {
  * `onError` reports a failure after that. A `protocol` has:
  * - `idleTimeoutMs`
  * - `hasCapacity(openCounts, remoteAddress)`, and optionally the `capacityReply` sent otherwise
- * - `openSession(connection)`, returning `{ receive(buffer), close? }`
+ * - optionally `createClientState()`, for what all connections from one address share
+ * - `openSession(connection, clientState)`, returning `{ receive(buffer), close? }`
  * - optionally `handleTick()`, called every second
  */
 export async function startServer({ sockets, clock, port, protocol, isAllowed, onError }) {
   const connections = new Set()
-  const clientList = createClientList(clock)
+  const clientList = createClientList(clock, protocol.createClientState)
   let tickTimerId
 
   function acceptSocket(socket) {
@@ -43,8 +44,7 @@ export async function startServer({ sockets, clock, port, protocol, isAllowed, o
       if (protocol.capacityReply) connection.send(protocol.capacityReply)
       connection.close()
     } else {
-      clientList.addConnection(connection.remoteAddress)
-      session = protocol.openSession(connection)
+      session = protocol.openSession(connection, clientList.addConnection(connection.remoteAddress))
     }
   }
 
@@ -54,6 +54,7 @@ export async function startServer({ sockets, clock, port, protocol, isAllowed, o
     for (const connection of connections) {
       if (connection.hasTimedOut() || !isAllowed(connection)) connection.destroy()
     }
+    clientList.removeExpiredClients()
     protocol.handleTick?.()
   }
 

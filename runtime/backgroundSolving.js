@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow'
+import { selectAnnouncedRequest } from '../stores/connectionsStore'
 import { formatAngle } from '../utils/formatAngles'
 
 // Android drops notification updates that come much faster than this.
@@ -30,6 +31,9 @@ export function createBackgroundSolving(dependencies) {
       state: warning ?? state ?? (pointing?.isFresh ? 'solved' : 'searching'),
       targetName: target?.name ?? null,
       distance: separationDeg === null ? null : formatAngle(separationDeg, angleUnit),
+      // Nothing may hide the warning that the tube is near the Sun.
+      request:
+        warning === 'tubeNearSun' ? null : selectAnnouncedRequest(stores.connections.getState()),
     }
   }
 
@@ -40,6 +44,7 @@ export function createBackgroundSolving(dependencies) {
   }
 
   function scheduleUpdate() {
+    clock.clearTimeout(timerId)
     timerId = clock.setTimeout(() => enqueue(updateNotification), STATUS_INTERVAL_MS)
   }
 

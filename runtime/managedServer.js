@@ -44,7 +44,6 @@ export function createManagedServer({ services, stores, name, protocol, canListe
         onError: () => turnOff('failed'),
       })
       running = { server, port }
-      publishState({ isOn: getEnabledAt() !== null, error: null })
     } catch (error) {
       turnOff(isPortInUseError(error) ? 'portInUse' : 'failed')
     }
@@ -56,11 +55,14 @@ export function createManagedServer({ services, stores, name, protocol, canListe
     if (running && !(shouldListen && running.port === port)) {
       running.server.stop()
       running = null
+      if (getEnabledAt() !== null) saveEnabledAt(services.clock.getTimeMs())
     }
-    if (running || !shouldListen) return
-
-    if (services.clock.getTimeMs() - getEnabledAt() > MAX_RESTORE_AGE_MS) turnOff()
-    else await listen(port)
+    if (shouldListen && !running) {
+      if (services.clock.getTimeMs() - getEnabledAt() > MAX_RESTORE_AGE_MS) turnOff()
+      else await listen(port)
+    }
+    const { isOn } = stores.connections.getState().servers[name]
+    if (running && !isOn && getEnabledAt() !== null) publishState({ isOn: true, error: null })
   }
 
   // Updates run one at a time, because a server cannot be closed until it has started.

@@ -1,8 +1,13 @@
-import { convertJ2000ToHorizontal, createObserverFrame } from '../sky/observerFrame'
+import {
+  convertHorizontalToJ2000,
+  convertJ2000ToHorizontal,
+  createObserverFrame,
+} from '../sky/observerFrame'
 import { createPositionTargetId } from '../sky/positionTarget'
 import { convertJ2000ToOfDate, convertOfDateToJ2000 } from '../sky/precession'
 import { convertRaDecToVector, convertVectorToAltAz, convertVectorToRaDec } from '../sky/vectors'
 import { selectActiveTelescope } from '../stores/telescopesStore'
+import { createRequestPublisher } from './clientRequests'
 
 // Covers low-precision LX200 coordinates, yet stays inside the narrowest eyepiece field.
 const TARGET_MATCH_RADIUS_DEG = 2 / 60
@@ -16,14 +21,23 @@ const FALLBACK_SITE = { latitude: 0, longitude: 0 }
  */
 export function createServedTelescope(dependencies) {
   const { services, stores, observer, targets, pointing, guide, aligner } = dependencies
+  const publishRequest = createRequestPublisher(dependencies)
   let slewTargetId = null
-  let lastVector = null
+  let lastHorizontalVector = null
 
-  // The aligned axis of the tube as a J2000 vector, or the visible pole before the first solve.
+  // The tube's aligned axis in J2000, or null. While the camera is off, the tube is taken to rest.
   function getVector() {
-    lastVector = pointing.getPointing()?.vector ?? lastVector
-    if (lastVector) return lastVector
-    return convertToJ2000({ raDeg: 0, decDeg: observer.getSite()?.latitude < 0 ? -90 : 90 })
+    const current = pointing.getPointing()
+    if (current) {
+      lastHorizontalVector = current.horizontalVector
+      return current.vector
+    }
+    return lastHorizontalVector && convertHorizontalToJ2000(lastHorizontalVector, getFrame())
+  }
+
+  // Served until there is a position, because clients disconnect on an empty one.
+  function getVisiblePole() {
+    return { raDeg: 0, decDeg: observer.getSite()?.latitude < 0 ? -90 : 90 }
   }
 
   function getFrame() {
@@ -37,10 +51,15 @@ export function createServedTelescope(dependencies) {
 
   function getPosition(epoch) {
     const vector = getVector()
-    if (!lastVector) return { raDeg: 0, decDeg: Math.sign(vector[2]) * 90 }
+    if (!vector) return getVisiblePole()
     return convertVectorToRaDec(
       epoch === 'j2000' ? vector : convertJ2000ToOfDate(vector, observer.getTimeMs())
     )
+  }
+
+  function getAltAz() {
+    const vector = getVector() ?? convertToJ2000(getVisiblePole())
+    return convertVectorToAltAz(convertJ2000ToHorizontal(vector, getFrame()))
   }
 
   function identifyTarget(vector) {
@@ -58,9 +77,7 @@ export function createServedTelescope(dependencies) {
     const target = identifyTarget(convertToJ2000(coordinates, epoch))
     const refusal = guide.startGuiding(target.id)
     if (!refusal) slewTargetId = target.id
-    stores.connections.setState({
-      lastRequest: { kind: 'slew', targetName: target.name, refusal, targetId: target.id },
-    })
+    publishRequest({ kind: 'slew', targetName: target.name, refusal, targetId: target.id })
     return refusal
   }
 
@@ -69,7 +86,7 @@ export function createServedTelescope(dependencies) {
     const refusal = aligner.syncToVector(vector)
     const alignmentId = refusal ? null : stores.align.getState().undoableAlignmentId
     const targetName = identifyTarget(vector).name
-    stores.connections.setState({ lastRequest: { kind: 'sync', targetName, refusal, alignmentId } })
+    publishRequest({ kind: 'sync', targetName, refusal, alignmentId })
     return refusal
   }
 
@@ -81,7 +98,7 @@ export function createServedTelescope(dependencies) {
     getTimeMs: observer.getTimeMs,
     getProfile: () => selectActiveTelescope(stores.telescopes.getState()),
     getPosition,
-    getAltAz: () => convertVectorToAltAz(convertJ2000ToHorizontal(getVector(), getFrame())),
+    getAltAz,
     getSiderealTimeDeg: () => getFrame().siderealTimeDeg,
     slewTo,
     syncTo,

@@ -8,7 +8,7 @@ const serverSettingsSchema = z.object({
   lx200Epoch: z.enum(['jnow', 'j2000']).default('jnow'),
   // Alpaca clients recognize the phone by this id when its address changes.
   uniqueId: z.string().nullable().default(null),
-  // For each server, when the user turned it on, or null while it is off.
+  // For each server, when it was turned on or last paused, or null while it is off.
   enabledAt: z
     .record(z.string(), z.number().nullable())
     .default({ lx200: null, alpaca: null, indi: null }),
@@ -26,9 +26,15 @@ export function createConnectionsStore() {
     servers: Object.fromEntries(SERVER_NAMES.map((name) => [name, { isOn: false, error: null }])),
     // See `selectLocalInterfaces`. Null until they have been listed.
     localInterfaces: null,
-    // A client's newest slew or sync: `{ kind, targetName, refusal, targetId or alignmentId }`.
+    // The newest slew or sync: `{ kind, targetName, refusal, isRecent, targetId or alignmentId }`.
     lastRequest: null,
     // `error` is a reason from `runtime/backgroundSolving.js`, or null.
     background: { isOn: false, error: null },
   }))
+}
+
+/** Returns a recent sync or refusal, or null. An accepted slew already shows as the new target. */
+export function selectAnnouncedRequest({ lastRequest }) {
+  const isAnnounced = lastRequest?.isRecent && (lastRequest.kind === 'sync' || lastRequest.refusal)
+  return isAnnounced ? lastRequest : null
 }

@@ -11,7 +11,7 @@ export default {
     noCamera: { title: 'No position', detail: 'Skytiller needs the camera to see the stars.' },
     noLocation: { title: 'No location', detail: 'Gotos are refused until a location is set.' },
     notAligned: { title: 'Not aligned', detail: 'Other apps see the pole until you align.' },
-    searching: { title: 'Looking for stars', detail: 'There is no position to share yet.' },
+    searching: { title: 'Looking for stars', detail: 'The position is not live yet.' },
     live: { title: 'Position is live', detail: 'Solved {{age}}' },
     estimated: { title: 'Position is estimated', detail: 'From the gyroscope. Solved {{age}}' },
     stale: { title: 'Position is out of date', detail: 'Last solved {{age}}' },

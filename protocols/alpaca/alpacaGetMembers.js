@@ -86,13 +86,11 @@ function createAxisMember(value) {
 }
 
 const COMPUTED_MEMBERS = {
-  connected: { run: ({ device, clientKey }) => !device.disconnectedClients.has(clientKey) },
+  connected: { run: ({ client, clientId }) => clientId !== client.disconnectedClientId },
   driverversion: { run: ({ telescope }) => telescope.version.split('.', 2).join('.') },
   devicestate: { run: getDeviceState },
-  rightascension: {
-    run: ({ positionReader, address }) => positionReader.readRaDeg(address) / DEGREES_PER_HOUR,
-  },
-  declination: { run: ({ positionReader, address }) => positionReader.readDecDeg(address) },
+  rightascension: { run: ({ client }) => client.positionReader.readRaDeg() / DEGREES_PER_HOUR },
+  declination: { run: ({ client }) => client.positionReader.readDecDeg() },
   altitude: { run: ({ telescope }) => telescope.getAltAz().altitudeDeg },
   azimuth: { run: ({ telescope }) => telescope.getAltAz().azimuthDeg },
   siderealtime: { run: getSiderealHours },

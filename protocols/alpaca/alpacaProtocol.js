@@ -33,12 +33,16 @@ function runMember(member, context, values) {
 
 /** The ASCOM Alpaca protocol, for `startServer`: the management API and one ITelescopeV4. */
 export function createAlpacaProtocol({ telescope, clock, onCommand }) {
-  const positionReader = createPositionReader(() => telescope.getPosition(), clock)
-  // The phone is always attached, so only a client that asked to disconnect reads as disconnected.
-  const device = { targetRaHours: null, targetDecDeg: null, disconnectedClients: new Set() }
+  const device = { targetRaHours: null, targetDecDeg: null }
   let serverTransactionId = 0
 
-  function routeRequest({ method, url, body }, address) {
+  // The phone is always attached, so only a ClientID that asked to disconnect reads as disconnected.
+  function createClientState() {
+    const positionReader = createPositionReader(() => telescope.getPosition(), clock)
+    return { positionReader, disconnectedClientId: null }
+  }
+
+  function routeRequest({ method, url, body }, client) {
     const [path] = url.split('?', 1)
     if (method === 'GET' && SETUP_PATHS.includes(path)) {
       return { status: 200, contentType: 'text/html', body: SETUP_PAGE }
@@ -47,9 +51,9 @@ export function createAlpacaProtocol({ telescope, clock, onCommand }) {
     const member = resolveMember(method, path)
     onCommand(`${method} ${path.replace(DEVICE_PATH, '')}`)
     const reader = createParameterReader({ method, query: url.slice(path.length), body })
-    const clientKey = `${address}/${reader.readId('ClientID')}`
+    const clientId = reader.readId('ClientID')
     const clientTransactionId = reader.readId('ClientTransactionID')
-    const context = { telescope, positionReader, device, address, clientKey }
+    const context = { telescope, device, client, clientId }
     const result = runMember(member, context, reader.readRequired(member.parameters ?? {}))
 
     serverTransactionId += 1
@@ -63,12 +67,12 @@ export function createAlpacaProtocol({ telescope, clock, onCommand }) {
     return { status: 200, contentType: 'application/json', body: JSON.stringify(reply) }
   }
 
-  function handleRequest(request, address) {
+  function handleRequest(request, client) {
     if (isFromWebPage(request)) {
       return { status: 403, body: 'Connect by IP address, from a program other than a web page' }
     }
     try {
-      return routeRequest(request, address)
+      return routeRequest(request, client)
     } catch (error) {
       return { status: error instanceof BadRequestError ? 400 : 500, body: error.message }
     }
@@ -78,7 +82,8 @@ export function createAlpacaProtocol({ telescope, clock, onCommand }) {
     idleTimeoutMs: IDLE_TIMEOUT_MS,
     hasCapacity,
     capacityReply: formatHttpRefusal(503, 'Too many clients are connected'),
-    openSession: (connection) =>
-      createHttpSession(connection, (request) => handleRequest(request, connection.remoteAddress)),
+    createClientState,
+    openSession: (connection, client) =>
+      createHttpSession(connection, (request) => handleRequest(request, client)),
   }
 }

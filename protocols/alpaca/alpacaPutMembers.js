@@ -76,9 +76,9 @@ function createIgnoredSiteMember(name, min, max) {
   }
 }
 
-function setConnected({ device, clientKey }, isConnected) {
-  if (isConnected) device.disconnectedClients.delete(clientKey)
-  else device.disconnectedClients.add(clientKey)
+function setConnected({ client, clientId }, isConnected) {
+  if (!isConnected) client.disconnectedClientId = clientId
+  else if (clientId === client.disconnectedClientId) client.disconnectedClientId = null
 }
 
 const IMPLEMENTED_MEMBERS = {

@@ -21,7 +21,7 @@ export function createIndiReader(connection, onMessage) {
     const element = { name, attributes, text: '', children: [] }
     openElements[0]?.children.push(element)
     openElements.unshift(element)
-    if (openElements.length > MAX_DEPTH) connection.close()
+    if (openElements.length > MAX_DEPTH) parser.fail(`The depth exceeds ${MAX_DEPTH}`)
   })
   parser.on('text', (text) => {
     if (openElements.length > 0) openElements[0].text += text
@@ -30,16 +30,22 @@ export function createIndiReader(connection, onMessage) {
     const element = openElements.shift()
     if (openElements.length === 0) completedMessage = element
   })
+  // Unless this throws, the parser goes on and builds an error for every bad character.
   parser.on('error', (error) => {
-    if (!XML_DECLARATION_ERROR.test(error.message)) connection.close()
+    if (!XML_DECLARATION_ERROR.test(error.message)) throw error
   })
 
   function parseSegment(segment) {
     if (messageLength === 0 && segment.trim() === '') return
     messageLength += segment.length
     connection.beginMessage()
-    if (messageLength > MAX_MESSAGE_LENGTH) connection.close()
-    else parser.write(segment)
+    try {
+      if (messageLength > MAX_MESSAGE_LENGTH)
+        parser.fail(`The length exceeds ${MAX_MESSAGE_LENGTH}`)
+      parser.write(segment)
+    } catch {
+      connection.close()
+    }
 
     // The parser closes an element before it reports a mismatched end tag, so dispatch comes last.
     if (completedMessage && connection.isOpen()) {

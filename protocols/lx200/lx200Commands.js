@@ -55,12 +55,12 @@ const PLAIN_COMMANDS = new Map(
     [ACK]: getMountLetter,
     GR(context) {
       context.hasPolled = true
-      const raDeg = context.positionReader.readRaDeg(context.address)
+      const raDeg = context.client.positionReader.readRaDeg()
       return `${formatLx200Hours(raDeg, context.client.isHighPrecision)}#`
     },
     GD(context) {
       context.hasPolled = true
-      const decDeg = context.positionReader.readDecDeg(context.address)
+      const decDeg = context.client.positionReader.readDecDeg()
       return `${formatLx200SignedDegrees(decDeg, context.client.isHighPrecision)}#`
     },
     GA: ({ telescope, client }) =>

@@ -36,18 +36,14 @@ function createCommandReader(connection, onCommand) {
 
 /** The Meade LX200 protocol, for `startServer`. `getEpoch` returns `jnow` or `j2000`. */
 export function createLx200Protocol({ telescope, clock, getEpoch, onCommand }) {
-  const positionReader = createPositionReader(() => telescope.getPosition(getEpoch()), clock)
-  // State is kept by address because SkySafari sends `:Sr`, `:Sd` and `:MS#` on three sockets.
-  const clientsByAddress = new Map()
+  // This outlives a connection, because SkySafari sends `:Sr`, `:Sd` and `:MS#` on three.
+  function createClientState() {
+    const positionReader = createPositionReader(() => telescope.getPosition(getEpoch()), clock)
+    return { positionReader, raDeg: null, decDeg: null, isHighPrecision: true }
+  }
 
-  function openSession(connection) {
-    const address = connection.remoteAddress
-    if (!clientsByAddress.has(address)) {
-      clientsByAddress.set(address, { raDeg: null, decDeg: null, isHighPrecision: true })
-    }
-    const client = clientsByAddress.get(address)
-    const context = { telescope, positionReader, getEpoch, address, client, hasPolled: false }
-
+  function openSession(connection, client) {
+    const context = { telescope, getEpoch, client, hasPolled: false }
     const readCommands = createCommandReader(connection, (command) => {
       onCommand(command === ACK ? 'ACK' : `:${command}#`)
       const reply = executeLx200Command(command, context)
@@ -56,5 +52,10 @@ export function createLx200Protocol({ telescope, clock, getEpoch, onCommand }) {
     return { receive: guardAgainstWebRequests(connection, readCommands) }
   }
 
-  return { idleTimeoutMs: IDLE_TIMEOUT_MS, hasCapacity: isBelowConnectionLimit, openSession }
+  return {
+    idleTimeoutMs: IDLE_TIMEOUT_MS,
+    hasCapacity: isBelowConnectionLimit,
+    createClientState,
+    openSession,
+  }
 }

@@ -1,7 +1,5 @@
-import { M31_OF_DATE } from '../support/servedNight'
+import { M31_J2000, M31_OF_DATE, NEVER_RISING_COORDINATES } from '../support/servedNight'
 import { startClientFixture } from './support/clientFixture'
-
-const NEVER_RISING_COORDINATES = { raHours: 0, decDeg: -80 }
 
 let fixture
 let client
@@ -36,7 +34,7 @@ describe.each(['indi_lx200basic', 'indi_lx200generic', 'direct', 'chained'])('%s
 
   test('a goto ends when the telescope is pushed onto the target', async () => {
     await startSlewToM31()
-    await fixture.moveTo({ raDeg: 10.685, decDeg: 41.269 })
+    await fixture.moveTo(M31_J2000)
     await fixture.waitForSlewState('Ok')
     expect(fixture.getState()).toBe('centered')
   })

@@ -139,6 +139,16 @@ describe('targets', () => {
     expect(telescope.slewTo).toHaveBeenCalledWith(expectCoordinates(15, 10), 'jnow')
   })
 
+  test('a pending target is forgotten 10 minutes after its client left', async () => {
+    const { clock, connect, telescope } = await startProtocol('lx200')
+    const firstClient = connect()
+    firstClient.send(':Sr01:00:00#:Sd+10*00:00#')
+    firstClient.close()
+    await clock.advance(600_000)
+    connect().send(':MS#')
+    expect(telescope.slewTo).not.toHaveBeenCalled()
+  })
+
   test('every formatted position parses back to within half its last digit', () => {
     const raArbitrary = fc.double({ min: 0, max: 360, noNaN: true })
     const decArbitrary = fc.double({ min: -90, max: 90, noNaN: true })

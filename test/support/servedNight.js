@@ -4,8 +4,11 @@ import { SERVER_NAMES } from '../../stores/connectionsStore'
 import { setPremium } from './setPremium'
 import { startNight } from './simulatedNight'
 
+const CAPELLA_ID = 'HIP24608'
+export const M31_J2000 = { raDeg: 10.685, decDeg: 41.269 }
 /** Where M31 stands on 2027-01-07 in coordinates of date, as a planetarium would send it. */
 export const M31_OF_DATE = { raHours: 11.058 / 15, decDeg: 41.418 }
+export const NEVER_RISING_COORDINATES = { raHours: 0, decDeg: -80 }
 
 /** The angle between two `{ raHours, decDeg }`. */
 export function getSeparationArcmin(...positions) {
@@ -45,4 +48,11 @@ export async function startServedNight({ sockets, serverPorts, ...options } = {}
       return { raHours: ra, decDeg: dec }
     },
   }
+}
+
+/** `startServedNight`, aligned on Capella and still pointing at it. */
+export async function startAlignedNight(options) {
+  const night = await startServedNight(options)
+  await night.alignOn(CAPELLA_ID)
+  return night
 }

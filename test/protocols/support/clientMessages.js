@@ -31,6 +31,26 @@ export function formatIndiMode(mode) {
   return formatIndiWrite('Switch', 'ON_COORD_SET', { [mode]: 'On' })
 }
 
+/** For each protocol, the messages that slew and sync to coordinates given as text. */
+export const COMMAND_FORMATTERS = {
+  lx200: {
+    slew: (ra, dec) => `:Sr${ra}#:Sd${dec}#:MS#`,
+    sync: (ra, dec) => `:Sr${ra}#:Sd${dec}#:CM#`,
+  },
+  alpaca: {
+    slew: (ra, dec) => formatAlpacaCommand('slewtocoordinatesasync', ra, dec),
+    sync: (ra, dec) => formatAlpacaCommand('synctocoordinates', ra, dec),
+  },
+  indi: {
+    slew: (RA, DEC) => formatIndiMode('TRACK') + formatIndiCoordinates({ RA, DEC }),
+    sync: (RA, DEC) => formatIndiMode('SYNC') + formatIndiCoordinates({ RA, DEC }),
+  },
+}
+
+function formatAlpacaCommand(member, ra, dec) {
+  return formatHttpRequest('PUT', member, { body: `RightAscension=${ra}&Declination=${dec}` })
+}
+
 /** For each protocol, a message that slews to RA 12.5 h, Dec +20.25°. */
 export const SLEW_MESSAGES = {
   lx200: ':Sr12:30:00#:Sd+20*15:00#:MS#',
