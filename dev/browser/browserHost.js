@@ -24,7 +24,7 @@ export function createBrowserHost() {
   function createRoot({ services, loadRuntime }) {
     const shortcuts = createShortcuts({ simulator, loadRuntime })
     // Tests and the browser's console act on the world through this.
-    window.skytillerDev = { ...services, simulator, shortcuts }
+    window.skytillerDev = { ...services, simulator, shortcuts, loadRuntime }
 
     services.network.setOnline(simulator.getConditions().isOnline)
     simulator.store.subscribe(({ isOnline }) => services.network.setOnline(isOnline))

@@ -64,9 +64,10 @@ test('a target that sets gives way to "Below horizon"', async () => {
 
 test('the arrows give way to a warning when the tube nears the Sun', async () => {
   const app = await openGuide()
-  await app.pointAt({ altitudeDeg: 30, azimuthDeg: 180 })
+  await app.pointAt('Betelgeuse')
   await app.advanceClock(3000)
-  await app.setTime('2027-01-08T11:30:00Z')
+  // At the June solstice the Sun is 16° from Betelgeuse.
+  await app.setTime('2027-06-21T11:30:00Z')
 
   await app.advanceUntilVisible(app.page.getByText('Stop: the Sun is near'))
   expect(await app.page.getByTestId('cue-azimuth').innerText()).not.toContain('°')
