@@ -1,92 +1,77 @@
 import { quat } from 'gl-matrix'
 import { createDetector } from './detection/createDetector'
+import { FAINT_SELECTION, PRIMARY_SELECTION } from './detection/selections'
 import { getCameraToOpticalRotation } from './lens'
 import { createVerifier } from './matching/createVerifier'
 import { fitSolution, MIN_MATCH_COUNT } from './matching/fitSolution'
 import { searchPatterns } from './matching/searchPatterns'
-import { createSearchPlan } from './matching/searchPlan'
+import { createExpectedGuess, listQuickTasks, listThoroughTasks } from './matching/searchPlan'
+import { isLensForFrame } from './validateInput'
 
-// Half an arcminute. A solution less precise than this is worth the search for faint stars.
-const PRECISE_CENTER_ERROR_DEG = 0.008
-const AMPLE_MATCH_COUNT = 15
-// A solvable frame has at least this many clear stars. With fewer, the detections are noise.
-const MIN_CLEAR_STAR_COUNT = 2
+// About an arcminute. A solution less precise than this is worth the search for faint stars.
+const PRECISE_CENTER_ERROR_DEG = 0.02
 
 /**
- * Detects stars and identifies them, cheapest method first. Returns a solution or null. Updates
- * `attempt` (detections, hasTrails) and `deepSearch` as it goes, so that both survive a timeout.
+ * Detects stars and identifies them, cheapest method first. Writes to `attempt` (solution,
+ * detections, hasTrails) and `searchCursor` as it goes, so that they survive a timeout.
  */
-export function* findSolution(attempt, starIndex, deepSearch) {
+export function* findSolution(attempt, starIndex, searchCursor) {
   const { frame, options } = attempt
   const keptLens = isLensForFrame(options.lens, frame) ? options.lens : null
   const sky = { starIndex, zenith: options.zenith ?? null }
-  const plan = createSearchPlan(frame, { keptLens, fovDeg: options.fovDeg })
-  const detector = createDetector(frame)
+  const expectedGuess = createExpectedGuess(frame, keptLens, options.fovDeg)
+  const tracking = keptLens && options.priorAttitude && createTrackingHypothesis(options)
   const verifyHypothesis = createVerifier(sky, keptLens)
-  const verify = (hypothesis) => verifyHypothesis(attempt.detections, hypothesis)
+  const detector = yield* createDetector(frame)
+  const trackedSelections = new Set()
 
   function* runTask(task) {
-    const detections = attempt.detections.filter((detection) => !detection.hasBrighterNeighbor)
+    const detections = yield* detector.detectStars(task.selection)
+    if (!isWorthSearching(detections, task)) return null
+    const verify = (hypothesis) => verifyHypothesis(detections, hypothesis)
+    if (tracking && !trackedSelections.has(task.selection)) {
+      trackedSelections.add(task.selection)
+      const solution = yield* verify(tracking)
+      if (solution) return solution
+    }
     return yield* searchPatterns({ starIndex, detections, verify }, task)
   }
 
-  function* runPass(detectStars, listTasks) {
-    attempt.detections = yield* detectStars()
-    if (!isWorthSearching(attempt.detections)) return null
-    if (keptLens && options.priorAttitude) {
-      const solution = yield* verify(createTrackingHypothesis(keptLens, options.priorAttitude))
-      if (solution) return solution
-    }
-    for (const task of listTasks()) {
-      const solution = yield* runTask(task)
+  // Goes once around `tasks`, from where the cursor was left.
+  function* runTasks(tasks, cursor) {
+    for (let count = 0; count < tasks.length; count++, cursor.taskIndex++) {
+      yield
+      const solution = yield* runTask(tasks[cursor.taskIndex % tasks.length])
       if (solution) return solution
     }
     return null
   }
 
-  function* resumeDeepSearch() {
-    if (!isWorthSearching(attempt.detections)) return null
-    const tasks = plan.listDeepTasks()
-    for (let count = 0; count < Math.min(plan.maxDeepTaskCount, tasks.length); count++) {
-      const solution = yield* runTask(tasks[deepSearch.taskIndex % tasks.length])
-      if (solution) return solution
-      deepSearch.taskIndex++
-    }
-    return null
-  }
-
-  function* addFaintStars(solution) {
-    const detections = yield* detector.detectFaintStars()
+  // Refits on the faint stars too, and on the whole frame if a region was solved.
+  function* extendSolution(solution) {
+    const detections = yield* detector.detectStars(FAINT_SELECTION)
     const fit = yield* fitSolution({ sky, detections, keptLens }, solution.camera)
     return fit && fit.matches.length > solution.matches.length ? { ...solution, ...fit } : solution
   }
 
-  const quickSolution =
-    (yield* runPass(detector.detectClearStars, plan.listBrightTasks)) ??
-    (yield* runPass(detector.detectBrightestStars, plan.listBrightTasks))
-  if (quickSolution)
-    return isPrecise(quickSolution) ? quickSolution : yield* addFaintStars(quickSolution)
-
-  const solution =
-    (yield* runPass(detector.detectFaintStars, plan.listFaintTasks)) ?? (yield* resumeDeepSearch())
-  if (!solution) attempt.hasTrails = yield* detector.detectTrails()
-  return solution
+  attempt.solution = yield* runTasks(listQuickTasks(frame, expectedGuess), { taskIndex: 0 })
+  const isFinal = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
+  if (!attempt.solution) {
+    attempt.hasTrails = yield* detector.detectTrails()
+    attempt.detections = yield* detector.detectStars(PRIMARY_SELECTION)
+    attempt.solution = yield* runTasks(listThoroughTasks(frame, expectedGuess), searchCursor)
+  }
+  searchCursor.taskIndex = 0
+  if (attempt.solution && !isFinal) attempt.solution = yield* extendSolution(attempt.solution)
 }
 
-function isLensForFrame(lens, frame) {
-  return lens?.width === frame.width && lens.height === frame.height
-}
-
-function isPrecise({ centerErrorDeg, matches }) {
-  return centerErrorDeg <= PRECISE_CENTER_ERROR_DEG && matches.length >= AMPLE_MATCH_COUNT
-}
-
-function isWorthSearching(detections) {
+function isWorthSearching(detections, { minClearStarCount }) {
   const clearStars = detections.filter((detection) => detection.isClearStar)
-  return detections.length >= MIN_MATCH_COUNT && clearStars.length >= MIN_CLEAR_STAR_COUNT
+  return detections.length >= MIN_MATCH_COUNT && clearStars.length >= minClearStarCount
 }
 
-function createTrackingHypothesis(lens, attitude) {
+function createTrackingHypothesis({ lens, priorAttitude }) {
   const opticalToCamera = quat.conjugate([], getCameraToOpticalRotation(lens))
-  return { camera: { lens, rotation: quat.multiply([], attitude, opticalToCamera) }, matches: [] }
+  const rotation = quat.multiply([], priorAttitude, opticalToCamera)
+  return { camera: { lens, rotation }, matches: [] }
 }

@@ -1,5 +1,5 @@
 // The solver is a generator that yields after each step of at most about a millisecond on Hermes.
-// Both runners return `{done, value}`, where `done` is false if the time limit came first.
+// Both runners return true if the steps finished, and false if the time limit came first.
 
 // With the step that overruns it, a slice stays within half of a 60 Hz display frame.
 const SLICE_MS = 4
@@ -10,9 +10,10 @@ const URGENT_FRACTION = 0.25
 
 /** Runs `steps` until they finish or `getMonotonicMs()` reaches `deadlineMs`. */
 export function runStepsUntil(steps, deadlineMs, getMonotonicMs) {
-  let state = steps.next()
-  while (!state.done && getMonotonicMs() < deadlineMs) state = steps.next()
-  return state
+  while (!steps.next().done) {
+    if (getMonotonicMs() >= deadlineMs) return false
+  }
+  return true
 }
 
 /** Runs `steps` in slices, and lets the event loop run between them. */
@@ -23,13 +24,13 @@ export async function runStepsInSlices(steps, timeLimitMs, clock) {
   let sliceEndMs = startMs + SLICE_MS
 
   for (;;) {
-    const state = runStepsUntil(steps, Math.min(sliceEndMs, deadlineMs), getMonotonicMs)
+    const isFinished = runStepsUntil(steps, Math.min(sliceEndMs, deadlineMs), getMonotonicMs)
     const pauseMs = getMonotonicMs()
-    if (state.done || pauseMs >= deadlineMs) return state
+    if (isFinished || pauseMs >= deadlineMs) return isFinished
 
     await new Promise((resolve) => clock.setTimeout(resolve, 0))
     const resumeMs = getMonotonicMs()
-    if (resumeMs >= deadlineMs) return state
+    if (resumeMs >= deadlineMs) return false
     // On React Native a zero timeout can last a whole display frame, so short slices would spend
     // most of the time limit waiting. A late solve therefore works twice as long as it waits.
     const isUrgent = resumeMs - startMs > URGENT_FRACTION * timeLimitMs

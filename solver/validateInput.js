@@ -1,3 +1,5 @@
+import { getLensParameters } from './fitting/cameraParameters'
+
 const MIN_SIDE_PX = 32
 const MAX_MEGAPIXELS = 52
 
@@ -24,4 +26,11 @@ export function assertFrame(frame) {
       `pixels.byteLength is ${byteLength}, expected ${frame.width}×${frame.height}`
     )
   }
+}
+
+/** Tells whether a stored lens is well formed, and belongs to frames of this size. */
+export function isLensForFrame(lens, { width, height }) {
+  if (lens?.width !== width || lens.height !== height) return false
+  if (lens.distortion?.length !== 3 || !(lens.focalLengthPx > 0)) return false
+  return getLensParameters(lens).every(Number.isFinite)
 }

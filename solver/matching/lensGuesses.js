@@ -52,7 +52,8 @@ export function createFocalSweep({ width, height }, expectedLens) {
 /** Returns the variants of `guess` for a main camera's picture that was cropped off center. */
 export function createOffCenterGuesses(guess) {
   const { lens } = guess
-  if (getHalfDiagonalPx(lens) / lens.focalLengthPx > MAIN_CAMERA_TANGENT) return []
+  const isMeasured = lens.frameCount > 0
+  if (isMeasured || getHalfDiagonalPx(lens) / lens.focalLengthPx > MAIN_CAMERA_TANGENT) return []
   return PRINCIPAL_POINT_OFFSETS.flatMap((offsetY) =>
     PRINCIPAL_POINT_OFFSETS.map((offsetX) => {
       const principalX = lens.principalX + offsetX * lens.width

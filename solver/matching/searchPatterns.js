@@ -18,12 +18,10 @@ const LOOKUPS_PER_STEP = 40
  */
 export function* searchPatterns({ starIndex, detections, verify }, task) {
   const { lens } = task.guess
-  const vertices = detections
-    .slice(0, task.endRank)
-    .map((detection) => ({
-      detection,
-      vector: convertPixelToOpticalVector(lens, detection.x, detection.y),
-    }))
+  const vertices = detections.slice(0, task.endRank).map((detection) => ({
+    detection,
+    vector: convertPixelToOpticalVector(lens, detection.x, detection.y),
+  }))
   const search = {
     starIndex,
     guess: task.guess,

@@ -1,62 +1,73 @@
+import {
+  CROWDED_SKY_SELECTION,
+  FAINT_SELECTION,
+  PRIMARY_SELECTION,
+  REGION_SELECTIONS,
+} from '../detection/selections'
 import { convertFovToFocalLengthPx, createLens } from '../lens'
 import { createFocalSweep, createGuess, createOffCenterGuesses } from './lensGuesses'
+
+// A task is `{selection, guess, startRank, endRank, minClearStarCount}`: one call of
+// `searchPatterns`, which is skipped if the selection has fewer clear stars.
 
 const KEPT_FOCAL_LENGTH_ERROR = 0.02
 const HINTED_FOCAL_LENGTH_ERROR = 0.12
 
-// Patterns come from the detections up to these ranks, in turn. Their number grows as rank⁴.
-const EXPECTED_BRIGHT_RANKS = [0, 13]
-const EXPECTED_FAINT_RANKS = [0, 20]
-const SHALLOW_RANKS = [0, 5, 7, 9]
-const DEEP_RANKS = [9, 12, 14, 16, 18, 20]
+// Patterns come from the detections up to each of `ranks` in turn. Their number grows as rank⁴, so
+// the more lenses there are to try, the fewer ranks each gets. A frame of mere noise gets only the
+// short searches, which spares the battery under cloud.
+const ONE_LENS = { ranks: [0, 13], minClearStarCount: 0 }
+const ONE_LENS_DEEP = { ranks: [13, 16, 18, 20], minClearStarCount: 2 }
+const ONE_LENS_REGION = { ranks: [0, 12], minClearStarCount: 4 }
+const MANY_LENSES = { ranks: [0, 5, 7, 9], minClearStarCount: 0 }
+const MANY_LENSES_DEEP = { ranks: [9, 12, 14, 16], minClearStarCount: 2 }
+const MANY_LENSES_UNLIKELY = { ranks: [0, 9], minClearStarCount: 4 }
 
-// With a kept lens or a field hint, a failure is rarely the focal length's fault. Each frame then
-// takes only a few of the deep tasks, which fails quickly and still recovers over later frames.
-const DEEP_TASKS_PER_FRAME = 4
-
-/**
- * Decides which lenses to try, and how deeply. A task is `{guess, startRank, endRank}`. The lists
- * are built on demand, because the first task solves most frames.
- */
-export function createSearchPlan(frame, { keptLens, fovDeg }) {
-  const expected = createExpectedGuesses(frame, keptLens, fovDeg)
-  const sweep = createFocalSweep(frame, expected[0]?.lens)
-  const isBlind = expected.length === 0
-
-  function listBrightTasks() {
-    return isBlind
-      ? createTasks(sweep, SHALLOW_RANKS)
-      : createTasks(expected, EXPECTED_BRIGHT_RANKS)
-  }
-
-  function listFaintTasks() {
-    const offCenter = keptLens ? [] : (isBlind ? sweep : expected).flatMap(createOffCenterGuesses)
-    return createTasks(expected, EXPECTED_FAINT_RANKS).concat(
-      createTasks(sweep, SHALLOW_RANKS),
-      createTasks(offCenter, SHALLOW_RANKS)
-    )
-  }
-
-  return {
-    listBrightTasks,
-    listFaintTasks,
-    listDeepTasks: () => createTasks(sweep, DEEP_RANKS),
-    maxDeepTaskCount: isBlind ? Infinity : DEEP_TASKS_PER_FRAME,
-  }
-}
-
-function createExpectedGuesses({ width, height }, keptLens, fovDeg) {
-  if (keptLens) return [createGuess(keptLens, KEPT_FOCAL_LENGTH_ERROR)]
-  if (!(fovDeg > 0 && fovDeg < 180)) return []
+/** Returns the lens guess that a kept lens or a field hint gives, or null for a blind search. */
+export function createExpectedGuess({ width, height }, keptLens, fovDeg) {
+  if (keptLens) return createGuess(keptLens, KEPT_FOCAL_LENGTH_ERROR)
+  if (!(fovDeg > 0 && fovDeg < 180)) return null
   const focalLengthPx = convertFovToFocalLengthPx(fovDeg, width)
-  return [createGuess(createLens({ width, height, focalLengthPx }), HINTED_FOCAL_LENGTH_ERROR)]
+  return createGuess(createLens({ width, height, focalLengthPx }), HINTED_FOCAL_LENGTH_ERROR)
 }
 
-function createTasks(guesses, ranks) {
+/** Returns the few tasks that solve most frames. */
+export function listQuickTasks(frame, expectedGuess) {
+  return expectedGuess
+    ? createTasks([PRIMARY_SELECTION], [expectedGuess], ONE_LENS)
+    : createTasks([PRIMARY_SELECTION], createFocalSweep(frame), MANY_LENSES)
+}
+
+/** Returns the tasks for a frame that the quick ones failed on, the likeliest first. */
+export function listThoroughTasks(frame, expectedGuess) {
+  const sweep = createFocalSweep(frame, expectedGuess?.lens)
+  if (!expectedGuess) {
+    return [
+      createTasks([CROWDED_SKY_SELECTION, FAINT_SELECTION], sweep, MANY_LENSES),
+      createTasks([FAINT_SELECTION], sweep, MANY_LENSES_DEEP),
+      createTasks([FAINT_SELECTION], sweep.flatMap(createOffCenterGuesses), MANY_LENSES_UNLIKELY),
+      createTasks(REGION_SELECTIONS, sweep, MANY_LENSES_UNLIKELY),
+    ].flat()
+  }
+  return [
+    createTasks([CROWDED_SKY_SELECTION, FAINT_SELECTION], [expectedGuess], ONE_LENS),
+    createTasks([FAINT_SELECTION], [expectedGuess], ONE_LENS_DEEP),
+    // The expected lens may be wrong.
+    createTasks([PRIMARY_SELECTION, CROWDED_SKY_SELECTION], sweep, MANY_LENSES_UNLIKELY),
+    createTasks([FAINT_SELECTION], createOffCenterGuesses(expectedGuess), MANY_LENSES_UNLIKELY),
+    createTasks(REGION_SELECTIONS, [expectedGuess], ONE_LENS_REGION),
+  ].flat()
+}
+
+function createTasks(selections, guesses, { ranks, minClearStarCount }) {
   const tasks = []
-  for (let index = 1; index < ranks.length; index++) {
-    for (const guess of guesses) {
-      tasks.push({ guess, startRank: ranks[index - 1], endRank: ranks[index] })
+  for (const selection of selections) {
+    for (let index = 1; index < ranks.length; index++) {
+      const startRank = ranks[index - 1]
+      const endRank = ranks[index]
+      for (const guess of guesses) {
+        tasks.push({ selection, guess, startRank, endRank, minClearStarCount })
+      }
     }
   }
   return tasks

@@ -7,11 +7,18 @@ import {
   createRotation,
   getLatitudeDeg,
   getLongitudeDeg,
-  RADIANS_PER_DEG,
 } from '../../../dev/simulator/geometry'
 import { createLens, getHolderAttitude } from '../../../dev/simulator/phone'
 import { createRandom } from '../../../dev/simulator/random'
-import { addFoliage, addHotPixels, addNoise, fillDisk } from './drawDefects'
+import {
+  addCloud,
+  addFoliage,
+  addHotPixels,
+  addLamps,
+  addMoon,
+  addNoise,
+  addSkyGlow,
+} from './drawDefects'
 
 const STARS = starCollection.features.map(({ properties, geometry }) => ({
   magnitude: properties.mag,
@@ -39,6 +46,9 @@ const DEFAULT_SCENE = {
   falseStarCount: 0,
   hotPixelCount: 0,
   foliageFraction: 0,
+  cloudFraction: 0,
+  skyGlowLevel: 0,
+  lampCount: 0,
   // The sigma of the Moon's halo, or 0 for no Moon.
   moonHaloPx: 0,
 }
@@ -63,8 +73,11 @@ export function renderField(sceneChanges) {
 
   const sources = [...projectStars(scene, lens, attitude), ...createFalseStars(scene, random)]
   drawSources(image, sources, scene, random)
-  if (scene.moonHaloPx > 0) drawMoon(image, scene.moonHaloPx, lens, random)
+  if (scene.moonHaloPx > 0) addMoon(image, scene.moonHaloPx, random)
+  if (scene.cloudFraction > 0) addCloud(image, scene.cloudFraction, random)
+  if (scene.skyGlowLevel > 0) addSkyGlow(image, scene.skyGlowLevel)
   addFoliage(image, scene.foliageFraction, random)
+  if (scene.lampCount > 0) addLamps(image, scene.lampCount, random)
   addHotPixels(image, scene.hotPixelCount, random)
   addNoise(image, scene.noiseLevel, random)
 
@@ -116,13 +129,4 @@ function drawSources(image, sources, { starSigmaPx, trailLengthPx }, random) {
       drawSpot(image, center, peakLevel, starSigmaPx)
     }
   }
-}
-
-function drawMoon(image, haloPx, lens, random) {
-  const center = {
-    x: image.width * (0.2 + 0.6 * random.drawUniform()),
-    y: image.height * (0.2 + 0.6 * random.drawUniform()),
-  }
-  drawSpot(image, center, 600, haloPx)
-  fillDisk(image, center, 0.26 * RADIANS_PER_DEG * lens.focalLengthPx, 255)
 }

@@ -13,8 +13,8 @@ const WASHED_OUT_LEVEL = 220
 const DEFOCUSED_STAR_SIZE = 0.008
 const MIN_DEFOCUSED_STAR_COUNT = 2
 
-/** Returns the likeliest reason that a frame did not solve. `image` is from `describeImage`. */
-export function diagnoseFailure({ frame, hasTrails }, image) {
+/** Returns what is wrong with an unsolved frame, or null. `image` is from `describeImage`. */
+export function findImageFault({ frame, hasTrails }, image) {
   const { starCount, backgroundLevel, starSizePx } = image
   const hasFewStars = starCount < MIN_MATCH_COUNT
   const hasWideStars = starSizePx > DEFOCUSED_STAR_SIZE * getHalfDiagonalPx(frame)
@@ -24,7 +24,7 @@ export function diagnoseFailure({ frame, hasTrails }, image) {
   if (backgroundLevel > (hasFewStars ? BRIGHT_SKY_LEVEL : WASHED_OUT_LEVEL)) return 'skyTooBright'
   if (hasWideStars && starCount >= MIN_DEFOCUSED_STAR_COUNT) return 'outOfFocus'
   if (starCount === 0) return 'noStars'
-  return hasFewStars ? 'tooFewStars' : 'noMatch'
+  return hasFewStars ? 'tooFewStars' : null
 }
 
 function hasGlare({ pixels }) {
