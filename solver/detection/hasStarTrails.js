@@ -1,4 +1,3 @@
-import { getQuantile } from '../statistics'
 import { processRows } from './binning'
 import { estimateCellNoise, findLocalMaxima } from './findPeaks'
 import { PEAK_MARGIN } from './measurePeak'
@@ -26,15 +25,24 @@ export function* hasStarTrails(image) {
 // The second angular harmonic of the eight neighbors, whose phase is the direction of a line.
 function addElongation(total, { cells, width }, index) {
   const offsets = [1, width, width + 1, width - 1]
-  const surround = offsets.flatMap((offset) => [
-    cells[index + PEAK_MARGIN * offset],
-    cells[index - PEAK_MARGIN * offset],
-  ])
-  const background = getQuantile(surround, 0.5)
+  const sums = []
+  let surroundSum = 0
+  let surroundMin = Infinity
+  let maxPairSum = 0
+  for (let direction = 0; direction < offsets.length; direction++) {
+    const offset = offsets[direction]
+    const forward = cells[index + PEAK_MARGIN * offset]
+    const backward = cells[index - PEAK_MARGIN * offset]
+    surroundSum += forward + backward
+    surroundMin = Math.min(surroundMin, forward, backward)
+    maxPairSum = Math.max(maxPairSum, forward + backward)
+    sums.push(cells[index + offset] + cells[index - offset])
+  }
+  // The brightest pair may lie on the trail itself.
+  const background = (surroundSum - maxPairSum) / 6
   const height = cells[index] - background
-  if (background - Math.min(...surround) >= MAX_SURROUND_SPREAD * height) return
+  if (background - surroundMin >= MAX_SURROUND_SPREAD * height) return
 
-  const sums = offsets.map((offset) => cells[index + offset] + cells[index - offset])
   total.axial += (sums[0] - sums[1]) / (2 * height)
   total.diagonal += (sums[2] - sums[3]) / (2 * height)
   total.count++
