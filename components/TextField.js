@@ -8,15 +8,19 @@ import Icon from './Icon'
 import { useKeypadField } from './keypad/useKeypadField'
 import { FieldScrollingContext } from './useFieldScrolling'
 
+// The numeric pads of both platforms lack a sign, a colon or a space.
+const PUNCTUATED_NUMBER_PROPS = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+}
+
 const SYSTEM_KEYBOARD_PROPS = {
   text: {},
   number: { keyboardType: 'decimal-pad', returnKeyType: 'done' },
-  // The numeric pads of both platforms lack a sign, a colon or a space.
-  coordinate: {
-    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password',
-    autoCapitalize: 'none',
-    autoCorrect: false,
-  },
+  coordinate: PUNCTUATED_NUMBER_PROPS,
+  latitude: PUNCTUATED_NUMBER_PROPS,
+  longitude: PUNCTUATED_NUMBER_PROPS,
 }
 
 // Suggestions, spelling marks and the edit menu are system UI, which cannot be made red.
@@ -40,8 +44,9 @@ function getHeightClass({ multiline, isCompact }) {
 }
 
 /**
- * A labelled input with its hint or error. `keypad` is `text`, `number` (unsigned) or
- * `coordinate` (signs and separators too). With `isLabelHidden`, the label is only announced.
+ * A labelled input with its hint or error. `keypad` is `text`, `number` (unsigned), `coordinate`
+ * (signs and separators too), `latitude` or `longitude`. With `isLabelHidden`, the label is only
+ * announced.
  */
 export default function TextField({
   ref,

@@ -6,6 +6,7 @@ import {
   getLocationFormValues,
   LENGTH_UNITS,
 } from '../utils/locationForm'
+import { splitCoordinatePair } from '../utils/splitCoordinatePair'
 import { useSettings } from './useSettings'
 import { useSite } from './useSite'
 
@@ -19,7 +20,17 @@ export function useLocationForm() {
     defaultValues: getLocationFormValues(site, settings.lengthUnit),
   })
 
+  /** Fills both fields if `text` holds a latitude and a longitude. */
+  function applyCoordinatePair(text) {
+    for (const [name, value] of Object.entries(splitCoordinatePair(text) ?? {})) {
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true })
+    }
+  }
+
   function saveLocation(onSaved) {
+    const { latitude, longitude } = form.getValues()
+    if (!latitude || !longitude) applyCoordinatePair(latitude || longitude)
+
     const submitForm = form.handleSubmit((typedSite) => {
       updateSettings({ ...typedSite, locationSource: 'manual' })
       onSaved()
@@ -31,6 +42,7 @@ export function useLocationForm() {
     control: form.control,
     isDirty: form.formState.isDirty,
     elevationUnit: LENGTH_UNITS[settings.lengthUnit].unit,
+    applyCoordinatePair,
     saveLocation,
   }
 }

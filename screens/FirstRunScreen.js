@@ -11,18 +11,21 @@ import { useFirstRun } from '../hooks/useFirstRun'
 import { useLocationForm } from '../hooks/useLocationForm'
 import { useViewport } from '../theme/useViewport'
 
-const SHORT_PORTRAIT_HEIGHT = 700
+// On a shorter screen, the typed location takes the room of what came before it.
+const MIN_TALL_HEIGHT = 760
 
 export default function FirstRunScreen() {
   const { t } = useTranslation()
   const { height, isLandscape } = useViewport()
   const firstRun = useFirstRun()
-  const { control, saveLocation } = useLocationForm()
+  const { control, applyCoordinatePair, saveLocation } = useLocationForm()
   const { cameraStatus, gpsStatus, needsTypedLocation, finishFirstRun } = firstRun
+
+  const isTall = height >= MIN_TALL_HEIGHT
 
   const introduction = (
     <View className='grow items-center gap-3 pb-5'>
-      <Wordmark markSize={isLandscape || height > SHORT_PORTRAIT_HEIGHT ? 112 : 64} />
+      <Wordmark markSize={isTall ? 96 : 64} />
       <AppText className='max-w-sm px-3 text-center'>{t('firstRun.introduction')}</AppText>
     </View>
   )
@@ -30,7 +33,7 @@ export default function FirstRunScreen() {
   return (
     <Page>
       <View
-        className={`my-auto w-full max-w-5xl flex-1 flex-row justify-center self-center ${isLandscape ? 'max-h-[460px]' : 'max-h-[900px]'}`}
+        className={`my-auto w-full max-w-5xl flex-1 flex-row justify-center self-center ${isLandscape ? 'max-h-[520px]' : 'max-h-[960px]'}`}
       >
         {isLandscape && (
           <View className='flex-1'>
@@ -40,8 +43,8 @@ export default function FirstRunScreen() {
 
         <View className='max-w-xl flex-1'>
           <ScrollArea className='grow justify-center gap-3 px-3 pt-3'>
-            {!isLandscape && !needsTypedLocation && introduction}
-            {!(isLandscape && needsTypedLocation) && (
+            {!isLandscape && (isTall || !needsTypedLocation) && introduction}
+            {(isTall || !isLandscape || !needsTypedLocation) && (
               <PermissionPanel
                 icon='camera-outline'
                 title={t('firstRun.camera')}
@@ -59,7 +62,9 @@ export default function FirstRunScreen() {
               status={gpsStatus}
               statusText={gpsStatus !== 'idle' && t(`firstRun.gpsStatus.${gpsStatus}`)}
             >
-              {needsTypedLocation && <CoordinateFields control={control} />}
+              {needsTypedLocation && (
+                <CoordinateFields control={control} onPaste={applyCoordinatePair} />
+              )}
             </PermissionPanel>
           </ScrollArea>
 

@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next'
-import AppText from '../components/AppText'
+import { View } from 'react-native'
 import Button from '../components/Button'
 import CoordinateFields from '../components/CoordinateFields'
 import DiscardDialog from '../components/DiscardDialog'
 import FormTextField from '../components/FormTextField'
+import IconRow from '../components/IconRow'
 import Page from '../components/Page'
 import Panel from '../components/Panel'
 import ScrollArea from '../components/ScrollArea'
 import { useDiscardGuard } from '../hooks/useDiscardGuard'
 import { useLocationForm } from '../hooks/useLocationForm'
+import { useViewport } from '../theme/useViewport'
 
 export default function LocationFormScreen({ navigation }) {
   const { t } = useTranslation()
-  const { control, isDirty, elevationUnit, saveLocation } = useLocationForm()
+  const { isLandscape } = useViewport()
+  const { control, isDirty, elevationUnit, applyCoordinatePair, saveLocation } = useLocationForm()
   const discardGuard = useDiscardGuard(isDirty)
 
   function handleSaved() {
@@ -34,18 +37,28 @@ export default function LocationFormScreen({ navigation }) {
         />
       }
     >
-      <ScrollArea className='w-full max-w-2xl self-center p-3'>
+      <ScrollArea className='w-full max-w-4xl self-center p-3'>
         <Panel className='gap-4'>
-          <AppText color='muted'>{t('settings.locationForm.introduction')}</AppText>
-          <CoordinateFields control={control} />
-          <FormTextField
-            control={control}
-            name='elevation'
-            label={t('settings.locationForm.elevation')}
-            hint={t('settings.locationForm.elevationHint')}
-            unit={elevationUnit}
-            keypad='coordinate'
+          <IconRow
+            icon='location-outline'
+            title={t('settings.locationForm.heading')}
+            detail={t('settings.locationForm.introduction')}
           />
+          <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+            <View className={`gap-3 ${isLandscape ? 'flex-1' : 'w-full'}`}>
+              <CoordinateFields control={control} onPaste={applyCoordinatePair} />
+            </View>
+            <View className={isLandscape ? 'w-1/4' : 'w-full'}>
+              <FormTextField
+                control={control}
+                name='elevation'
+                label={t('settings.locationForm.elevation')}
+                hint={t('settings.locationForm.elevationHint')}
+                unit={elevationUnit}
+                keypad='coordinate'
+              />
+            </View>
+          </View>
         </Panel>
       </ScrollArea>
       <DiscardDialog {...discardGuard.dialogProps} />

@@ -1,6 +1,10 @@
 import { z } from 'zod'
 import { createNumberField, createParsedField } from './formFields'
 import { parseLatitude, parseLongitude } from './parseCoordinates'
+import { DEGREES_PER_HOUR } from './units'
+
+// Civil time is within this of solar time almost everywhere, summer time included.
+const MAX_ZONE_ERROR_HOURS = 3
 
 /** The choices of `settings.lengthUnit`, each with the range of elevations found on land. */
 export const LENGTH_UNITS = {
@@ -40,4 +44,14 @@ export function getLocationFormValues(site, lengthUnit) {
     longitude: formatCoordinate(site.longitude),
     elevation: String(convertElevation(site.elevationM, lengthUnit)),
   }
+}
+
+function fitsTimeZone(longitudeDeg, utcOffsetHours) {
+  const errorHours = Math.abs(longitudeDeg / DEGREES_PER_HOUR - utcOffsetHours)
+  return Math.min(errorHours, Math.abs(24 - errorHours)) <= MAX_ZONE_ERROR_HOURS
+}
+
+/** Returns whether the time zone fits `longitudeDeg` only with east and west swapped. */
+export function isLongitudeMirrored(longitudeDeg, utcOffsetHours) {
+  return !fitsTimeZone(longitudeDeg, utcOffsetHours) && fitsTimeZone(-longitudeDeg, utcOffsetHours)
 }

@@ -6,7 +6,7 @@ import Touchable from '../Touchable'
 
 const ACTION_ICONS = {
   erase: 'backspace-outline',
-  hide: 'checkmark',
+  hide: 'chevron-down',
   left: 'chevron-back',
   newline: 'return-down-back',
   right: 'chevron-forward',

@@ -19,7 +19,9 @@ const NARROW_LAYOUTS = {
     'letters system space*2 . newline hide',
   ],
   number: ['1 2 3 erase', '4 5 6 left', '7 8 9 right', '. 0 hide*2'],
-  coordinate: ['1 2 3 - erase', '4 5 6 + left', '7 8 9 : right', '. 0 space hide*2'],
+  coordinate: ['1 2 3 - erase', '4 5 6 ° left', '7 8 9 : right', '. 0 space letters hide'],
+  latitude: ['1 2 3 N erase', '4 5 6 S left', '7 8 9 - right', '. 0 space system hide'],
+  longitude: ['1 2 3 E erase', '4 5 6 W left', '7 8 9 - right', '. 0 space system hide'],
 }
 
 const WIDE_LAYOUTS = {
@@ -34,7 +36,9 @@ const WIDE_LAYOUTS = {
     'letters ? ! % & # left right space*3 hide*2',
   ],
   number: ['1 2 3 4 5 6 7 8 9 0 . erase hide'],
-  coordinate: ['1 2 3 4 5 6 7 8 9 0 erase*2', '- + . : space*4 left right hide*2'],
+  coordinate: ['1 2 3 4 5 6 7 8 9 0 erase*2', 'letters - ° . : space*3 left right hide*2'],
+  latitude: ['1 2 3 4 5 6 7 8 9 0 erase*2', 'system N S - . space*3 left right hide*2'],
+  longitude: ['1 2 3 4 5 6 7 8 9 0 erase*2', 'system E W - . space*3 left right hide*2'],
 }
 
 const MIN_WIDE_WIDTH = 13 * MIN_TOUCH_SIZE

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatAngle } from '../../utils/formatAngles'
+import { formatCoordinate } from '../../utils/formatCoordinate'
 import { convertElevation, LENGTH_UNITS } from '../../utils/locationForm'
 import IconRow from '../IconRow'
 
@@ -9,17 +9,10 @@ export default function LocationSummary({ site, settings, gpsStatus }) {
   const { angleUnit, lengthUnit, locationSource } = settings
   const status = locationSource === 'manual' ? 'manual' : gpsStatus
 
-  function formatCoordinate(angleDeg, positiveDirection, negativeDirection) {
-    const direction = angleDeg < 0 ? negativeDirection : positiveDirection
-    return t(`settings.hemispheres.${direction}`, {
-      angle: formatAngle(Math.abs(angleDeg), angleUnit, 2),
-    })
-  }
-
   function formatSite() {
     return t('settings.site', {
-      latitude: formatCoordinate(site.latitude, 'north', 'south'),
-      longitude: formatCoordinate(site.longitude, 'east', 'west'),
+      latitude: formatCoordinate(t, 'latitude', site.latitude, angleUnit),
+      longitude: formatCoordinate(t, 'longitude', site.longitude, angleUnit),
       elevation: convertElevation(site.elevationM, lengthUnit),
       unit: LENGTH_UNITS[lengthUnit].unit,
     })

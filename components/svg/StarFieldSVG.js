@@ -14,8 +14,8 @@ const STARS = Array.from({ length: STAR_COUNT }, (_value, index) => {
   return {
     cx: getScatter(3 * index + 1) * FIELD_SIZE,
     cy: getScatter(3 * index + 2) * FIELD_SIZE,
-    r: 1.2 + 2.4 * brightness,
-    fillOpacity: 0.35 + 0.6 * brightness,
+    r: 1.2 + 1.6 * brightness,
+    fillOpacity: 0.3 + 0.4 * brightness,
   }
 })
 

@@ -4,13 +4,13 @@ export default {
   introduction:
     'Fix your phone to the tube, pick a target and follow the arrows. No internet needed.',
   camera: 'Camera',
-  cameraReason: 'Reads the stars to learn where the telescope points. Pictures stay on your phone.',
+  cameraReason: 'Reads the stars to see where the tube points. Pictures stay on your phone.',
   cameraStatus: {
     granted: 'Allowed',
     denied: 'Not allowed. Guide will show how to turn it on.',
   },
   location: 'Location',
-  locationReason: 'Tells what is above your horizon and which way to push. It stays on your phone.',
+  locationReason: 'Tells what is above your horizon, and which way to push.',
   gpsStatus: {
     locating: 'Finding your position',
     fixed: 'Position found',

@@ -39,12 +39,6 @@ export default {
   magnitudeLimit: 'Magnitude limit',
   magnitudeLimitHint: 'The faintest objects to suggest. Higher is fainter.',
   site: '{{latitude}}, {{longitude}} · {{elevation}}\u00a0{{unit}}',
-  hemispheres: {
-    north: '{{angle}} N',
-    south: '{{angle}} S',
-    east: '{{angle}} E',
-    west: '{{angle}} W',
-  },
   noSite: 'No location yet',
   locationStatus: {
     manual: 'Typed in. The GPS will not change it.',
@@ -61,12 +55,24 @@ export default {
   editLocation: 'Edit location',
   currentTime: 'Now {{time}}, {{date}}',
   coordinates: {
-    latitude: { label: 'Latitude', hint: 'South is negative.' },
-    longitude: { label: 'Longitude', hint: 'West is negative.' },
+    latitude: {
+      label: 'Latitude',
+      hint: 'For south, add\u00a0S.',
+      positive: '{{angle}} N',
+      negative: '{{angle}} S',
+    },
+    longitude: {
+      label: 'Longitude',
+      hint: 'For west, add\u00a0W.',
+      positive: '{{angle}} E',
+      negative: '{{angle}} W',
+    },
   },
+  mirroredLongitude: 'East or west? Your time zone suggests {{longitude}}.',
   locationForm: {
     title: 'Your location',
-    introduction: 'Type degrees, like 48.85, or degrees and minutes, like 48 51.',
+    heading: 'Where is the telescope?',
+    introduction: 'Type 48.85 or 48\u00a051\u00a0N, or paste a position from a map.',
     elevation: 'Elevation',
     elevationHint: 'Optional.',
   },

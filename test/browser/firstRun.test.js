@@ -1,7 +1,7 @@
 import { openApp } from './support/openApp'
 
 async function requestPermissions(conditions) {
-  const app = await openApp({ nightMode: 'off', conditions })
+  const app = await openApp({ nightMode: 'off', timeZone: 'America/New_York', conditions })
   await app.page.getByRole('button', { name: 'Allow camera and location' }).click()
   return app
 }
@@ -32,9 +32,11 @@ test('a refused location can be typed, and a mistake is named beside its field',
   await page.getByText('48.85° N, 2.35° W').waitFor()
 })
 
-test('with no GPS fix the location can be left for later', async () => {
+test('with no GPS fix, a pasted position fills both fields and its sign is checked', async () => {
   const { page } = await requestPermissions({ hasGpsFix: false })
   await page.getByText('No GPS fix. Type your position.').waitFor()
-  await page.getByRole('button', { name: 'Later' }).click()
-  await waitForTab(page, 'Telescopes')
+  await page.getByLabel('Longitude').fill('40.7128, 74.0060')
+
+  await page.getByText('40.71° N').waitFor()
+  await page.getByText('Your time zone suggests 74.01° W').waitFor()
 })
