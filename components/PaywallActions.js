@@ -6,6 +6,9 @@ import Notice from './Notice'
 import PurchaseNotice from './PurchaseNotice'
 import SystemPromptButton from './SystemPromptButton'
 
+// The footer is pinned, so larger text would leave no room for the features.
+const MAX_FONT_SCALE = 1.3
+
 /** The price and renewal terms, with Buy and Restore. Takes `useOffer` and `usePurchases`. */
 export default function PaywallActions({ offerState, purchases }) {
   const { t } = useTranslation()
@@ -32,10 +35,10 @@ export default function PaywallActions({ offerState, purchases }) {
             />
           ) : (
             <View className='px-1'>
-              <AppText variant='title'>
+              <AppText variant='title' maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {offer ? formatPrice(offer) : t('premium.loadingPrice')}
               </AppText>
-              <AppText variant='caption' color='muted'>
+              <AppText variant='caption' color='muted' maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {t('premium.renewalTerms')}
               </AppText>
             </View>
@@ -52,7 +55,6 @@ export default function PaywallActions({ offerState, purchases }) {
           />
           <SystemPromptButton
             label={t('premium.buy')}
-            icon='sparkles-outline'
             variant='primary'
             isLarge
             isBusy={activeRequest === 'purchase' || status === 'loading'}

@@ -13,40 +13,43 @@ const FEATURE_ICONS = {
   unlimitedUserObjects: 'infinite-outline',
 }
 
-/** The premium `features` beside what stays free. `children` follow the free list. */
-export default function PlanComparison({ features, children }) {
+/** The premium `features` beside what stays free. Each list takes two columns where they fit. */
+export default function PlanComparison({ features }) {
   const { t } = useTranslation()
   const { isLandscape } = useViewport()
 
   return (
-    <View className={`gap-3 ${isLandscape ? 'flex-row items-start' : 'flex-col'}`}>
-      <Panel isSelected className={`gap-3 ${isLandscape ? 'w-3/5' : 'w-full'}`}>
+    <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+      <Panel
+        isSelected
+        className={`flex-row flex-wrap gap-3 ${isLandscape ? 'w-[72%]' : 'w-full'}`}
+      >
         {features.map((feature) => (
-          <IconRow
-            key={feature}
-            icon={FEATURE_ICONS[feature]}
-            title={t(`premium.features.${feature}.title`)}
-            detail={t(`premium.features.${feature}.description`)}
-          />
+          <View key={feature} className='shrink grow basis-64'>
+            <IconRow
+              icon={FEATURE_ICONS[feature]}
+              title={t(`premium.features.${feature}.title`)}
+              detail={t(`premium.features.${feature}.description`)}
+            />
+          </View>
         ))}
       </Panel>
 
-      <View className={`gap-3 ${isLandscape ? 'flex-1' : 'w-full'}`}>
-        <Panel className='gap-2'>
-          <AppText role='heading' variant='heading'>
-            {t('premium.alwaysFree')}
-          </AppText>
+      <Panel className={`gap-2 ${isLandscape ? 'flex-1' : 'w-full'}`}>
+        <AppText role='heading' variant='heading'>
+          {t('premium.alwaysFree')}
+        </AppText>
+        <View className='flex-row flex-wrap gap-2'>
           {t('premium.freeFeatures', { returnObjects: true }).map((freeFeature) => (
-            <View key={freeFeature} className='flex-row gap-2'>
+            <View key={freeFeature} className='shrink grow basis-36 flex-row items-center gap-2'>
               <Icon name='checkmark' size={18} color='accent' />
               <AppText variant='detail' color='muted' className='flex-1'>
                 {freeFeature}
               </AppText>
             </View>
           ))}
-        </Panel>
-        {children}
-      </View>
+        </View>
+      </Panel>
     </View>
   )
 }

@@ -26,6 +26,7 @@ export default function PaywallScreen({ navigation, route }) {
   const features = useOfferedFeatures(route.params?.feature)
   const offerState = useOffer()
   const purchases = usePurchases()
+  const legalLinks = offerState.offer?.legalLinks ?? []
 
   // This covers a purchase, a restore and a pending purchase that is approved meanwhile.
   useEffect(() => {
@@ -38,26 +39,29 @@ export default function PaywallScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<PaywallActions offerState={offerState} purchases={purchases} />}
     >
-      <ScrollArea className='w-full max-w-4xl grow gap-3 self-center p-3'>
+      <ScrollArea className='w-full max-w-4xl grow justify-center gap-3 self-center p-3'>
         {height >= MIN_HEIGHT_FOR_HEADLINE && (
-          <View className='max-h-72 grow gap-2 pb-2'>
-            <StarryMark size={72} />
+          <View className='max-h-96 grow gap-2 pb-2'>
+            <StarryMark size={56} />
             <AppText variant='title' className='text-center'>
               {t('premium.headline')}
             </AppText>
           </View>
         )}
-        <PlanComparison features={features}>
-          {offerState.offer?.legalLinks.map(({ name, url }) => (
-            <SystemPromptButton
-              key={name}
-              label={t(`premium.legalLinks.${name}`)}
-              icon='open-outline'
-              variant='plain'
-              onPress={() => system.openUrl(url)}
-            />
-          ))}
-        </PlanComparison>
+        <PlanComparison features={features} />
+        {legalLinks.length > 0 && (
+          <View className='flex-row flex-wrap justify-center'>
+            {legalLinks.map(({ name, url }) => (
+              <SystemPromptButton
+                key={name}
+                label={t(`premium.legalLinks.${name}`)}
+                icon='open-outline'
+                variant='plain'
+                onPress={() => system.openUrl(url)}
+              />
+            ))}
+          </View>
+        )}
       </ScrollArea>
     </Page>
   )

@@ -25,7 +25,14 @@ export default function SubscriptionSettings({ subscription, purchases, onOpenPa
           detail={t(`premium.status.${status}`, { date })}
         />
         <View className='flex-row flex-wrap gap-2'>
-          {!isPremium && (
+          {isPremium ? (
+            <SystemPromptButton
+              label={t('premium.manage')}
+              icon='open-outline'
+              onPress={subscription.openStoreSubscriptions}
+              style={BUTTON_STYLE}
+            />
+          ) : (
             <Button
               label={t('premium.seePremium')}
               icon='sparkles-outline'

@@ -4,14 +4,10 @@ export default {
   seePremium: 'See Premium',
   buy: 'Buy Premium',
   restore: 'Restore',
+  manage: 'Manage or cancel',
   restorePurchases: 'Restore purchases',
   alwaysFree: 'Always free',
-  freeFeatures: [
-    'Guide, with plate solving that works offline',
-    'The whole Catalog, and 3 objects of your own',
-    'Your observing Log',
-    'Red night mode',
-  ],
+  freeFeatures: ['Offline guidance', 'Whole catalog', 'Observing log', 'Red night mode'],
   loadingPrice: 'Getting the price…',
   pricePerPeriod: {
     D_one: '{{price}} a day',
@@ -31,14 +27,14 @@ export default {
     restored: 'Premium is restored.',
     pending: 'Your purchase is waiting for approval. Premium unlocks when it goes through.',
     nothingToRestore: 'This store account has no active subscription.',
-    failed: 'The store could not be reached, or declined. Check your connection and try again.',
+    failed: 'The store could not be reached, or declined. Try again.',
   },
   active: 'Premium is active',
   free: 'Free version',
   status: {
     free: 'Guide, Catalog, Log and night mode are yours for good.',
-    active: 'Manage it in your app store account.',
-    paid: 'Paid until {{date}}. Manage it in your app store account.',
+    active: 'Every feature is unlocked.',
+    paid: 'Paid until {{date}}.',
     cached: 'The store cannot be reached. Premium keeps working until {{date}}.',
     unconfirmed: 'Premium has not been confirmed for 30 days. Go online to unlock it again.',
     ended: 'Your subscription has ended. Everything that you saved is still here.',
@@ -46,24 +42,23 @@ export default {
   features: {
     bestTonight: {
       title: 'Best Tonight',
-      description: 'The finest objects in your sky right now, ranked.',
+      description: 'The finest sights up now, ranked.',
       locked: 'Best Tonight is part of Premium',
     },
     servers: {
       title: 'Planetarium connections',
-      description:
-        'See the telescope in other apps and send it targets, over LX200, Alpaca or INDI.',
+      description: 'Pick targets in SkySafari, Stellarium or KStars, and see where you point.',
       locked: 'Connections are part of Premium',
     },
     background: {
       title: 'Background solving',
-      description: 'Keep the position live while another app is on screen.',
+      description: 'Stay live behind a planetarium app.',
       locked: 'Background solving is part of Premium',
     },
     unlimitedUserObjects: {
-      title: 'Unlimited own objects',
-      description: 'Add as many comets and custom targets as you like.',
-      locked: 'The free version keeps 3 objects of your own',
+      title: 'Unlimited targets',
+      description: 'Add any number of comets and positions. The first 3 are free.',
+      locked: 'The free version keeps 3 targets of your own',
     },
   },
 }

@@ -4,7 +4,7 @@ export default {
     'Nothing has been erased. Try again, and restart your phone if it still fails.',
   dismiss: 'Dismiss',
   problems: {
-    failedWrite: 'Your latest changes are not saved yet. Your phone may be out of space.',
+    failedWrite: 'Changes not saved yet. Is your phone full?',
     damaged_one: 'One saved item was damaged and has been set aside. Everything else is intact.',
     damaged_other:
       '{{count}} saved items were damaged and have been set aside. Everything else is intact.',
