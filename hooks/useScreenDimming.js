@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { useRuntime } from './useRuntime'
 
 /** Dims the screen while `isDimmed` and the app is active, and restores it on leaving. */
@@ -9,7 +9,9 @@ export function useScreenDimming(isDimmed) {
   useEffect(() => {
     if (!isDimmed) return undefined
     // Not the lifecycle service: iOS accepts a brightness while `inactive`, but not in background.
-    const applyAppState = (state) => display.setDimmed(state === 'active')
+    // Android dims only the app's own window, which then also dims a system prompt above it.
+    const applyAppState = (state) =>
+      display.setDimmed(state === 'active' || Platform.OS === 'android')
 
     applyAppState(AppState.currentState)
     const subscription = AppState.addEventListener('change', applyAppState)
