@@ -6,9 +6,10 @@ const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
 async function observeOrionNebula(app) {
   const { page } = app
   const urls = []
-  page.on('request', (request) => urls.push(new URL(request.url())))
-  page.on('websocket', (socket) => urls.push(new URL(socket.url())))
-  await app.restart()
+  const recordUrl = (request) => urls.push(new URL(request.url()))
+  page.on('request', recordUrl).on('websocket', recordUrl)
+  const launchRequests = await page.requests()
+  launchRequests.forEach(recordUrl)
 
   await page.getByRole('tab', { name: 'Tonight' }).click()
   await page.getByText('Pleiades').waitFor()

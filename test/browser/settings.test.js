@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '../../utils/units'
-import { expectNightColors } from './support/nightScan'
+import { breakStorage } from './support/breakStorage'
+import { expectNightScreen } from './support/nightScan'
 import { openApp } from './support/openApp'
 import { openSetupTab } from './support/openSetupTab'
 
@@ -41,7 +42,7 @@ test('sunset turns the open app red and dims it, and Off restores the brightness
   await app.setTime('2027-01-07T16:30Z')
   await app.advanceClock(MS_PER_MINUTE)
   await waitForDisplay(app.page, 'isDimmed', true)
-  await expectNightColors(app, 'after-sunset')
+  await expectNightScreen(app, 'after-sunset')
 
   await app.page.getByRole('radio', { name: 'Off' }).click()
   await waitForDisplay(app.page, 'isDimmed', false)
@@ -59,15 +60,13 @@ test('a half-typed location is not lost without a question', async () => {
 })
 
 test('a failed write is shown, and a retry stores it', async () => {
-  const { page, restart } = await openSettings()
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype
-    Storage.prototype.setItem = () => {
-      Storage.prototype.setItem = setItem
-      throw new Error('Disk full')
-    }
-  })
+  const { page, restart, pauseClock } = await openSettings()
+  // Any later write, such as that of the GPS fix, would also retry.
+  await pauseClock()
+  const repairHandle = await page.evaluateHandle(breakStorage, 'setItem')
   await page.getByRole('radio', { name: 'Feet' }).click()
+  await page.getByText('not saved yet').waitFor()
+  await repairHandle.evaluate((repairStorage) => repairStorage())
   await page.getByRole('button', { name: 'Try again' }).click()
   await page.getByText('not saved yet').waitFor({ state: 'hidden' })
 
