@@ -12,13 +12,13 @@ const DEFAULT_TIME_LIMIT_MS = 1500
  * has come. Options and results are described in docs/solver.md.
  */
 export function createSolver(starIndex) {
-  const searchCursor = { taskIndex: 0 }
+  const cursors = { quick: { taskIndex: 0 }, thorough: { taskIndex: 0 } }
 
   function startAttempt(frame, options) {
     assertFrame(frame)
     const attempt = { frame, options, solution: null, detections: null, hasTrails: false }
     const timeLimitMs = options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS
-    return { attempt, timeLimitMs, steps: findSolution(attempt, starIndex, searchCursor) }
+    return { attempt, timeLimitMs, steps: findSolution(attempt, starIndex, cursors) }
   }
 
   function finishAttempt(attempt, isFinished) {

@@ -11,7 +11,8 @@ const BRIGHT_SKY_LEVEL = 140
 const WASHED_OUT_LEVEL = 220
 // Full width at half maximum in half diagonals: 6.4 px in a 1280×960 frame.
 const DEFOCUSED_STAR_SIZE = 0.008
-const MIN_DEFOCUSED_STAR_COUNT = 2
+// A single point may be a flaw of the sensor.
+const MIN_STAR_COUNT = 2
 
 /** Returns what is wrong with an unsolved frame, or null. `image` is from `describeImage`. */
 export function findImageFault({ frame, hasTrails }, image) {
@@ -22,8 +23,8 @@ export function findImageFault({ frame, hasTrails }, image) {
   if (hasTrails) return 'moving'
   if (hasGlare(frame)) return 'glare'
   if (backgroundLevel > (hasFewStars ? BRIGHT_SKY_LEVEL : WASHED_OUT_LEVEL)) return 'skyTooBright'
-  if (hasWideStars && starCount >= MIN_DEFOCUSED_STAR_COUNT) return 'outOfFocus'
-  if (starCount === 0) return 'noStars'
+  if (starCount < MIN_STAR_COUNT) return 'noStars'
+  if (hasWideStars) return 'outOfFocus'
   return hasFewStars ? 'tooFewStars' : null
 }
 

@@ -13,9 +13,9 @@ const PRECISE_CENTER_ERROR_DEG = 0.02
 
 /**
  * Detects stars and identifies them, cheapest method first. Writes to `attempt` (solution,
- * detections, hasTrails) and `searchCursor` as it goes, so that they survive a timeout.
+ * detections, hasTrails) and `cursors` as it goes, so that they survive a timeout.
  */
-export function* findSolution(attempt, starIndex, searchCursor) {
+export function* findSolution(attempt, starIndex, cursors) {
   const { frame, options } = attempt
   const keptLens = isLensForFrame(options.lens, frame) ? options.lens : null
   const sky = { starIndex, zenith: options.zenith ?? null }
@@ -54,14 +54,15 @@ export function* findSolution(attempt, starIndex, searchCursor) {
     return fit && fit.matches.length > solution.matches.length ? { ...solution, ...fit } : solution
   }
 
-  attempt.solution = yield* runTasks(listQuickTasks(frame, expectedGuess), { taskIndex: 0 })
+  attempt.solution = yield* runTasks(listQuickTasks(frame, expectedGuess), cursors.quick)
   const isFinal = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
   if (!attempt.solution) {
     attempt.hasTrails = yield* detector.detectTrails()
     attempt.detections = yield* detector.detectStars(PRIMARY_SELECTION)
-    attempt.solution = yield* runTasks(listThoroughTasks(frame, expectedGuess), searchCursor)
+    attempt.solution = yield* runTasks(listThoroughTasks(frame, expectedGuess), cursors.thorough)
   }
-  searchCursor.taskIndex = 0
+  cursors.quick.taskIndex = 0
+  cursors.thorough.taskIndex = 0
   if (attempt.solution && !isFinal) attempt.solution = yield* extendSolution(attempt.solution)
 }
 

@@ -1,4 +1,4 @@
-import { getLensParameters } from './fitting/cameraParameters'
+import { getLensParameters, LENS_PARAMETER_COUNT } from './fitting/cameraParameters'
 
 const MIN_SIDE_PX = 32
 const MAX_MEGAPIXELS = 52
@@ -31,6 +31,8 @@ export function assertFrame(frame) {
 /** Tells whether a stored lens is well formed, and belongs to frames of this size. */
 export function isLensForFrame(lens, { width, height }) {
   if (lens?.width !== width || lens.height !== height) return false
-  if (lens.distortion?.length !== 3 || !(lens.focalLengthPx > 0)) return false
-  return getLensParameters(lens).every(Number.isFinite)
+  const { distortion, covariance, focalLengthPx, frameCount } = lens
+  if (distortion?.length !== 3 || covariance?.length !== LENS_PARAMETER_COUNT ** 2) return false
+  const values = getLensParameters(lens).concat(covariance)
+  return focalLengthPx > 0 && frameCount > 0 && values.every(Number.isFinite)
 }

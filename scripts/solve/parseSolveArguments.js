@@ -3,7 +3,8 @@ import { parseDecimal } from '../../utils/parseNumber'
 
 export const USAGE = `Usage: npm run -s solve -- [--json] [--fov DEG] [--at X,Y]... FILE...
 
-Plate solves each JPEG or PNG file from scratch.
+Plate solves each JPEG or PNG file from scratch. Times leave out decoding, and
+half a second of untimed solves of the first file in which Node compiles the solver.
 
   --json     print one JSON object for each file
   --fov DEG  rough horizontal field of view; without it the solve is blind

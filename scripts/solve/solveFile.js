@@ -4,6 +4,9 @@ import { locatePixel } from './locatePixel'
 import { readFrame } from './readFrame'
 import { resolveUserPath } from './resolveUserPath'
 
+// V8 needs about this long to compile the solver, and runs it ten times slower until then.
+const WARM_UP_MS = 500
+
 const NO_SOLUTION = {
   solved: false,
   raDeg: null,
@@ -18,6 +21,8 @@ const NO_SOLUTION = {
   reason: null,
 }
 
+let isWarm = false
+
 /** Returns the record that `--json` prints. An unreadable file's record also has an `error`. */
 export async function solveFile(starIndex, file, { fovDeg, points }) {
   let frame
@@ -27,11 +32,20 @@ export async function solveFile(starIndex, file, { fovDeg, points }) {
     return { file, ...NO_SOLUTION, reason: 'unreadable', error: error.message.split('\n')[0] }
   }
 
-  const result = createSolver(starIndex).solveFrame(frame, { fovDeg })
+  const solveFromScratch = () => createSolver(starIndex).solveFrame(frame, { fovDeg })
+  if (!isWarm) warmUpSolver(solveFromScratch)
+  const result = solveFromScratch()
   const record = { file }
   for (const [key, fallback] of Object.entries(NO_SOLUTION)) record[key] = result[key] ?? fallback
   if (result.solved) {
     record.at = points.map((point) => convertVectorToRaDec(locatePixel(result, point)))
   }
   return record
+}
+
+// Without it, a file's `durationMs` would depend on its position in the list.
+function warmUpSolver(solveFromScratch) {
+  const endMs = performance.now() + WARM_UP_MS
+  while (performance.now() < endMs) solveFromScratch()
+  isWarm = true
 }

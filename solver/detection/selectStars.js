@@ -3,9 +3,6 @@ import { getHalfDiagonalPx } from '../lens'
 import { measureStar } from './measureStar'
 import { getValueAtRank } from './rankings'
 
-// `selectStars` returns up to 60 detections, the likeliest bright stars first. A detection is
-// `{x, y, sigmaPx, score, isClearStar, hasBrighterNeighbor}`.
-
 const MAX_STAR_COUNT = 60
 const PEAKS_PER_STEP = 10
 // No lens makes a star this sharp, but a downscaled picture can, so such a point is only demoted.
@@ -17,17 +14,13 @@ const NEIGHBOR_DISTANCE = 0.025
 // Denoised and compressed noise has peaks far beyond the Gaussian limit. They come in crowds of
 // similar significance, so a clear star must be twice as significant as the peak of this rank.
 const CROWD_RANK = 100
-const MIN_CLEAR_SIGNIFICANCE = 6
+const MIN_CLEAR_SIGNIFICANCE = 7
 const MAX_CLEAR_SIGNIFICANCE = 30
 
-function getClearSignificance(peaks) {
-  const crowdSignificance = getValueAtRank(
-    peaks.map((peak) => peak.significance),
-    CROWD_RANK
-  )
-  return clampToRange(2 * crowdSignificance, MIN_CLEAR_SIGNIFICANCE, MAX_CLEAR_SIGNIFICANCE)
-}
-
+/**
+ * Returns up to 60 detections, the likeliest bright stars first. A detection is `{x, y, sigmaPx,
+ * score, isClearStar, hasBrighterNeighbor}`. One that is not a clear star may be noise.
+ */
 export function* selectStars(frame, peaks, rankPeaks) {
   const clearSignificance = getClearSignificance(peaks)
   yield
@@ -35,8 +28,7 @@ export function* selectStars(frame, peaks, rankPeaks) {
   const stars = []
   const hotPixels = []
 
-  function addCandidate(candidate) {
-    const { peak } = candidate
+  function addCandidate(peak) {
     const cellDistancePx = 1.5 * peak.binSize
     if (hasPointWithin(stars, peak, cellDistancePx)) return
     if (hasPointWithin(hotPixels, peak, cellDistancePx)) return
@@ -51,7 +43,7 @@ export function* selectStars(frame, peaks, rankPeaks) {
       x: star.x,
       y: star.y,
       sigmaPx: star.sigmaPx,
-      score: getScore(candidate, star) * (isHotPixel ? HOT_PIXEL_SCORE_FACTOR : 1),
+      score: getScore(peak, star) * (isHotPixel ? HOT_PIXEL_SCORE_FACTOR : 1),
       isClearStar: !isHotPixel && peak.significance >= clearSignificance,
       hasBrighterNeighbor: false,
     })
@@ -63,6 +55,12 @@ export function* selectStars(frame, peaks, rankPeaks) {
   }
   yield
   return rankDetections(frame, stars.concat(hotPixels))
+}
+
+function getClearSignificance(peaks) {
+  const significances = peaks.map((peak) => peak.significance)
+  const crowdSignificance = getValueAtRank(significances, CROWD_RANK)
+  return clampToRange(2 * crowdSignificance, MIN_CLEAR_SIGNIFICANCE, MAX_CLEAR_SIGNIFICANCE)
 }
 
 function rankDetections(frame, candidates) {

@@ -23,7 +23,7 @@ export function* refineLens(solution, keptLens) {
 }
 
 function* fitWithKeptLens({ camera, matches, sigmaPx }, keptLens) {
-  if (!keptLens?.covariance || keptLens.mirrored !== camera.lens.mirrored) return null
+  if (!keptLens || keptLens.mirrored !== camera.lens.mirrored) return null
   const fit = yield* fitCamera(camera, matches, createKeptPrior(keptLens))
   const isConsistent =
     fit.sigmaPx <= MAX_SIGMA_RATIO * sigmaPx &&

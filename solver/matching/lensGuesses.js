@@ -3,9 +3,9 @@ import { convertFovToFocalLengthPx, createLens, getHalfDiagonalPx } from '../len
 // A guess is `{lens, minScale, maxScale}`: the lens that patterns are measured through, and the
 // range of true / measured pattern sizes that it answers for.
 
-// The supported 10° to 90°, with a margin.
+// The supported 10° to 90° with a margin, along the long and the short side respectively.
 const MIN_FOV_DEG = 8
-const MAX_FOV_DEG = 95
+const MAX_FOV_DEG = 91
 // A sliver of a frame would otherwise need hundreds of guesses. This is a 145° diagonal.
 const MAX_TANGENT = 3.2
 // Half diagonal / focal length of a phone's main camera (26 mm equivalent), which is tried first.
@@ -28,7 +28,8 @@ export function createGuess(lens, focalLengthError) {
 export function createFocalSweep({ width, height }, expectedLens) {
   const halfDiagonalPx = getHalfDiagonalPx({ width, height })
   const maxFocalLengthPx = convertFovToFocalLengthPx(MIN_FOV_DEG, Math.max(width, height))
-  const maxTangent = halfDiagonalPx / convertFovToFocalLengthPx(MAX_FOV_DEG, width)
+  const maxTangent =
+    halfDiagonalPx / convertFovToFocalLengthPx(MAX_FOV_DEG, Math.min(width, height))
   const maxStretch = convertTangentToStretch(Math.min(maxTangent, MAX_TANGENT))
 
   const guesses = []

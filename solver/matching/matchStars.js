@@ -13,6 +13,9 @@ import { getSkyCell, SKY_CELL_MARGIN_RAD } from './skyGrid'
 const MAX_COINCIDENCE = 0.012
 // Catalog stars fainter than this many per frame are not among a frame's brightest detections.
 const MAX_STARS_PER_FRAME = 400
+// A detection that may be noise must match a star that is likely to show: one among the frame's
+// brightest, counting this many for each match so far. Chance would otherwise pad the count.
+const LIKELY_STARS_PER_MATCH = 5
 // In half diagonals. Below this distance, the brighter of two stars wins rather than the nearer.
 const MIN_DISTANCE = 0.001
 
@@ -29,6 +32,9 @@ export function matchStars(sky, detections, camera) {
   for (let rank = 0; rank < detections.length; rank++) {
     const starId = findStarId(sky, camera, detections[rank], limits)
     if (starId < 0 || starIds.includes(starId)) continue
+    const isLikelyStar =
+      starId * limits.skyFraction <= LIKELY_STARS_PER_MATCH * (matches.length + 1)
+    if (!isLikelyStar && !detections[rank].isClearStar) continue
     starIds.push(starId)
     matches.push(createMatch(sky, detections[rank], starId))
   }

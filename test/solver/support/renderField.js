@@ -1,3 +1,4 @@
+import { Refraction } from 'astronomy-engine'
 import starCollection from 'd3-celestial/data/stars.8.json'
 import { quat, vec3 } from 'gl-matrix'
 import { drawSpot } from '../../../dev/simulator/drawSpot'
@@ -20,10 +21,12 @@ import {
   addSkyGlow,
 } from './drawDefects'
 
-const STARS = starCollection.features.map(({ properties, geometry }) => ({
-  magnitude: properties.mag,
-  vector: createDirection(...geometry.coordinates),
-}))
+const STARS = starCollection.features
+  .map(({ properties, geometry }) => ({
+    magnitude: properties.mag,
+    vector: createDirection(...geometry.coordinates),
+  }))
+  .sort((first, second) => first.magnitude - second.magnitude)
 
 const DEFAULT_SCENE = {
   seed: 1,
@@ -51,10 +54,12 @@ const DEFAULT_SCENE = {
   lampCount: 0,
   // The sigma of the Moon's halo, or 0 for no Moon.
   moonHaloPx: 0,
+  // Refracts the stars as at the North Pole, where altitude equals declination.
+  hasAtmosphere: false,
 }
 
 /**
- * Renders an airless star field with the simulator's projection, which shares no code with the
+ * Renders a star field with the simulator's projection, which shares no code with the
  * solver's. Returns `{frame, locateRay}`. `locateRay(offAxisDeg, bearingDeg)` gives the true
  * `{x, y, raDeg, decDeg}` of a direction that is fixed to the camera.
  */
@@ -91,17 +96,24 @@ export function renderField(sceneChanges) {
   return { frame: { pixels: new Uint8Array(pixels.buffer), width, height }, locateRay }
 }
 
-function projectStars({ width, height, starCount, faintestFlux }, lens, attitude) {
+function refractVector(vector) {
+  const altitudeDeg = getLatitudeDeg(vector)
+  return createDirection(getLongitudeDeg(vector), altitudeDeg + Refraction('normal', altitudeDeg))
+}
+
+function projectStars({ width, height, starCount, faintestFlux, hasAtmosphere }, lens, attitude) {
   const skyToCamera = quat.conjugate([], attitude)
   const ray = []
-  const visible = []
+  const drawn = []
   for (const { vector, magnitude } of STARS) {
-    const pixel = lens.projectVector(vec3.transformQuat(ray, vector, skyToCamera))
+    if (drawn.length === starCount) break
+    if (hasAtmosphere && vector[2] < 0) continue
+    vec3.transformQuat(ray, hasAtmosphere ? refractVector(vector) : vector, skyToCamera)
+    const pixel = lens.projectVector(ray)
     if (pixel && pixel.x >= 0 && pixel.x < width && pixel.y >= 0 && pixel.y < height) {
-      visible.push({ pixel, magnitude })
+      drawn.push({ pixel, magnitude })
     }
   }
-  const drawn = visible.sort((a, b) => a.magnitude - b.magnitude).slice(0, starCount)
   return drawn.map(({ pixel, magnitude }) => ({
     ...pixel,
     flux: faintestFlux * 10 ** (0.4 * (drawn.at(-1).magnitude - magnitude)),

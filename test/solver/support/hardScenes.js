@@ -1,5 +1,5 @@
-import { createRandom } from '../../dev/simulator/random'
-import { DEGREES_PER_RADIAN } from '../../sky/angles'
+import { createRandom } from '../../../dev/simulator/random'
+import { DEGREES_PER_RADIAN } from '../../../sky/angles'
 
 const FRAME_SIZES = [
   { width: 1280, height: 960 },
@@ -49,7 +49,9 @@ export function createRandomPointScene(seed) {
   const { drawBetween, drawLogBetween, drawSometimes } = createDraws(-seed)
   return {
     seed,
-    ...FRAME_SIZES[seed % FRAME_SIZES.length],
+    // The solver's tolerances are relative to the frame, and small frames render faster.
+    width: 640,
+    height: 480,
     fovDeg: drawBetween(10, 90),
     starCount: 0,
     falseStarCount: Math.round(drawLogBetween(8, 120)),
