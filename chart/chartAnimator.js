@@ -15,6 +15,8 @@ const LAYER_MARGIN = 64
 // The horizon and the Moon move among the stars even while a tracking mount holds the view still.
 const MAX_LAYER_AGE_MS = 10_000
 const MIN_CROSSHAIR_RADIUS = 22
+// Smaller movements are not drawn, so that a resting chart spares the battery.
+const MIN_VISIBLE_SHIFT = 0.25
 
 /** Converts page coordinates to boxes measured from the crosshair, the clear area's center. */
 function getChartGeometry({ pageWidth, pageHeight, clearArea }) {
@@ -47,6 +49,8 @@ export function createChartAnimator({ sources, layout, eyepieceFovArcmin }) {
   let layer = null
   let previousLayer = null
   let scene = null
+  let motion = null
+  let motionView = null
 
   function updateView({ pointing, upVector, observerFrame }, targetVector, monotonicMs) {
     const separationDeg = getSeparationDeg(pointing.vector, targetVector)
@@ -65,14 +69,32 @@ export function createChartAnimator({ sources, layout, eyepieceFovArcmin }) {
     viewMs = monotonicMs
   }
 
+  function getShiftSince(earlierView) {
+    return getMaxDisplacement(getLayerTransform(earlierView, view), getCornerDistance(clearBox))
+  }
+
   function isLayerStale(targetId) {
     if (layer?.targetId !== targetId) return true
-    const ageMs = viewMs - layer.drawnMs
-    const drift = getMaxDisplacement(
-      getLayerTransform(layer.view, view),
-      getCornerDistance(clearBox)
+    const hasDrifted = getShiftSince(layer.view) > MAX_DRIFT
+    return viewMs - layer.drawnMs >= (hasDrifted ? MIN_REDRAW_INTERVAL_MS : MAX_LAYER_AGE_MS)
+  }
+
+  function isMotionStale(marker) {
+    if (!motion?.layerTransforms[layer.id]) return true
+    const markerShift = Math.hypot(marker.x - motion.marker.x, marker.y - motion.marker.y)
+    return Math.max(markerShift, getShiftSince(motionView)) >= MIN_VISIBLE_SHIFT
+  }
+
+  function updateMotion(marker) {
+    // The previous layer stays on screen, and must keep moving, until React has drawn the new one.
+    const layerTransforms = Object.fromEntries(
+      [layer, previousLayer ?? layer].map(({ id, view: layerView }) => [
+        id,
+        getLayerTransform(layerView, view),
+      ])
     )
-    return ageMs >= (drift > MAX_DRIFT ? MIN_REDRAW_INTERVAL_MS : MAX_LAYER_AGE_MS)
+    motion = { layerTransforms, marker, eyepieceRadius: (eyepieceFovDeg / 2) * view.pointsPerDeg }
+    motionView = view
   }
 
   function redrawLayer({ target, observerFrame }, markerBoxes) {
@@ -102,17 +124,12 @@ export function createChartAnimator({ sources, layout, eyepieceFovArcmin }) {
     const targetPoint = createProjection(view).projectVector(targetVector)
     const marker = placeTargetMarker(targetPoint, clearBox, targetLabel)
     if (isLayerStale(target.id)) redrawLayer(readout, getMarkerBoxes(marker, targetLabel))
-
-    // The previous layer stays on screen, and must keep moving, until React has drawn the new one.
-    const layerTransforms = { [layer.id]: getLayerTransform(layer.view, view) }
-    if (previousLayer)
-      layerTransforms[previousLayer.id] = getLayerTransform(previousLayer.view, view)
+    if (isMotionStale(marker)) updateMotion(marker)
 
     const settledEyepieceRadius = (eyepieceFovDeg / 2) * zoomLevel
     if (scene?.layer !== layer || scene.settledEyepieceRadius !== settledEyepieceRadius) {
       scene = { origin: getBoxCenter(layout.clearArea), layer, targetLabel, settledEyepieceRadius }
     }
-    const eyepieceRadius = (eyepieceFovDeg / 2) * view.pointsPerDeg
-    return { scene, motion: { layerTransforms, marker, eyepieceRadius } }
+    return { scene, motion }
   }
 }

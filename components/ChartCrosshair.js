@@ -4,7 +4,7 @@ import { useTheme } from '../theme/useTheme'
 import CrosshairSVG, { getCrosshairSize } from './svg/CrosshairSVG'
 
 /** The crosshair, drawn at its settled `radius` and scaled while the chart zooms toward it. */
-export default function ChartCrosshair({ radius, appearance, motion }) {
+export default function ChartCrosshair({ radius, appearance, caption, motion }) {
   const { colors } = useTheme()
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [{ scale: motion.get().eyepieceRadius / radius }],
@@ -18,6 +18,7 @@ export default function ChartCrosshair({ radius, appearance, motion }) {
       <CrosshairSVG
         radius={radius}
         appearance={appearance}
+        caption={caption}
         color={appearance === 'centered' ? colors.accent : colors.foreground}
       />
     </Animated.View>

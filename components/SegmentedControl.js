@@ -10,7 +10,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
         const isSelected = option.value === value
         const fillClasses = isSelected
           ? 'border-primaryBorder bg-primary'
-          : 'border-control bg-control'
+          : 'border-controlBorder bg-control'
         return (
           <Touchable
             key={option.value}

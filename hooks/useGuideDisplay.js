@@ -7,7 +7,7 @@ import { useAppStore } from './useAppStore'
 import { useRuntime } from './useRuntime'
 
 // Faster than anyone reads a figure, and it leaves most display frames to the chart and the solver.
-const REFRESH_INTERVAL_MS = 60
+const REFRESH_INTERVAL_MS = 45
 
 /** Returns a store that holds the current `getGuideDisplay` while the screen is focused. */
 export function useGuideDisplayStore() {

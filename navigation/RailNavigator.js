@@ -24,7 +24,7 @@ export default function RailNavigator(navigatorProps) {
   )
   const railStyle = isLandscape
     ? { width: RAIL_THICKNESS + insets.left, paddingLeft: insets.left, paddingTop: insets.top }
-    : { height: RAIL_THICKNESS + insets.bottom, display: isKeyboardOpen ? 'none' : 'flex' }
+    : { height: RAIL_THICKNESS + insets.bottom }
 
   return (
     <NavigationContent>
@@ -33,7 +33,10 @@ export default function RailNavigator(navigatorProps) {
         <View
           role='tablist'
           className={`justify-center border-hairline bg-frame ${isLandscape ? 'flex-col border-r' : 'flex-row border-t'}`}
-          style={[railStyle, { paddingBottom: insets.bottom }]}
+          style={[
+            railStyle,
+            { paddingBottom: insets.bottom, display: isKeyboardOpen ? 'none' : 'flex' },
+          ]}
         >
           {state.routes.map((route, index) => (
             <RailStop

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AlignmentNotice from '../components/AlignmentNotice'
 import CameraNotice from '../components/CameraNotice'
+import ConfirmDialog from '../components/ConfirmDialog'
+import CueFigure from '../components/CueFigure'
 import CuePlate from '../components/CuePlate'
 import GuideActions from '../components/GuideActions'
 import GuideMessage from '../components/GuideMessage'
@@ -40,37 +42,78 @@ function TargetHeader({ target }) {
   const openScreen = useOpenScreen()
   const timeMs = useTimeMs(MS_PER_HOUR)
   const updateSettings = useAppStore('settings', (settings) => settings.updateFields)
+  // One stray tap of a glove must not cost the observer's dark adaptation.
+  const [isConfirmingDayMode, setIsConfirmingDayMode] = useState(false)
+
+  function setNightMode(nightMode) {
+    setIsConfirmingDayMode(false)
+    updateSettings({ nightMode })
+  }
 
   return (
-    <SkyHeader
-      title={target.name}
-      subtitle={formatTargetSummary(t, target, timeMs)}
-      onBack={() => (navigation.canGoBack() ? navigation.goBack() : openScreen('Catalog'))}
-      action={{
-        label: t(isNight ? 'guide.nightModeOff' : 'guide.nightModeOn'),
-        icon: isNight ? 'sunny-outline' : 'moon-outline',
-        onPress: () => updateSettings({ nightMode: isNight ? 'off' : 'on' }),
-      }}
-    />
+    <>
+      <SkyHeader
+        title={target.name}
+        subtitle={formatTargetSummary(t, target, timeMs)}
+        onBack={() => (navigation.canGoBack() ? navigation.goBack() : openScreen('Catalog'))}
+        action={{
+          label: t(isNight ? 'guide.nightModeOff' : 'guide.nightModeOn'),
+          icon: isNight ? 'sunny-outline' : 'moon-outline',
+          onPress: () => (isNight ? setIsConfirmingDayMode(true) : setNightMode('on')),
+        }}
+      />
+      {isConfirmingDayMode && (
+        <ConfirmDialog
+          title={t('guide.dayMode.title')}
+          message={t('guide.dayMode.message')}
+          confirmLabel={t('guide.dayMode.confirm')}
+          confirmVariant='primary'
+          onConfirm={() => setNightMode('off')}
+          onCancel={() => setIsConfirmingDayMode(false)}
+        />
+      )}
+    </>
   )
 }
 
 function LiveChart({ displayStore, layout, eyepieceFovArcmin }) {
   const { scene, motion } = useSkyChart(layout, eyepieceFovArcmin)
   const appearance = useGuideDisplay(displayStore, (display) => display.crosshairAppearance)
-  return scene && <SkyChart scene={scene} motion={motion} appearance={appearance} />
+  return (
+    scene && (
+      <SkyChart
+        scene={scene}
+        motion={motion}
+        appearance={appearance}
+        eyepieceFovArcmin={eyepieceFovArcmin}
+      />
+    )
+  )
 }
 
 function LiveStatus({ displayStore }) {
   return <GuideStatus {...useGuideDisplay(displayStore, (display) => display.status)} />
 }
 
+function findCue({ cues }, axis) {
+  return cues?.find((cue) => cue.axis === axis) ?? {}
+}
+
+function LiveFigure({ displayStore, axis }) {
+  const angleText = useGuideDisplay(displayStore, (display) => findCue(display, axis).angleText)
+  return <CueFigure angleText={angleText} />
+}
+
 function LiveCue({ displayStore, axis }) {
-  const cue = useGuideDisplay(displayStore, ({ cues, status }) => ({
-    ...cues?.find((candidate) => candidate.axis === axis),
-    isEstimated: status.isEstimated,
-  }))
-  return <CuePlate axis={axis} {...cue} />
+  const cue = useGuideDisplay(displayStore, (display) => {
+    const { direction, arrow } = findCue(display, axis)
+    return { direction, arrow, isEstimated: display.status.isEstimated }
+  })
+  return (
+    <CuePlate axis={axis} {...cue}>
+      <LiveFigure displayStore={displayStore} axis={axis} />
+    </CuePlate>
+  )
 }
 
 function GuideSession({ target, telescope }) {

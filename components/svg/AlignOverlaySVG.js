@@ -1,4 +1,5 @@
-import Svg, { Circle, G, Path, Text } from 'react-native-svg'
+import Svg, { Circle, G, Path } from 'react-native-svg'
+import SkyLabel from './SkyLabel'
 
 const RETICLE_TICKS = 'M9 0H29M-9 0H-29M0 9V29M0 -9V-29'
 
@@ -17,18 +18,14 @@ export default function AlignOverlaySVG({ overlay, width, height, colors }) {
           <Circle key={id} cx={x} cy={y} r={9} stroke={colors.accent} strokeWidth={1.5} />
         )
       )}
-      {overlay.labels.map(({ id, x, y, text, textAnchor, fontSize, isSelected }) => (
-        <Text
-          key={id}
-          x={x}
-          y={y + fontSize / 3}
-          fontSize={fontSize}
-          fontWeight={isSelected ? 'bold' : 'normal'}
-          fill={isSelected ? colors.accent : colors.foreground}
-          textAnchor={textAnchor}
-        >
-          {text}
-        </Text>
+      {overlay.labels.map((label) => (
+        <SkyLabel
+          key={label.id}
+          label={label}
+          color={label.isSelected ? colors.accent : colors.foreground}
+          haloColor={colors.frame}
+          fontWeight={label.isSelected ? 'bold' : 'normal'}
+        />
       ))}
     </Svg>
   )

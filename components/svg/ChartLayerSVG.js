@@ -1,4 +1,5 @@
-import Svg, { Path, Text } from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
+import SkyLabel from './SkyLabel'
 
 /** One drawing of the sky from `buildChartLayer`: a few paths and labels, whatever the star count. */
 export default function ChartLayerSVG({ layer, colors }) {
@@ -26,17 +27,13 @@ export default function ChartLayerSVG({ layer, colors }) {
           <Path d={layer.horizon.linePath} stroke={colors.muted} strokeWidth={1.5} />
         </>
       )}
-      {layer.labels.map(({ x, y, text, textAnchor, fontSize }) => (
-        <Text
-          key={`${x},${y}`}
-          x={x}
-          y={y + fontSize / 3}
-          fontSize={fontSize}
-          fill={colors.muted}
-          textAnchor={textAnchor}
-        >
-          {text}
-        </Text>
+      {layer.labels.map((label) => (
+        <SkyLabel
+          key={`${label.x},${label.y}`}
+          label={label}
+          color={colors.muted}
+          haloColor={colors.page}
+        />
       ))}
     </Svg>
   )

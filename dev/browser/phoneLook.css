@@ -19,3 +19,8 @@
 [data-testid='viewport'] :is(input, textarea):focus-visible {
   outline: none;
 }
+
+/* A phone keeps each SVG view as a bitmap, and so moves it without drawing it again. */
+[data-testid='chart-origin'] > * {
+  will-change: transform;
+}

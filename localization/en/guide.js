@@ -10,6 +10,7 @@ export default {
   guidingByEstimate: 'Guiding (estimated)',
   aboutThere: 'About there (estimated)',
   lookThroughEyepiece: 'Look through the eyepiece',
+  eyepieceField: '{{fovArcmin}}′ field',
   solveAge: 'Solved {{seconds}} s ago',
   steady: 'steady',
   moving: 'moving',
@@ -35,7 +36,6 @@ export default {
     east: 'East',
     west: 'West',
   },
-  unknownCue: 'No reading for {{axisName}}',
   compassPoints: {
     north: 'north',
     northeast: 'northeast',
@@ -51,6 +51,11 @@ export default {
   refined: 'Alignment refined on this target.',
   nightModeOn: 'Turn night mode on',
   nightModeOff: 'Turn night mode off',
+  dayMode: {
+    title: 'Turn night mode off?',
+    message: 'The screen turns white and bright. Your eyes will need time to adapt again.',
+    confirm: 'Turn off',
+  },
   alignmentWarnings: {
     old: 'Aligned over 12 hours ago.',
     otherTelescope: 'Aligned on another telescope.',

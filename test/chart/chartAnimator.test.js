@@ -60,6 +60,12 @@ test('a small push moves the chart without redrawing it', async () => {
   expect(after.motion.layerTransforms[after.scene.layer.id].y).toBeGreaterThan(5)
 })
 
+test('a movement too small to see leaves the chart untouched', async () => {
+  const drawFrames = await createChartFixture()
+  const before = drawFrames([40, 180], [70, 180])
+  expect(drawFrames([40.01, 180], [70, 180]).motion).toBe(before.motion)
+})
+
 test('the horizon is drawn and named when the tube is low', async () => {
   const drawFrames = await createChartFixture()
   const { layer } = drawFrames([15, 175], [60, 100]).scene
