@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import AlignmentNotice from '../components/AlignmentNotice'
 import CameraNotice from '../components/CameraNotice'
 import ConfirmDialog from '../components/ConfirmDialog'
+import RequestNotice from '../components/connections/RequestNotice'
 import CueFigure from '../components/CueFigure'
 import CuePlate from '../components/CuePlate'
 import GuideActions from '../components/GuideActions'
@@ -23,6 +24,7 @@ import { useGuideTarget } from '../hooks/useGuideTarget'
 import { useOpenScreen } from '../hooks/useOpenScreen'
 import { useOrientationHold } from '../hooks/useOrientationHold'
 import { usePrerequisite } from '../hooks/usePrerequisite'
+import { useRequestNotice } from '../hooks/useRequestNotice'
 import { useSkyChart } from '../hooks/useSkyChart'
 import { useSolveLoop } from '../hooks/useSolveLoop'
 import { useTimeMs } from '../hooks/useTimeMs'
@@ -122,6 +124,7 @@ function GuideSession({ target, telescope }) {
   const [layout, setLayout] = useState(null)
   const refinement = useAlignmentRequest()
   const cameraControls = useCameraControls()
+  const requestNotice = useRequestNotice()
   const displayStore = useGuideDisplayStore()
   const [message, alignmentWarning, canRefine, isCentered] = useGuideDisplay(
     displayStore,
@@ -154,6 +157,7 @@ function GuideSession({ target, telescope }) {
             onUndo={refinement.undoAlignment}
             onRealign={() => openScreen('Align')}
           />
+          <RequestNotice {...requestNotice} />
           <CameraNotice {...cameraControls} exposureAdvice={null} />
         </>
       }

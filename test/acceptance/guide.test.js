@@ -1,19 +1,11 @@
-import { getButton, getStatus, startGuiding } from '../browser/support/observerSteps'
+import { getButton, getStatus } from '../browser/support/observerSteps'
 import { openApp } from '../browser/support/openApp'
+import { openGuide, ORION_NEBULA } from '../browser/support/openGuide'
 
-// The sample telescope's eyepiece shows 1°, so Centered begins 0.5° from the target.
-const M1 = { raDeg: 83.633, decDeg: 22.015 }
 const SOLVE_WAIT_MS = 2500
 
-async function openGuide() {
-  const app = await openApp({ setup: 'aligned' })
-  await app.pauseClock()
-  await startGuiding(app, 'M1')
-  return app
-}
-
 async function solveNorthOfTarget(app, separationDeg) {
-  await app.pointAt({ ...M1, decDeg: M1.decDeg + separationDeg })
+  await app.pointAt({ ...ORION_NEBULA, decDeg: ORION_NEBULA.decDeg + separationDeg })
   await app.advanceClock(SOLVE_WAIT_MS)
 }
 
@@ -42,6 +34,7 @@ test('check 3: with the camera denied, Guide explains why and offers Open settin
 test('check 5: solves that close in on the target give Centered and one haptic', async () => {
   const app = await openGuide()
 
+  // The sample telescope's eyepiece shows 1°, so Centered begins 0.5° from the target.
   for (const separationDeg of [5, 0.6]) {
     await solveNorthOfTarget(app, separationDeg)
     await getStatus(app.page, 'Guiding').waitFor()

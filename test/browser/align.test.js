@@ -3,6 +3,7 @@ import { openApp } from './support/openApp'
 
 async function openAlign(conditions) {
   const app = await openApp({ setup: 'telescope', nightMode: 'off', conditions })
+  await app.pauseClock()
   await app.pointAt('Betelgeuse')
   await app.page.getByRole('tab', { name: 'Setup' }).click()
   await getButton(app.page, 'Align').click()

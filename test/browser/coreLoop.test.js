@@ -12,11 +12,6 @@ import { openApp, VIEWPORTS } from './support/openApp'
 
 const M31 = { raDeg: 10.685, decDeg: 41.269 }
 const NGC_104 = { raDeg: 6.022, decDeg: -72.081 }
-const AXIS_KEYS = { upDeg: ['ArrowDown', 'ArrowUp'], rightDeg: ['ArrowLeft', 'ArrowRight'] }
-const KEY_MODIFIERS_BY_STEP_DEG = new Map([
-  [1, ''],
-  [0.1, 'Shift+'],
-])
 
 /** Clicks where the panel's finder draws the star that it labels `name`. */
 async function clickFinderStar(app, name) {
@@ -28,16 +23,6 @@ async function clickFinderStar(app, name) {
   const { namedSources } = getFinderScene(replica, await finder.boundingBox())
   const { x, y } = namedSources.find((source) => source.name === name)
   await finder.click({ position: { x, y } })
-}
-
-/** Presses the arrow keys once for each whole degree, or for each tenth when under a degree. */
-async function pressArrowKeys(app, cues) {
-  for (const [axis, keys] of Object.entries(AXIS_KEYS)) {
-    const stepDeg = Math.abs(cues[axis]) >= 1 ? 1 : 0.1
-    const key = KEY_MODIFIERS_BY_STEP_DEG.get(stepDeg) + keys[cues[axis] > 0 ? 1 : 0]
-    const pressCount = Math.round(Math.abs(cues[axis]) / stepDeg)
-    for (let index = 0; index < pressCount; index++) await app.page.keyboard.press(key)
-  }
 }
 
 test('from a fresh install, the on-screen numbers bring a distant target into the eyepiece', async () => {
@@ -61,7 +46,7 @@ test('from a fresh install, the on-screen numbers bring a distant target into th
 
   await startGuiding(app, 'M31')
   expect(await app.getSeparationDeg(M31)).toBeGreaterThan(60)
-  await followCues(app, (cues) => pressArrowKeys(app, cues))
+  await followCues(app)
 
   await getStatus(page, 'Centered').waitFor()
   expect(await app.getSeparationDeg(M31)).toBeLessThan(0.15)

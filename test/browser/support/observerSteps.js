@@ -52,12 +52,12 @@ async function readCues(page) {
   return { upDeg, rightDeg }
 }
 
-/** Calls `pushTube({ upDeg, rightDeg })` with the on-screen numbers until both are near zero. */
-export async function followCues(app, pushTube = app.pushTube) {
+/** Pushes the tube by the on-screen numbers until both are near zero. */
+export async function followCues(app) {
   for (let pushCount = 0; pushCount < MAX_PUSH_COUNT; pushCount++) {
     const cues = await readCues(app.page)
     if (Math.hypot(cues.upDeg, cues.rightDeg) <= CENTERING_TOLERANCE_DEG) return
-    await pushTube(cues)
+    await app.pushTube(cues)
     await app.advanceClock(SOLVE_WAIT_MS)
   }
   throw new Error(`Guide's numbers did not reach zero in ${MAX_PUSH_COUNT} pushes`)
