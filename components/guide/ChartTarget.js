@@ -1,8 +1,8 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { getCenteredStyle } from '../theme/sharedStyles'
-import { useTheme } from '../theme/useTheme'
-import AppText from './AppText'
-import TargetMarkerSVG from './svg/TargetMarkerSVG'
+import { getCenteredStyle } from '../../theme/sharedStyles'
+import { useTheme } from '../../theme/useTheme'
+import AppText from '../AppText'
+import TargetMarkerSVG from '../svg/TargetMarkerSVG'
 
 const MARKER_SIZE = 32
 const DOT_SIZE = 4

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { useTheme } from '../theme/useTheme'
-import ChartLayerSVG from './svg/ChartLayerSVG'
+import { useTheme } from '../../theme/useTheme'
+import ChartLayerSVG from '../svg/ChartLayerSVG'
 
 const IDENTITY_TRANSFORM = { x: 0, y: 0, rotationRad: 0, scale: 1 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import Notice from './Notice'
+import Notice from '../Notice'
 
 /** On Guide: the outcome of "I have it centered" with its undo, or else the stale warning. */
 export default function AlignmentNotice({ outcome, warning, onUndo, onRealign }) {

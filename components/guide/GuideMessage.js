@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import AppText from './AppText'
-import Button from './Button'
-import Icon from './Icon'
-import ScrollArea from './ScrollArea'
+import AppText from '../AppText'
+import Button from '../Button'
+import Icon from '../Icon'
+import ScrollArea from '../ScrollArea'
 
 const MESSAGES = {
   noPosition: { icon: 'scan-outline', color: 'foreground' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import ArrivalBanner from './ArrivalBanner'
-import StatusPlate from './StatusPlate'
+import StatusPlate from '../StatusPlate'
 
 function getTitleKey({ state, isEstimated, isAtTargetByEstimate }) {
   if (isAtTargetByEstimate) return 'guide.aboutThere'

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { formatTime } from '../utils/formatTime'
-import AppText from './AppText'
-import Button from './Button'
-import Icon from './Icon'
-import Panel from './Panel'
+import { formatTime } from '../../utils/formatTime'
+import AppText from '../AppText'
+import Button from '../Button'
+import Icon from '../Icon'
+import Panel from '../Panel'
 
 function formatAlignmentState(t, selection) {
   if (!selection || selection.staleReason === 'otherTelescope') return t('telescopes.notAligned')

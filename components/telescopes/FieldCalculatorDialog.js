@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { createEyepieceFormSchema } from '../utils/telescopeForm'
-import Button from './Button'
-import Dialog from './Dialog'
-import FormTextField from './FormTextField'
+import { createEyepieceFormSchema } from '../../utils/telescopeForm'
+import Button from '../Button'
+import Dialog from '../Dialog'
+import FormTextField from '../FormTextField'
 
 /** Works out the true field from the numbers printed on the telescope and the eyepiece. */
 export default function FieldCalculatorDialog({ focalLengthText, onApply, onClose }) {

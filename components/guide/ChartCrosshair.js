@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { getCenteredStyle } from '../theme/sharedStyles'
-import { useTheme } from '../theme/useTheme'
-import CrosshairSVG, { getCrosshairSize } from './svg/CrosshairSVG'
+import { getCenteredStyle } from '../../theme/sharedStyles'
+import { useTheme } from '../../theme/useTheme'
+import CrosshairSVG, { getCrosshairSize } from '../svg/CrosshairSVG'
 
 /** The crosshair, drawn at its settled `radius` and scaled while the chart zooms toward it. */
 export default function ChartCrosshair({ radius, appearance, caption, motion }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { formatStarLocation } from '../utils/compass'
-import AppText from './AppText'
-import Button from './Button'
-import Dialog from './Dialog'
-import Icon from './Icon'
-import Touchable from './Touchable'
+import { formatStarLocation } from '../../utils/compass'
+import AppText from '../AppText'
+import Button from '../Button'
+import Dialog from '../Dialog'
+import Icon from '../Icon'
+import Touchable from '../Touchable'
 
 /** Every alignment star in the picture as a list, which is easier to hit with gloves. */
 export default function StarChoiceDialog({ candidates, selectedTargetId, onSelect, onClose }) {

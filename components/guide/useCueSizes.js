@@ -1,4 +1,4 @@
-import { useViewport } from './useViewport'
+import { useViewport } from '../../theme/useViewport'
 
 const MIN_TALL_VIEWPORT_HEIGHT = 750
 const MIN_TABLET_VIEWPORT_WIDTH = 700

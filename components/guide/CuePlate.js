@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useCueSizes } from '../theme/useCueSizes'
-import { useTheme } from '../theme/useTheme'
-import AppText from './AppText'
-import Plate from './Plate'
-import CueArrowSVG from './svg/CueArrowSVG'
+import { useCueSizes } from './useCueSizes'
+import { useTheme } from '../../theme/useTheme'
+import AppText from '../AppText'
+import Plate from '../Plate'
+import CueArrowSVG from '../svg/CueArrowSVG'
 
 /** Which way to push about one axis, below its CueFigure. With no `direction`, it is not known. */
 export default function CuePlate({ axis, direction, arrow, isEstimated, children }) {

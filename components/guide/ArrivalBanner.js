@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import AppText from './AppText'
+import AppText from '../AppText'
 
 /** Takes the status plate's place once the target is in the eyepiece. */
 export default function ArrivalBanner({ detail }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import Button from './Button'
+import { useViewport } from '../../theme/useViewport'
+import Button from '../Button'
 
 /** Guide's two buttons: stacked beside the chart, side by side beneath it. */
 export default function GuideActions({ isCentered, canRefine, isRefining, onRefine, onLog }) {

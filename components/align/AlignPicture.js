@@ -1,8 +1,8 @@
 import { View } from 'react-native'
-import { useTheme } from '../theme/useTheme'
-import FramePreview from './FramePreview'
-import AlignOverlaySVG from './svg/AlignOverlaySVG'
-import Touchable from './Touchable'
+import { useTheme } from '../../theme/useTheme'
+import FramePreview from '../FramePreview'
+import AlignOverlaySVG from '../svg/AlignOverlaySVG'
+import Touchable from '../Touchable'
 
 const TOUCH_SIZE = 56
 

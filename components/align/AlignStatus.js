@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { formatExposure } from '../utils/formatExposure'
-import StatusPlate from './StatusPlate'
+import { formatExposure } from '../../utils/formatExposure'
+import StatusPlate from '../StatusPlate'
 
 /** The outcome of the newest solve on Align, with advice when it failed. */
 export default function AlignStatus({ result, exposure }) {

@@ -1,5 +1,5 @@
-import { useCueSizes } from '../theme/useCueSizes'
-import AppText from './AppText'
+import { useCueSizes } from './useCueSizes'
+import AppText from '../AppText'
 
 /** How far to push. It stands apart from CuePlate because it changes 20 times a second. */
 export default function CueFigure({ angleText }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import { formatStarLocation } from '../utils/compass'
-import AppText from './AppText'
-import Button from './Button'
-import Plate from './Plate'
-import ScrollArea from './ScrollArea'
+import { useViewport } from '../../theme/useViewport'
+import { formatStarLocation } from '../../utils/compass'
+import AppText from '../AppText'
+import Button from '../Button'
+import Plate from '../Plate'
+import ScrollArea from '../ScrollArea'
 
 /** Names the star to center, says where it is, and holds Align's buttons. */
 export default function AlignPanel({
