@@ -1,4 +1,4 @@
-import { eachHourOfInterval } from 'date-fns'
+import { eachHourOfInterval } from 'date-fns/eachHourOfInterval'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useTheme } from '../theme/useTheme'
@@ -26,9 +26,9 @@ function listHourLabels({ startMs, endMs }, width) {
 
 /**
  * The altitude curve above its hours, at the full width of its parent. `label` is only announced.
- * `absentText` takes the curve's place when the target is down from dusk to dawn.
+ * The optional `caption` names the curve. `absentText` shows if the target is down all night.
  */
-export default function AltitudeChart({ label, absentText, visibility, height }) {
+export default function AltitudeChart({ label, caption, absentText, visibility, height }) {
   const { colors } = useTheme()
   const [width, setWidth] = useState(0)
   const { night, curve } = visibility
@@ -55,6 +55,11 @@ export default function AltitudeChart({ label, absentText, visibility, height })
           height={height - AXIS_HEIGHT}
           colors={colors}
         />
+        {caption && !isAbsent && (
+          <AppText variant='caption' className='absolute left-2 top-1'>
+            {caption}
+          </AppText>
+        )}
         {isAbsent && (
           <AppText variant='label' color='muted' className='bg-frame px-1'>
             {absentText}

@@ -12,10 +12,10 @@ import { useRuntime } from './useRuntime'
 const FREE_USER_OBJECT_COUNT = 3
 
 /**
- * The form that edits the user object `userObjectId`, or adds one when that is undefined.
+ * The form that edits the user object `userObjectId`, or else adds one, starting from `name`.
  * `isLocked` means that adding another needs Premium.
  */
-export function useUserObjectForm(userObjectId) {
+export function useUserObjectForm({ userObjectId, name }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const openScreen = useOpenScreen()
@@ -27,7 +27,7 @@ export function useUserObjectForm(userObjectId) {
   )
   const existing = userObjects.find(({ id }) => id === userObjectId)
   const form = useForm({
-    defaultValues: createUserObjectValues(existing ?? { kind: 'custom' }),
+    defaultValues: createUserObjectValues(existing ?? { kind: 'custom', name }),
     resolver: zodResolver(createUserObjectFormSchema(t)),
   })
   const values = useWatch({ control: form.control })

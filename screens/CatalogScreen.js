@@ -63,7 +63,7 @@ export default function CatalogScreen({ route }) {
             search={search}
             selectedId={selectedTarget?.id}
             onSelect={selectTarget}
-            onAddTarget={() => openScreen('UserObjectForm')}
+            onAddTarget={() => openScreen('UserObjectForm', { name: search.matchedQuery })}
           />
         </View>
         {isLandscape && (

@@ -21,7 +21,7 @@ export default function UserObjectFormScreen({ navigation, route }) {
   const { t } = useTranslation()
   const openScreen = useOpenScreen()
   const { observer } = useRuntime()
-  const form = useUserObjectForm(route.params?.userObjectId)
+  const form = useUserObjectForm(route.params ?? {})
   const lookup = useCometLookup(form.fillComet)
   const { control, values, existing } = form
 

@@ -25,20 +25,20 @@ export function formatTargetMagnitude(target, timeMs) {
   return (isEstimated ? '≈' : '') + formatDecimal(magnitude, 1)
 }
 
-/** Returns what the name leaves unsaid: "M42 · Nebula", or the Moon's phase. */
-export function formatTargetIdentity(t, target, timeMs, { isShort = false } = {}) {
-  if (target.type === 'moon') return t(`tonight.phases.${getMoonPhase(timeMs).phaseName}`)
+/** Returns what the name leaves unsaid: ["M42", "Nebula"], or the Moon's phase. */
+export function listIdentityDetails(t, target, timeMs, { isShort = false } = {}) {
+  if (target.type === 'moon') return [t(`tonight.phases.${getMoonPhase(timeMs).phaseName}`)]
   const [designation = target.name] = target.designations
   const typeKey = `catalog.types.${target.type}`
-  if (designation === target.name) return t(typeKey)
-  return joinDetails([designation, t(typeKey, { context: isShort ? 'short' : undefined })])
+  if (designation === target.name) return [t(typeKey)]
+  return [designation, t(typeKey, { context: isShort ? 'short' : undefined })]
 }
 
 /** Returns the line shown under a target's name, such as "M42 · Nebula · mag 4.0". */
 export function formatTargetSummary(t, target, timeMs) {
   const magnitude = formatTargetMagnitude(target, timeMs)
   return joinDetails([
-    formatTargetIdentity(t, target, timeMs, { isShort: true }),
+    ...listIdentityDetails(t, target, timeMs, { isShort: true }),
     magnitude && t('catalog.magnitude', { magnitude }),
   ])
 }

@@ -1,4 +1,5 @@
-import { isValid, parse } from 'date-fns'
+import { isValid } from 'date-fns/isValid'
+import { parse } from 'date-fns/parse'
 
 // Matched after every run of separators has become one space.
 const DATE_PATTERNS = ['yyyy M d', 'yyyyMMdd', 'yyyy MMMM d', 'd MMMM yyyy', 'MMMM d yyyy']

@@ -6,6 +6,7 @@ const TOP_ALTITUDE_DEG = 97
 // Best Tonight's threshold: below it, the air blurs and dims a target noticeably.
 const GOOD_ALTITUDE_DEG = 25
 const LABEL_MARGIN = 8
+const LABEL_CENTER_FRACTION = 0.05
 // The sky's brightness in each band of `night.bands`.
 const BAND_OPACITIES = { day: 0.62, civil: 0.46, nautical: 0.32, astronomical: 0.18, night: 0 }
 
@@ -21,7 +22,9 @@ export default function AltitudeCurveSVG({ visibility, width, height, colors }) 
   const nowX = getX(timeMs)
   // The threshold's label goes at the end where the curve is farther from it.
   const getLabelGap = ({ altitudeDeg }) => Math.abs(getY(altitudeDeg) - goodY + LABEL_MARGIN)
-  const isLabelLeft = getLabelGap(curve[0]) > getLabelGap(curve[curve.length - 1])
+  const labelIndex = Math.floor(curve.length * LABEL_CENTER_FRACTION)
+  const isLabelLeft =
+    getLabelGap(curve[labelIndex]) > getLabelGap(curve[curve.length - 1 - labelIndex])
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>

@@ -42,7 +42,7 @@ export default function TargetFacts({ detail }) {
             key={key}
             label={t(`targetDetail.facts.${key}`)}
             value={value}
-            className='grow basis-2/5'
+            className={key === 'otherNames' ? 'w-full' : 'grow basis-2/5'}
           />
         ))}
     </Panel>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
-  formatTargetIdentity,
   formatTargetMagnitude,
   formatTargetSize,
+  listIdentityDetails,
 } from '../../sky/targetSummary'
 import AppText from '../AppText'
 import Fact from '../Fact'
@@ -21,7 +21,7 @@ export default function TargetOverview({ detail, drawingSize }) {
   return (
     <Panel className='flex-row items-center gap-3'>
       <View className='flex-1 gap-2'>
-        <AppText variant='heading'>{formatTargetIdentity(t, target, timeMs)}</AppText>
+        <AppText variant='heading'>{listIdentityDetails(t, target, timeMs).join('\n')}</AppText>
         <View className='flex-row flex-wrap gap-x-5'>
           <Fact
             label={t('targetDetail.magnitude')}

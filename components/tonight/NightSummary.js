@@ -51,6 +51,7 @@ export default function NightSummary({ moonVisibility, site, chartHeight }) {
       </View>
       <AltitudeChart
         label={t('tonight.moonCurve')}
+        caption={t('catalog.types.moon')}
         absentText={t('tonight.moonAbsent')}
         visibility={moonVisibility}
         height={chartHeight}

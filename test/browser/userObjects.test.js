@@ -47,9 +47,12 @@ test('the free version takes a third own target, but not a fourth', async () => 
   expect(await page.getByRole('button', { name: 'Save' }).count()).toBe(0)
 })
 
-test('a comet that the lookup finds is ready to save', async () => {
-  const { page } = await openCometForm()
-  await fillFields(page, { Name: 'encke' })
+test('a name that the catalog lacks is looked up as a comet without retyping it', async () => {
+  const { page } = await openApp({ setup: 'located', nightMode: 'off' })
+  await openTab(page, 'Catalog')
+  await fillFields(page, { Search: 'encke' })
+  await tapButton(page, 'Add target')
+  await page.getByRole('radio', { name: 'Comet' }).click()
   await tapButton(page, 'Look up by name')
   await waitForText(page, 'The elements are filled in')
   await tapButton(page, 'Save')

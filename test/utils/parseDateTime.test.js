@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns'
+import { startOfDay } from 'date-fns/startOfDay'
 import * as fc from 'fast-check'
 import { formatTime } from '../../utils/formatTime'
 import { parseClockTime, parseDate } from '../../utils/parseDateTime'

@@ -1,6 +1,8 @@
+import { getButton } from './observerSteps'
+
 /** Taps the button whose whole label is `name`. */
 export function tapButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click()
+  return getButton(scope, name).click()
 }
 
 export function openTab(page, name) {
