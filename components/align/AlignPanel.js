@@ -42,6 +42,11 @@ export default function AlignPanel({
                 {t('align.rival', { name: rivalName })}
               </AppText>
             )}
+            {isLandscape && !rivalName && (
+              <AppText variant='detail' color='muted'>
+                {t('align.otherStarHint')}
+              </AppText>
+            )}
           </>
         ) : (
           <>

@@ -15,10 +15,7 @@ export default function AlignStatus({ result, exposure }) {
       />
     )
   }
-  const solveDetail = t('align.solveDetail', {
-    starCount: result.starsMatched,
-    durationMs: Math.ceil(result.durationMs),
-  })
+  const solveDetail = t('align.solveDetail', { starCount: result.starsMatched })
   const detail = exposure ? `${solveDetail} · ${formatExposure(exposure)}` : solveDetail
   return <StatusPlate title={t('align.states.solved')} detail={detail} isGood />
 }

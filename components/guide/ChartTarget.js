@@ -67,7 +67,7 @@ export default function ChartTarget({ label, isLabelShown, motion }) {
             color='accent'
             allowFontScaling={false}
             numberOfLines={1}
-            className='text-center'
+            className='self-center rounded bg-page'
             style={{ fontSize: label.fontSize }}
           >
             {label.text}

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import App from '../../App'
 import { dayPalette } from '../../theme/palettes'
 import PanelButton from './controls/PanelButton'
+import NightModeButton from './NightModeButton'
 import { createPushSmoother } from './pushSmoother'
 import { PHONE_SECTION_TITLE } from './sections'
 import SimulatorPanel from './SimulatorPanel'
@@ -59,6 +60,7 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
         {isWide && (
           <header>
             <h1>SKYTILLER</h1>
+            {runtime && <NightModeButton runtime={runtime} />}
             <PanelButton
               icon={isPortrait ? 'phone-landscape-outline' : 'phone-portrait-outline'}
               label='Rotate phone'

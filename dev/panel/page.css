@@ -38,9 +38,10 @@
   inset: 14px 16px auto 20px;
   display: flex;
   align-items: center;
-  justify-content: space-between;
+  gap: 8px;
 }
 .sim-stage > header h1 {
+  flex: 1;
   font:
     24px Baumans,
     sans-serif;

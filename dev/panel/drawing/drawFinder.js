@@ -7,7 +7,8 @@ import { createViewProjection } from './viewProjection'
 export const FINDER_FOV_DEG = 66
 const NIGHT_LIMITING_MAGNITUDE = 5
 const DAY_LIMITING_MAGNITUDE = -4
-const NAMED_MAGNITUDE = 1.65
+const NAMED_MAGNITUDE = 2.1
+const LABEL_MARGIN_PX = 24
 const RETICLE_RADIUS_PX = 7
 
 /** Returns the finder's `view`, and the `sources` that the naked eye sees in it, with their pixels. */
@@ -23,7 +24,9 @@ export function getFinderScene(simulator, size) {
     .filter(({ magnitude }) => magnitude < limitingMagnitude)
     .filter(({ direction }) => getCloudOpacity(direction, cloudCover) < 0.5)
     .map((source) => ({ ...source, ...view.projectDirection(source.direction) }))
-  const namedSources = sources.filter(({ name, magnitude }) => name && magnitude < NAMED_MAGNITUDE)
+  const namedSources = sources
+    .filter(({ name, magnitude }) => name && magnitude < NAMED_MAGNITUDE)
+    .filter(({ x, y }) => Math.min(x, y, size.width - x) >= LABEL_MARGIN_PX)
   return { view, sources, namedSources, daylight, cloudCover }
 }
 
