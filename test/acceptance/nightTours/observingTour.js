@@ -1,0 +1,91 @@
+import sharp from 'sharp'
+import { openSetupTab } from '../../browser/support/openSetupTab'
+import { openTarget } from '../../browser/support/targetScreens'
+import { exchangeMessage, findServerPorts } from '../../support/tcpClient'
+import { startTour } from './tourDriver'
+
+const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
+const COLOR_PHOTO_SVG = `
+  <svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
+    <rect width="640" height="480" fill="#2050e0"/>
+    <rect y="320" width="640" height="160" fill="#20e040"/>
+    <circle cx="320" cy="200" r="60" fill="#ffffff"/>
+  </svg>`
+
+async function visitGuide({ page, tap, scan, pointAt, setConditions, advanceClock }) {
+  await openTarget(page, 'M42')
+  await setConditions({ isLensCapped: true })
+  await tap('Guide')
+  await scan('Guide-searching', /^(Searching|Solving|Lost)$/)
+  await setConditions({ isLensCapped: false })
+  await scan('Guide-guiding', /^Guiding$/)
+  await pointAt(ORION_NEBULA)
+  await scan('Guide-centered', 'Look through the eyepiece')
+  await setConditions({ isCameraInterrupted: true })
+  await advanceClock(10_000)
+  await scan('Guide-lost-with-camera-notice', /^Lost|About there/)
+  await setConditions({ isCameraInterrupted: false })
+}
+
+async function visitConnections({ page, tap, fill, scan, waitForText }, serverPorts) {
+  await openSetupTab(page, 'Connections')
+  await tap('SkySafari')
+  await scan('ClientSetupDialog', 'Meade LX200 Classic')
+  await tap('Turn on LX200')
+  await tap('Close')
+  await page.getByRole('switch', { name: 'LX200 server', checked: true }).waitFor()
+  await exchangeMessage(serverPorts.lx200, ':Sr00:00:00#:Sd-80*00:00#:MS#')
+  await waitForText(':MS#')
+  await fill('INDI port', '80')
+  await tap('INDI server', 'switch')
+  await scan('Connections', 'It is below the horizon.')
+}
+
+async function showColorPhoto({ page, tap }) {
+  const buffer = await sharp(Buffer.from(COLOR_PHOTO_SVG)).png().toBuffer()
+  await tap('Show simulator')
+  await tap('Camera')
+  await page.locator('[type=file]').setInputFiles({ name: 'a.png', mimeType: 'image/png', buffer })
+  await page.getByText('Remove the photo').waitFor()
+  await tap('Hide simulator')
+}
+
+async function visitAlign(tour) {
+  const { page, tap, scan } = tour
+  await tap('Telescopes', 'tab')
+  await tap('Align')
+  await scan('Align-solved', 'then tap Aligned')
+  await tap('Other star')
+  await scan('StarChoiceDialog', 'Which star')
+  await page.getByRole('dialog').getByRole('radio').first().click()
+  await tap('Mounting the phone')
+  await scan('Align-mounting', 'Any firm holder')
+  await tap('Done')
+
+  await showColorPhoto(tour)
+  await scan('Align-color-photo', 'Not solved')
+  await tap('Exposure')
+  await scan('Align-exposure', 'Dark site')
+  await tap('Done')
+}
+
+async function visitGuideNextMorning({ tap, scan, setTime }) {
+  await setTime('2027-01-08T10:00Z')
+  await tap('Guide', 'tab')
+  await scan('Guide-warning', 'This target has set')
+}
+
+/** A subscriber at the telescope. The simulator's panel supplies the photo. */
+export async function runObservingTour() {
+  const serverPorts = await findServerPorts()
+  const tour = await startTour({
+    setup: 'aligned',
+    premium: true,
+    hasPanel: true,
+    settings: { serverPorts },
+  })
+  await visitGuide(tour)
+  await visitConnections(tour, serverPorts)
+  await visitAlign(tour)
+  await visitGuideNextMorning(tour)
+}
