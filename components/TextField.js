@@ -94,6 +94,8 @@ export default function TextField({
           ref={inputRef}
           aria-label={label}
           autoComplete='off'
+          // In landscape, Android would cover the whole form with an editor of its own.
+          disableFullscreenUI
           keyboardAppearance='dark'
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.muted}

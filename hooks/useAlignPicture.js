@@ -1,13 +1,17 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { buildAlignOverlay } from '../chart/alignOverlay'
 import { getPictureLayout, getPictureQuarterTurns, isZenithBelow } from '../chart/pictureLayout'
+import { useTheme } from '../theme/useTheme'
 import { useViewport } from '../theme/useViewport'
+import { createPreview } from '../utils/preview'
 import { useRuntime } from './useRuntime'
 
-/** Returns AlignPicture's `{ frame, layout, picture, overlay }`, or null with no frame or layout. */
+/** Returns AlignPicture's `{ preview, layout, picture, overlay }`; null with no frame or layout. */
 export function useAlignPicture({ frame, result, layout, candidates, star }) {
   const { observer } = useRuntime()
   const { isLandscape } = useViewport()
+  const { isNight } = useTheme()
+  const preview = useMemo(() => frame && createPreview(frame, isNight), [frame, isNight])
   // Kept from the last solve, so that an unsolved frame does not flip the picture back.
   const [isInverted, setIsInverted] = useState(false)
 
@@ -26,5 +30,5 @@ export function useAlignPicture({ frame, result, layout, candidates, star }) {
     candidates: result.solved ? candidates : [],
     selectedTargetId: star?.target.id,
   })
-  return { frame, layout, picture, overlay }
+  return { preview, layout, picture, overlay }
 }

@@ -7,13 +7,14 @@ function selectControlState(camera) {
     exposureAdvice: camera.exposureAdvice,
     focusSweep: camera.focusSweep,
     hasManualControl: camera.hasManualControl,
+    hasManualFocus: camera.hasManualFocus,
     canFocus: camera.hasManualFocus && camera.activeAdapter === 'manual' && !camera.isInterrupted,
     hasFallenBack: camera.hasFallenBack,
     isInterrupted: camera.isInterrupted,
   }
 }
 
-/** Returns the props of CameraControls and CameraNotice. */
+/** Returns the state and actions of CameraPanel and CameraNotice. */
 export function useCameraControls() {
   const { frameSource } = useRuntime()
   const controlState = useAppStore('camera', selectControlState)

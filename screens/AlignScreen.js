@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import AlignPanel from '../components/align/AlignPanel'
 import AlignPicture from '../components/align/AlignPicture'
 import AlignStatus from '../components/align/AlignStatus'
 import Button from '../components/Button'
-import CameraControls from '../components/CameraControls'
-import CameraNotice from '../components/CameraNotice'
+import CameraNotice from '../components/camera/CameraNotice'
+import CameraPanel from '../components/camera/CameraPanel'
 import Dialog from '../components/Dialog'
 import MountingNote from '../components/MountingNote'
 import Notice from '../components/Notice'
@@ -30,9 +30,11 @@ const PREREQUISITES = ['telescope']
 function AlignSession({ telescope }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isFocused = useIsFocused()
   const openScreen = useOpenScreen()
   const [layout, setLayout] = useState(null)
   const [openDialog, setOpenDialog] = useState(null)
+  const [isCameraPanelOpen, setIsCameraPanelOpen] = useState(false)
   const [frame, result] = useAppStore('solve', (solve) => [solve.frame, solve.result])
   const { candidates, star, rival, selectStar } = useAlignmentStars()
   const pictureProps = useAlignPicture({ frame, result, layout, candidates, star })
@@ -83,14 +85,18 @@ function AlignSession({ telescope }) {
       }
       status={<AlignStatus result={result} exposure={cameraControls.exposure} />}
       panel={
-        <AlignPanel
-          star={star}
-          rivalName={rival?.target.name}
-          isAligning={isAligning}
-          onAlign={finishAlignment}
-          onChooseStar={() => setOpenDialog('stars')}
-          onOpenExposure={() => setOpenDialog('exposure')}
-        />
+        isCameraPanelOpen && isFocused ? (
+          <CameraPanel controls={cameraControls} onClose={() => setIsCameraPanelOpen(false)} />
+        ) : (
+          <AlignPanel
+            star={star}
+            rivalName={rival?.target.name}
+            isAligning={isAligning}
+            onAlign={finishAlignment}
+            onChooseStar={() => setOpenDialog('stars')}
+            onOpenExposure={() => setIsCameraPanelOpen(true)}
+          />
+        )
       }
     >
       {openDialog === 'stars' && (
@@ -100,11 +106,6 @@ function AlignSession({ telescope }) {
           onSelect={selectListedStar}
           onClose={closeDialog}
         />
-      )}
-      {openDialog === 'exposure' && (
-        <Dialog title={t('align.exposure')} onClose={closeDialog} actions={doneButton}>
-          <CameraControls {...cameraControls} />
-        </Dialog>
       )}
       {openDialog === 'mounting' && (
         <Dialog title={t('align.mounting.title')} onClose={closeDialog} actions={doneButton}>

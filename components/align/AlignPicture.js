@@ -1,13 +1,13 @@
 import { View } from 'react-native'
 import { useTheme } from '../../theme/useTheme'
-import FramePreview from '../FramePreview'
+import FramePreview from '../camera/FramePreview'
 import AlignOverlaySVG from '../svg/AlignOverlaySVG'
 import Touchable from '../Touchable'
 
 const TOUCH_SIZE = 56
 
 /** The full-bleed camera picture with its identified stars, each of which can be tapped. */
-export default function AlignPicture({ frame, layout, picture, overlay, onSelectStar }) {
+export default function AlignPicture({ preview, layout, picture, overlay, onSelectStar }) {
   const { colors } = useTheme()
   const { left, top, width, height, rotationDeg } = picture
 
@@ -16,7 +16,7 @@ export default function AlignPicture({ frame, layout, picture, overlay, onSelect
       <View
         style={{ position: 'absolute', left, top, transform: [{ rotate: `${rotationDeg}deg` }] }}
       >
-        <FramePreview frame={frame} width={width} height={height} />
+        <FramePreview preview={preview} width={width} height={height} />
       </View>
       <View className='absolute inset-0' aria-hidden>
         <AlignOverlaySVG

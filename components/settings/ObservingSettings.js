@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import AppText from '../AppText'
-import ExposurePresetControl from '../ExposurePresetControl'
+import ExposurePresetControl from '../camera/ExposurePresetControl'
 import LabelledRow from '../LabelledRow'
 import MagnitudeLimitButton from '../MagnitudeLimitButton'
 import SettingsSection from './SettingsSection'

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo'
 import App from '../../App'
-import AutoCameraHost from '../../components/AutoCameraHost'
+import AutoCameraHost from '../../components/camera/AutoCameraHost'
 import i18n from '../../localization/i18n'
 import { createRuntimeLoader } from '../../runtime/runtimeLoader'
 import { cameraViewController } from '../../services/camera'

@@ -1,6 +1,6 @@
 export default {
   picture: 'Camera picture',
-  waiting: 'Waiting for a picture',
+  waiting: 'Starting…',
   preset: 'Exposure and gain',
   presets: { darkSite: 'Dark site', suburb: 'Suburb', city: 'City or Moon', auto: 'Auto' },
   presetHints: {
@@ -11,11 +11,10 @@ export default {
   },
   noManualControl: 'Manual exposure is not available on this phone, so it runs on Auto.',
   usePreset: 'Use {{preset}}',
-  focus: 'Focus',
+  focus: 'Focus on stars',
   focusStatus: {
-    idle: 'Point at stars and tap Focus. Once is enough for this phone.',
     running: 'Finding the sharpest stars. Keep the tube still.',
-    done: 'Focused, and saved for next time.',
+    done: 'Focused. Once is enough for this phone.',
     noStars: 'No stars to focus on. Point at clear sky and try again.',
   },
   advice: {
@@ -26,7 +25,7 @@ export default {
     tooBright: 'The picture is washed out. Shade the lens from lights, or wait for a darker sky.',
     tooDark: 'The picture is too dark. Check that nothing covers the lens.',
   },
-  blurred: 'The stars are blurred. Check the lens for dew, then use Focus.',
+  blurred: 'The stars are blurred. Check the lens for dew, then focus in Exposure.',
   blurredWithoutFocus: 'The stars are blurred. Check the lens for dew.',
   interrupted: 'The camera is busy, perhaps with a call or another app. It resumes by itself.',
   fallenBack: 'Long exposure is not working, so the camera is on Auto. Check your alignment.',

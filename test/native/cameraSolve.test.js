@@ -2,19 +2,16 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { Platform } from 'react-native'
 import sharp from 'sharp'
-import { createSimulator } from '../../dev/simulator/createSimulator'
 import { readStarIndexBytes } from '../../scripts/starIndex/starIndexFile'
 import { camera } from '../../services/camera'
-import { clock } from '../../services/clock'
 import { convertRaDecToVector, getSeparationDeg } from '../../sky/vectors'
 import { createSolver } from '../../solver/createSolver'
 import { parseStarIndex } from '../../solver/starIndex'
 import { phone } from './fakes/phone'
-import { setUpCamera, startAndCapture } from './support/cameraFixture'
+import { CAPELLA, renderCapella, setUpCamera, startAndCapture } from './support/cameraFixture'
 
 // Set PHOTO_DIRECTORY to add real photos. docs/phone.md describes the directory.
 const photoDirectory = process.env.PHOTO_DIRECTORY
-const CAPELLA = { raDeg: 79.172, decDeg: 45.998 }
 const PATHS = [
   { adapterName: 'manual' },
   { adapterName: 'auto', uprightRotationDeg: 90 },
@@ -22,12 +19,6 @@ const PATHS = [
 ]
 
 const starIndex = parseStarIndex(readStarIndexBytes())
-
-async function renderCapella() {
-  const simulator = createSimulator({ clock, phone: { offAxisDeg: 0 } })
-  simulator.pointAt(CAPELLA)
-  return startAndCapture(simulator.services.camera.manual)
-}
 
 /** A sensor is wider than it is high. Turning a photo leaves its center where it was. */
 async function readPhoto({ file, width, height }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import Notice from './Notice'
+import Notice from '../Notice'
 
 /** The camera's most pressing problem and its remedy, or nothing. Props: `useCameraControls`. */
 export default function CameraNotice({
