@@ -12,7 +12,8 @@ const FAR_FROM_AXIS_PENALTY = 10
 const RIVAL_RADIUS_DEG = 6
 const RIVAL_MAGNITUDE_MARGIN = 1
 const RIVAL_PENALTY = 0.7
-const SWITCH_MARGIN = 0.5
+// Pushing one axis at a time can lead this far away from a star on the way to it.
+const MAX_DETOUR_DEG = 2
 
 /** Returns the nearest candidate that could be mistaken for `candidate`, or null. */
 export function findRival(candidate, candidates) {
@@ -26,11 +27,8 @@ export function findRival(candidate, candidates) {
   return rivals.sort((first, second) => getDistanceDeg(first) - getDistanceDeg(second))[0] ?? null
 }
 
-/**
- * Returns the bright, unmistakable candidate nearest the camera vector `axis`, or null.
- * The `current` candidate is kept unless another is clearly better.
- */
-export function proposeCandidate(candidates, { axis, isAxisKnown, current }) {
+/** Returns the bright, unmistakable candidate nearest the camera vector `axis`, or null. */
+export function proposeCandidate(candidates, { axis, isAxisKnown }) {
   const penaltyPerDeg = isAxisKnown ? PENALTY_PER_DEG_FROM_KNOWN_AXIS : PENALTY_PER_DEG_FROM_CENTER
 
   function getScore(candidate) {
@@ -39,11 +37,18 @@ export function proposeCandidate(candidates, { axis, isAxisKnown, current }) {
       candidate.magnitude +
       penaltyPerDeg * distanceDeg +
       (distanceDeg > NEAR_AXIS_RADIUS_DEG ? FAR_FROM_AXIS_PENALTY : 0) +
-      (findRival(candidate, candidates) ? RIVAL_PENALTY : 0) -
-      (candidate === current ? SWITCH_MARGIN : 0)
+      (findRival(candidate, candidates) ? RIVAL_PENALTY : 0)
     )
   }
 
   const scores = candidates.map(getScore)
   return candidates[scores.indexOf(Math.min(...scores))] ?? null
+}
+
+/**
+ * Returns whether the user may be centering a proposed star, and so not looking at the phone.
+ * The star is `distanceDeg` from the axis, and has been as near as `closestDistanceDeg`.
+ */
+export function isBeingFollowed(distanceDeg, closestDistanceDeg) {
+  return distanceDeg <= Math.max(NEAR_AXIS_RADIUS_DEG, closestDistanceDeg + MAX_DETOUR_DEG)
 }

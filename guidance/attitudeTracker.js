@@ -9,6 +9,8 @@ const MAX_ESTIMATE_AGE_MS = 60_000
 const MAX_SAMPLE_DELAY_MS = 2000
 // Turns below this are mostly noise. They fade in, so that a resting chart does not tremble.
 const NOISE_TURN_DEG = 0.03
+// A solve with this error or less replaces the estimate.
+const MAX_PRECISE_SOLVE_ERROR_DEG = 0.06
 
 /** Carries the camera's J2000 attitude from the last solve to the present, using `motion`. */
 export function createAttitudeTracker(motion) {
@@ -47,16 +49,16 @@ export function createAttitudeTracker(motion) {
     return quat.multiply([], getRestingAttitude(anchor, monotonicMs), rotation)
   }
 
-  /** Moves the estimate just far enough to lie within `errorDeg` of the solve. */
+  /** An imprecise solve moves the estimate only until it lies within `errorDeg` of the solve. */
   function correctAttitude(carriedAttitude, solvedAttitude, errorDeg) {
-    if (!carriedAttitude || errorDeg === 0) return solvedAttitude
+    if (!carriedAttitude || errorDeg <= MAX_PRECISE_SOLVE_ERROR_DEG) return solvedAttitude
     const residual = getTurnBetween(carriedAttitude, solvedAttitude)
     return applyTurn(carriedAttitude, residual, Math.max(0, 1 - errorDeg / vec3.length(residual)))
   }
 
   /**
    * Takes a solve of `{ attitude, monotonicMs (mid-exposure), exposureMs }`.
-   * Returns `{ isMoving, isStill }` for its exposure.
+   * Returns `{ isMoving, isStill, errorDeg }` for its exposure.
    */
   function addSolve(solve, acceptedAtMs) {
     const { monotonicMs } = solve
@@ -68,10 +70,10 @@ export function createAttitudeTracker(motion) {
       rotation: quat.identity([]),
       untilMs: monotonicMs,
       isCalibrated: motion.isCalibrated(),
-      isInterrupted: motion.getSteadiness(monotonicMs) === null,
+      isInterrupted: motion.getFlags(monotonicMs) === null,
     }
     integrateNewSamples()
-    return { isMoving, isStill }
+    return { isMoving, isStill, errorDeg }
   }
 
   /**

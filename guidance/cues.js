@@ -10,6 +10,7 @@ const ZENITH = [0, 0, 1]
 // Near the mount's main axis, a short distance takes a long turn about that axis.
 const MIN_BASE_TURN_DEG = 10
 const MIN_BASE_TURN_PER_SEPARATION = 4
+const MAX_BASE_HINT_SEPARATION_DEG = 15
 // A mount can follow this far past the meridian, so a nearer target needs no flip.
 const MIN_MERIDIAN_HINT_SEPARATION_DEG = 5
 
@@ -70,12 +71,12 @@ export function getCues(geometry) {
 /** Returns null, 'turnBaseFirst' or 'acrossMeridian'. */
 export function getCueHint({ tubeVector, targetVector, telescope }, [, sideCue]) {
   const separationDeg = getSeparationDeg(tubeVector, targetVector)
-  const minBaseTurnDeg = Math.max(MIN_BASE_TURN_DEG, MIN_BASE_TURN_PER_SEPARATION * separationDeg)
-  if (sideCue.angleDeg >= minBaseTurnDeg) return 'turnBaseFirst'
+  const isAcrossMeridian = telescope.mount === 'eq' && tubeVector[1] * targetVector[1] < 0
+  if (isAcrossMeridian && separationDeg >= MIN_MERIDIAN_HINT_SEPARATION_DEG) return 'acrossMeridian'
 
-  const isAcrossMeridian = tubeVector[1] * targetVector[1] < 0
-  const needsFlip = isAcrossMeridian && separationDeg >= MIN_MERIDIAN_HINT_SEPARATION_DEG
-  return telescope.mount === 'eq' && needsFlip ? 'acrossMeridian' : null
+  const minBaseTurnDeg = Math.max(MIN_BASE_TURN_DEG, MIN_BASE_TURN_PER_SEPARATION * separationDeg)
+  const isShortDistance = separationDeg <= MAX_BASE_HINT_SEPARATION_DEG
+  return isShortDistance && sideCue.angleDeg >= minBaseTurnDeg ? 'turnBaseFirst' : null
 }
 
 /** Returns the direction that an 'up' arrow leads to: the zenith, or the pole above the horizon. */

@@ -5,6 +5,8 @@ const ARCMIN_PER_DEGREE = 60
 const ENTER_FIELD_FRACTION = 0.5
 // Wider than the entry limit, so that a target on the rim does not signal arrival repeatedly.
 const EXIT_FIELD_FRACTION = 0.55
+// A frame exposed during a push can be far off, and would announce an arrival that the next retracts.
+const MAX_ARRIVAL_ERROR_FIELD_FRACTION = 0.08
 
 const TRANSITIONS = {
   frameCaptured: { searching: 'solving' },
@@ -32,4 +34,8 @@ export function isInsideField(separationDeg, { eyepieceFovArcmin }) {
 
 export function hasLeftField(separationDeg, { eyepieceFovArcmin }) {
   return separationDeg * ARCMIN_PER_DEGREE > EXIT_FIELD_FRACTION * eyepieceFovArcmin
+}
+
+export function canConfirmArrival(solveErrorDeg, { eyepieceFovArcmin }) {
+  return solveErrorDeg * ARCMIN_PER_DEGREE <= MAX_ARRIVAL_ERROR_FIELD_FRACTION * eyepieceFovArcmin
 }

@@ -8,6 +8,8 @@ const INITIAL_BIAS_ERROR_DEG_PER_S = 1
 // Random walks of a phone's gyroscope after one second.
 const BIAS_WALK_DEG_PER_S = 0.001
 const ANGLE_WALK_DEG = 0.01
+// A phone that cools by 10 °C in ten minutes shifts the bias by about 0.2°/s.
+const THERMAL_DRIFT_DEG_PER_S2 = 0.0003
 // What scale errors add, as a fraction of the path: at most, and after calibration.
 const MAX_PATH_ERROR = 0.05
 const RESIDUAL_PATH_ERROR = 0.002
@@ -30,7 +32,10 @@ export function createGyroCalibration() {
   /** One step of a Kalman filter. An outlier means that the system has recalibrated the sensor. */
   function measureBias(rate, errorDegPerS, monotonicMs) {
     const elapsedSeconds = Math.abs(monotonicMs - (biasMonotonicMs ?? monotonicMs)) / 1000
-    let variance = bias.errorDegPerS ** 2 + BIAS_WALK_DEG_PER_S ** 2 * elapsedSeconds
+    let variance =
+      bias.errorDegPerS ** 2 +
+      BIAS_WALK_DEG_PER_S ** 2 * elapsedSeconds +
+      (THERMAL_DRIFT_DEG_PER_S2 * elapsedSeconds) ** 2
     const innovation = vec3.distance(rate, bias.rate)
     if (innovation > OUTLIER_SIGMA_COUNT * Math.sqrt(variance + errorDegPerS ** 2)) {
       variance = innovation ** 2

@@ -44,7 +44,7 @@ export function createGyroHistory() {
 }
 
 function getStepTurn({ rate, seconds }, biasRate) {
-  const turn = vec3.subtract([], rate, biasRate)
+  const turn = vec3.subtract([0, 0, 0], rate, biasRate)
   return vec3.scale(turn, turn, seconds)
 }
 
@@ -74,12 +74,21 @@ export function getExcursionDeg(steps, biasRate) {
   return excursionDeg
 }
 
+/** Returns the angle around the middle step's attitude that holds `fraction` of the steps. */
+export function getDwellRadiusDeg(steps, biasRate, fraction) {
+  const sum = [0, 0, 0]
+  const path = steps.map((step) => [...vec3.add(sum, sum, getStepTurn(step, biasRate))])
+  const middle = path[Math.floor(path.length / 2)]
+  const distancesDeg = Float64Array.from(path, (point) => vec3.distance(point, middle)).sort()
+  return distancesDeg[Math.floor(fraction * path.length)]
+}
+
 /** Returns the rotation over `steps` as a quaternion. `axes` maps device axes to camera axes. */
 export function integrateSteps(steps, biasRate, axes) {
   const rotation = quat.identity([])
   for (const step of steps) {
-    const turn = vec3.transformMat3([], getStepTurn(step, biasRate), axes)
-    quat.multiply(rotation, rotation, convertTurnToQuaternion(turn))
+    const turn = getStepTurn(step, biasRate)
+    quat.multiply(rotation, rotation, convertTurnToQuaternion(vec3.transformMat3(turn, turn, axes)))
   }
   return rotation
 }

@@ -2,10 +2,10 @@ import { vec3 } from 'gl-matrix'
 import { IDENTITY_AXES } from './gyroAxes'
 import { createGyroHistory, getExcursionDeg, getMeanRate, integrateSteps } from './gyroHistory'
 import {
-  getNextSteadiness,
+  getNextMotionFlags,
   getSolveErrorDeg,
   MAX_STILL_EXCURSION_DEG,
-  STEADINESS_WINDOW_MS,
+  MOTION_WINDOW_MS,
 } from './stillness'
 import { getGroundTurn } from './turns'
 
@@ -25,7 +25,7 @@ export function createMotionModel(calibration) {
   let previousSolve = null
   let reference = null
   let contradictionCount = 0
-  let isSteady = true
+  let flags = { isMoving: false, isSmearing: false }
 
   const isContradicted = () => contradictionCount >= MAX_CONTRADICTION_COUNT
 
@@ -36,8 +36,8 @@ export function createMotionModel(calibration) {
   function addSample(sample) {
     history.addSample(sample)
     const latestMs = history.getLatestMs()
-    const steps = history.listSteps(latestMs - STEADINESS_WINDOW_MS, latestMs)
-    if (steps) isSteady = getNextSteadiness(isSteady, steps, calibration.getBias())
+    const steps = history.listSteps(latestMs - MOTION_WINDOW_MS, latestMs)
+    if (steps) flags = getNextMotionFlags(flags, steps, calibration.getBias())
   }
 
   function calibrateWithSolve(solve, exposureSteps) {
@@ -99,7 +99,7 @@ export function createMotionModel(calibration) {
     addSolve,
     isCalibrated,
     getLatestMs: history.getLatestMs,
-    getSteadiness: (monotonicMs) => (listTrustedSteps(monotonicMs, monotonicMs) ? isSteady : null),
+    getFlags: (monotonicMs) => (listTrustedSteps(monotonicMs, monotonicMs) ? flags : null),
 
     getExcursionDeg(fromMs, toMs) {
       const steps = listTrustedSteps(fromMs, toMs)

@@ -7,7 +7,8 @@ const SIDEREAL_DAY_MS = 86_164_091
 const CELESTIAL_POLE = [0, 0, 1]
 
 export function convertTurnToQuaternion(turn) {
-  return quat.setAxisAngle([], vec3.normalize([], turn), vec3.length(turn) * RADIANS_PER_DEGREE)
+  const axis = vec3.normalize([0, 0, 0], turn)
+  return quat.setAxisAngle([0, 0, 0, 1], axis, vec3.length(turn) * RADIANS_PER_DEGREE)
 }
 
 /** Returns the shorter of the two turns that a quaternion stands for. */

@@ -1,22 +1,19 @@
-import { vec3 } from 'gl-matrix'
 import { OPTICAL_AXIS } from '../guidance/alignmentOffset'
-import { findRival, proposeCandidate } from '../guidance/alignmentProposal'
+import { findRival, isBeingFollowed, proposeCandidate } from '../guidance/alignmentProposal'
 import { getTargetRefusal } from '../guidance/targetSafety'
-import { getGroundTurn } from '../guidance/turns'
 import { convertJ2000ToHorizontal } from '../sky/observerFrame'
 import { getSunVector } from '../sky/sun'
 import { getTargetMagnitude } from '../sky/targetPosition'
-import { convertVectorToAltAz } from '../sky/vectors'
+import { convertVectorToAltAz, getSeparationDeg } from '../sky/vectors'
 import { createSolveGeometry } from './solveGeometry'
 
-// Centering a star in the eyepiece and tapping the phone both move the tube less than this.
-const MIN_REPROPOSAL_TURN_DEG = 1.5
 const UNKNOWN_ALT_AZ = { altitudeDeg: null, azimuthDeg: null }
 
 /** Which star to align on: the candidates in view, the proposal and the user's own choice. */
 export function createAlignmentChoice({ stores, observer, targets, tracking, pointing }) {
   const candidatesBySolve = new WeakMap()
   let isChosenByUser = false
+  let closestDistanceDeg = Infinity
 
   function listCandidates(solve) {
     const { frame, projectVector, getVector } = createSolveGeometry(solve, observer)
@@ -59,32 +56,32 @@ export function createAlignmentChoice({ stores, observer, targets, tracking, poi
     })
   }
 
-  function updateProposal(solve, previousSolve) {
+  function updateProposal(solve) {
     const { selectedTargetId, isWaitingForSolve } = stores.align.getState()
-    if (isWaitingForSolve) return
-    const current = findCandidate(selectedTargetId)
-    const turnDeg = previousSolve ? vec3.length(getGroundTurn(previousSolve, solve)) : Infinity
-    if (current && (isChosenByUser || turnDeg < MIN_REPROPOSAL_TURN_DEG)) return
-
+    if (!solve || isWaitingForSolve) return
     const tubeAxis = pointing.getTubeAxis(solve)
-    const isAxisKnown = tubeAxis !== null && pointing.getAlignmentWarning() === null
     const axis = tubeAxis ?? OPTICAL_AXIS
-    isChosenByUser = false
-    publishChoice(proposeCandidate(getCandidates(), { axis, isAxisKnown, current }))
+    const getDistanceDeg = ({ cameraVector }) => getSeparationDeg(cameraVector, axis)
+
+    let candidate = findCandidate(selectedTargetId)
+    const isKept =
+      candidate &&
+      (isChosenByUser || isBeingFollowed(getDistanceDeg(candidate), closestDistanceDeg))
+    if (!isKept) {
+      const isAxisKnown = tubeAxis !== null && pointing.getAlignmentWarning() === null
+      candidate = proposeCandidate(getCandidates(), { axis, isAxisKnown })
+      isChosenByUser = false
+      closestDistanceDeg = Infinity
+      publishChoice(candidate)
+    }
+    if (candidate) closestDistanceDeg = Math.min(closestDistanceDeg, getDistanceDeg(candidate))
   }
 
   /** Keeps the proposal up to date until the returned function is called. */
   function beginProposals() {
-    let previousSolve = null
-    function handleSolve(solve) {
-      if (!solve) return
-      updateProposal(solve, previousSolve)
-      previousSolve = solve
-    }
-
     publishChoice(null)
-    handleSolve(tracking.getLatestSolve())
-    return tracking.subscribe(handleSolve)
+    updateProposal(tracking.getLatestSolve())
+    return tracking.subscribe(updateProposal)
   }
 
   /** The user's choice stands until that star leaves the picture. */

@@ -1,6 +1,8 @@
+import memoizeOne from 'memoize-one'
 import { getUpVector } from '../guidance/cues'
 import { getGuidance } from '../guidance/guideReadout'
 import { createJumpSmoother } from '../guidance/jumpSmoother'
+import { isInMoonGlare } from '../guidance/moonGlare'
 import { getTargetRefusal } from '../guidance/targetSafety'
 import { convertHorizontalToJ2000 } from '../sky/observerFrame'
 import { getSunVector } from '../sky/sun'
@@ -41,6 +43,13 @@ export function createGuide({ services, stores, observer, targets, tracking, poi
     return { ...exactPointing, horizontalVector, vector }
   }
 
+  const getFailureReason = memoizeOne((result) => {
+    if (result?.reason !== 'skyTooBright') return result?.reason ?? null
+    const frame = observer.getObserverFrame()
+    const vector = frame && pointing.getPointing(frame)?.vector
+    return vector && isInMoonGlare(vector, frame) ? 'glare' : result.reason
+  })
+
   /** Returns everything that Guide displays. It is cheap enough for every display frame. */
   function getReadout() {
     const sky = readGuideSky()
@@ -56,7 +65,7 @@ export function createGuide({ services, stores, observer, targets, tracking, poi
       upVector: observerFrame && telescope && getUpVector(telescope, observerFrame.site.latitude),
       ...getGuidance({ ...sky, pointing: exactPointing, telescope }),
       alignmentWarning: pointing.getAlignmentWarning(),
-      failureReason: stores.solve.getState().result?.reason ?? null,
+      failureReason: getFailureReason(stores.solve.getState().result),
     }
   }
 

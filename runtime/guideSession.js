@@ -1,5 +1,6 @@
 import { vec3 } from 'gl-matrix'
 import {
+  canConfirmArrival,
   getNextGuideState,
   hasLeftField,
   isInsideField,
@@ -52,7 +53,7 @@ export function createGuideSession({ services, stores, tracking, pointing, readG
 
   function checkArrival(solve) {
     const telescope = getTelescope()
-    if (!telescope || solve.isMoving) return
+    if (!telescope || !canConfirmArrival(solve.errorDeg, telescope)) return
     const isAtTarget = (pose) => isInsideField(getTargetSeparationDeg(pose), telescope)
     if (isAtTarget(solve) && isAtTarget(tracking.getEstimate())) dispatchEvent('targetReached')
   }

@@ -42,6 +42,7 @@ export function createPointing({ services, stores, observer, tracking }) {
     if (!axis) return null
 
     const { attitude, isEstimated, isFresh, solveAgeMs } = tracking.getEstimate()
+    const motionFlags = tracking.getMotionFlags()
     const apparentVector = vec3.transformQuat([], axis, attitude)
     return {
       vector: frame ? removeRefraction(apparentVector, frame.zenith) : apparentVector,
@@ -50,7 +51,7 @@ export function createPointing({ services, stores, observer, tracking }) {
       isFresh,
       solveAgeMs,
       confidence: solve.confidence,
-      isSteady: tracking.getSteadiness(),
+      isSteady: motionFlags && !motionFlags.isMoving,
     }
   }
 

@@ -91,14 +91,14 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
 
   function handleSample(sample) {
     tracking.addSample(sample)
-    const isMoving = tracking.getSteadiness() === false
-    if (isMoving === currentRun.isMoving) return
-    currentRun.isMoving = isMoving
-    frameSource.reportMotion(isMoving)
+    const isSmearing = tracking.getMotionFlags()?.isSmearing ?? false
+    if (isSmearing === currentRun.isSmearing) return
+    currentRun.isSmearing = isSmearing
+    frameSource.reportMotion(isSmearing)
   }
 
   function startRun() {
-    currentRun = { skipCount: 0, isMoving: false }
+    currentRun = { skipCount: 0, isSmearing: false }
     currentRun.unsubscribeMotion = services.motion.subscribe(handleSample)
     services.keepAwake.activate()
     frameSource.start(handleFrame)

@@ -93,7 +93,7 @@ export function createTracking({ services, stores }) {
     getLatestSolve: () => latestSolve,
     getEstimate: () => tracker.getEstimate(clock.getMonotonicMs()),
     getCarriedAttitude: (monotonicMs) => tracker.getCarriedAttitude(monotonicMs),
-    getSteadiness: () => motion.getSteadiness(clock.getMonotonicMs()),
+    getMotionFlags: () => motion.getFlags(clock.getMonotonicMs()),
     getExcursionDeg: (fromMs, toMs) => motion.getExcursionDeg(fromMs, toMs),
   }
 }
