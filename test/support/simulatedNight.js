@@ -2,6 +2,7 @@ import { createSimulator } from '../../dev/simulator/createSimulator'
 import { getAngleDeg } from '../../dev/simulator/geometry'
 import { createRuntime } from '../../runtime/createRuntime'
 import { loadBundledSolver } from '../../runtime/solveLoop'
+import { createMemoryStorage } from './memoryStorage'
 import { createTestServices } from './testServices'
 import { createVirtualClock } from './virtualClock'
 
@@ -27,18 +28,10 @@ export async function loadTimedSolver(services) {
   }
 }
 
-/**
- * Runs the whole runtime on the simulated telescope in simulated time, with a location and an
- * active telescope, and with the solve loop held. Other options are the simulator's conditions.
- */
-export async function startNight({ time, loadSolver = loadTimedSolver, ...conditions } = {}) {
-  const clock = createVirtualClock(time)
-  const simulator = createSimulator({ clock, ...conditions })
-  const services = createTestServices({ clock, ...simulator.services })
+async function startApp({ clock, simulator, storage, loadSolver }) {
+  const services = createTestServices({ clock, storage, ...simulator.services })
   const runtime = await createRuntime(services, loadSolver)
-  const { site, mount } = simulator.getConditions()
-  runtime.stores.settings.getState().updateFields({ ...site, locationSource: 'manual' })
-  runtime.stores.telescopes.getState().addTelescope({ ...DOBSONIAN, mount })
+  const releaseLoop = runtime.solveLoop.acquire()
 
   async function advanceUntil(isDone, timeoutMs = 15_000) {
     for (let elapsedMs = 0; !isDone(); elapsedMs += POLL_INTERVAL_MS) {
@@ -77,17 +70,26 @@ export async function startNight({ time, loadSolver = loadTimedSolver, ...condit
     if (refusal) throw new Error(`Alignment on ${targetId} was refused: ${refusal}`)
   }
 
+  /** Returns a new app in the same world, from what storage held when the power failed. */
+  async function restartApp() {
+    const savedStorage = createMemoryStorage(new Map(storage.entries))
+    releaseLoop()
+    await clock.advance(POLL_INTERVAL_MS)
+    return startApp({ clock, simulator, storage: savedStorage, loadSolver })
+  }
+
   return {
     clock,
     simulator,
     services,
     runtime,
-    releaseLoop: runtime.solveLoop.acquire(),
+    releaseLoop,
     advanceUntil,
     advanceUntilSettled,
     waitForSolve,
     moveTo,
     alignOn,
+    restartApp,
     getState: () => runtime.stores.guide.getState().session?.state,
     getHapticCount: () => simulator.getOutputs().hapticCount,
 
@@ -95,4 +97,19 @@ export async function startNight({ time, loadSolver = loadTimedSolver, ...condit
     getPointingErrorArcmin: () =>
       60 * getAngleDeg(runtime.pointing.getPointing().vector, simulator.getTruePointing().vector),
   }
+}
+
+/**
+ * Runs the whole runtime on the simulated telescope in simulated time, with a location and an
+ * active telescope, and with the solve loop held. Other options are the simulator's conditions.
+ */
+export async function startNight({ time, loadSolver = loadTimedSolver, ...conditions } = {}) {
+  const clock = createVirtualClock(time)
+  const simulator = createSimulator({ clock, ...conditions })
+  const night = await startApp({ clock, simulator, storage: createMemoryStorage(), loadSolver })
+  const { site, mount } = simulator.getConditions()
+  const { settings, telescopes } = night.runtime.stores
+  settings.getState().updateFields({ ...site, locationSource: 'manual' })
+  telescopes.getState().addTelescope({ ...DOBSONIAN, mount })
+  return night
 }
