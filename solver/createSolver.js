@@ -8,17 +8,22 @@ import { assertFrame } from './validateInput'
 const DEFAULT_TIME_LIMIT_MS = 1500
 
 /**
- * Creates a plate solver over a parsed star index. Its only state is how far an unfinished search
- * has come. Options and results are described in docs/solver.md.
+ * Creates a plate solver over a parsed star index. It solves one frame at a time, and remembers
+ * only how far an unfinished search has come. Options and results are described in docs/solver.md.
  */
 export function createSolver(starIndex) {
   const cursors = { quick: { taskIndex: 0 }, thorough: { taskIndex: 0 } }
+  const cellBuffers = new Map()
 
   function startAttempt(frame, options) {
     assertFrame(frame)
     const attempt = { frame, options, solution: null, detections: null, hasTrails: false }
     const timeLimitMs = options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS
-    return { attempt, timeLimitMs, steps: findSolution(attempt, starIndex, cursors) }
+    return {
+      attempt,
+      timeLimitMs,
+      steps: findSolution(attempt, { starIndex, cursors, cellBuffers }),
+    }
   }
 
   function finishAttempt(attempt, isFinished) {

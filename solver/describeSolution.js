@@ -1,8 +1,9 @@
-import { quat, vec3 } from 'gl-matrix'
+import { vec3 } from 'gl-matrix'
 import { DEGREES_PER_RADIAN, wrapDegrees360 } from '../sky/angles'
 import { removeRefraction } from '../sky/refraction'
 import { convertRaDecToVector, convertVectorToRaDec } from '../sky/vectors'
-import { getCameraToOpticalRotation, getFovDeg } from './lens'
+import { getAttitude } from './fitting/cameraParameters'
+import { getFovDeg } from './lens'
 import { getStarMagnitude } from './starIndex'
 
 const CAMERA_FORWARD = [0, 0, 1]
@@ -10,8 +11,8 @@ const CAMERA_UP = [0, -1, 0]
 
 /** Converts an accepted solution into the fields of a solved result. */
 export function describeSolution(starIndex, { camera, matches, confidence }, zenith) {
-  const { lens, rotation } = camera
-  const attitude = quat.multiply([], rotation, getCameraToOpticalRotation(lens))
+  const { lens } = camera
+  const attitude = getAttitude(camera)
   const center = vec3.transformQuat([], CAMERA_FORWARD, attitude)
   const { raDeg, decDeg } = convertVectorToRaDec(zenith ? removeRefraction(center, zenith) : center)
 

@@ -1,9 +1,9 @@
-import { quat } from 'gl-matrix'
 import { createDetector } from './detection/createDetector'
-import { FAINT_SELECTION, PRIMARY_SELECTION } from './detection/selections'
-import { getCameraToOpticalRotation } from './lens'
+import { PRIMARY_SELECTION } from './detection/selections'
+import { createCamera } from './fitting/cameraParameters'
+import { createFitter } from './matching/createFitter'
 import { createVerifier } from './matching/createVerifier'
-import { fitSolution, MIN_MATCH_COUNT } from './matching/fitSolution'
+import { MIN_MATCH_COUNT } from './matching/fitSolution'
 import { searchPatterns } from './matching/searchPatterns'
 import { createExpectedGuess, listQuickTasks, listThoroughTasks } from './matching/searchPlan'
 import { isLensForFrame } from './validateInput'
@@ -15,20 +15,28 @@ const PRECISE_CENTER_ERROR_DEG = 0.02
  * Detects stars and identifies them, cheapest method first. Writes to `attempt` (solution,
  * detections, hasTrails) and `cursors` as it goes, so that they survive a timeout.
  */
-export function* findSolution(attempt, starIndex, cursors) {
+export function* findSolution(attempt, { starIndex, cursors, cellBuffers }) {
   const { frame, options } = attempt
   const keptLens = isLensForFrame(options.lens, frame) ? options.lens : null
   const sky = { starIndex, zenith: options.zenith ?? null }
   const expectedGuess = createExpectedGuess(frame, keptLens, options.fovDeg)
   const tracking = keptLens && options.priorAttitude && createTrackingHypothesis(options)
-  const verifyHypothesis = createVerifier(sky, keptLens)
-  const detector = yield* createDetector(frame)
+  const verifyHypothesis = createVerifier(sky)
+  const detector = yield* createDetector(frame, cellBuffers)
+  const fitter = createFitter({ sky, keptLens, detector })
   const trackedSelections = new Set()
+
+  function* solveHypothesis(detections, hypothesis) {
+    yield
+    const verified = verifyHypothesis(detections, hypothesis)
+    const fit = verified && (yield* fitter.fitField(detections, verified.camera))
+    return fit && { ...fit, confidence: verified.confidence }
+  }
 
   function* runTask(task) {
     const detections = yield* detector.detectStars(task.selection)
     if (!isWorthSearching(detections, task)) return null
-    const verify = (hypothesis) => verifyHypothesis(detections, hypothesis)
+    const verify = (hypothesis) => solveHypothesis(detections, hypothesis)
     if (tracking && !trackedSelections.has(task.selection)) {
       trackedSelections.add(task.selection)
       const solution = yield* verify(tracking)
@@ -47,13 +55,6 @@ export function* findSolution(attempt, starIndex, cursors) {
     return null
   }
 
-  // Refits on the faint stars too, and on the whole frame if a region was solved.
-  function* extendSolution(solution) {
-    const detections = yield* detector.detectStars(FAINT_SELECTION)
-    const fit = yield* fitSolution({ sky, detections, keptLens }, solution.camera)
-    return fit && fit.matches.length > solution.matches.length ? { ...solution, ...fit } : solution
-  }
-
   attempt.solution = yield* runTasks(listQuickTasks(frame, expectedGuess), cursors.quick)
   const isFinal = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
   if (!attempt.solution) {
@@ -63,7 +64,8 @@ export function* findSolution(attempt, starIndex, cursors) {
   }
   cursors.quick.taskIndex = 0
   cursors.thorough.taskIndex = 0
-  if (attempt.solution && !isFinal) attempt.solution = yield* extendSolution(attempt.solution)
+  if (attempt.solution && !isFinal)
+    attempt.solution = yield* fitter.extendSolution(attempt.solution)
 }
 
 function isWorthSearching(detections, { minClearStarCount }) {
@@ -72,7 +74,5 @@ function isWorthSearching(detections, { minClearStarCount }) {
 }
 
 function createTrackingHypothesis({ lens, priorAttitude }) {
-  const opticalToCamera = quat.conjugate([], getCameraToOpticalRotation(lens))
-  const rotation = quat.multiply([], priorAttitude, opticalToCamera)
-  return { camera: { lens, rotation }, matches: [] }
+  return { camera: createCamera(lens, priorAttitude), matches: [] }
 }

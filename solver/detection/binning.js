@@ -1,3 +1,5 @@
+import { getPixelWords } from '../../utils/pixelWords'
+
 // A binned image is `{cells, width, height, binSize}`. At every bin size, a cell holds the mean of
 // its pixels times CELL_SCALE.
 export const CELL_SCALE = 16
@@ -6,20 +8,21 @@ export const CELL_SCALE = 16
 const READS_PER_STEP = 12000
 
 /** Bins the frame by 2 or by 4, reading four pixels at a time. */
-export function* binFrame(frame, binSize) {
-  const source = getPixelWords(frame)
-  const width = (source.wordsPerRow * 4) / binSize
-  const image = createImage(width, Math.floor(frame.height / binSize), binSize)
+export function* binFrame(frame, binSize, cellBuffers) {
+  const words = getPixelWords(trimRowsToWords(frame))
+  const wordsPerRow = frame.width >> 2
+  const width = (wordsPerRow * 4) / binSize
+  const image = createImage(width, Math.floor(frame.height / binSize), binSize, cellBuffers)
   const binRows = binSize === 4 ? binWordRowsBy4 : binWordRowsBy2
-  yield* processRows(image, source.wordsPerRow * binSize, (startRow, endRow) =>
-    binRows(source.words, source.wordsPerRow, image.cells, startRow, endRow)
+  yield* processRows(image, wordsPerRow * binSize, (startRow, endRow) =>
+    binRows(words, wordsPerRow, image.cells, startRow, endRow)
   )
   return image
 }
 
 /** Bins a binned image by a further 2. */
-export function* halveImage(source) {
-  const image = createImage(source.width >> 1, source.height >> 1, source.binSize * 2)
+export function* halveImage(source, cellBuffers) {
+  const image = createImage(source.width >> 1, source.height >> 1, source.binSize * 2, cellBuffers)
   yield* processRows(image, source.width * 2, (startRow, endRow) =>
     halveRows(source, image, startRow, endRow)
   )
@@ -35,23 +38,22 @@ export function* processRows({ height }, readsPerRow, processBand) {
   }
 }
 
-function createImage(width, height, binSize) {
-  return { cells: new Uint16Array(width * height), width, height, binSize }
+function createImage(width, height, binSize, cellBuffers) {
+  if (cellBuffers.get(binSize)?.length !== width * height) {
+    cellBuffers.set(binSize, new Uint16Array(width * height))
+  }
+  return { cells: cellBuffers.get(binSize), width, height, binSize }
 }
 
-// A 32-bit view needs every row to start on a multiple of 4 bytes. Other frames are copied.
-function getPixelWords({ pixels, width, height }) {
-  const wordsPerRow = width >> 2
-  if (width % 4 === 0 && pixels.byteOffset % 4 === 0) {
-    const words = new Int32Array(pixels.buffer, pixels.byteOffset, wordsPerRow * height)
-    return { words, wordsPerRow }
-  }
-  const rowLength = wordsPerRow * 4
-  const aligned = new Uint8Array(rowLength * height)
+// Each row must start on a whole word, so other frames are copied without their last columns.
+function trimRowsToWords({ pixels, width, height }) {
+  if (width % 4 === 0) return pixels
+  const rowLength = width - (width % 4)
+  const trimmed = new Uint8Array(rowLength * height)
   for (let row = 0; row < height; row++) {
-    aligned.set(pixels.subarray(row * width, row * width + rowLength), row * rowLength)
+    trimmed.set(pixels.subarray(row * width, row * width + rowLength), row * rowLength)
   }
-  return { words: new Int32Array(aligned.buffer), wordsPerRow }
+  return trimmed
 }
 
 // Masking alternate bytes leaves two 16-bit lanes, so one addition sums two pairs of pixels.

@@ -1,7 +1,9 @@
+import { getHalfDiagonalPx } from '../lens'
 import { binFrame, halveImage } from './binning'
 import { findPeaks } from './findPeaks'
 import { hasStarTrails } from './hasStarTrails'
-import { selectPeaksInRegion } from './selections'
+import { rankByContrast } from './rankings'
+import { selectPeaksInRegion, selectPeaksNear } from './selections'
 import { selectStars } from './selectStars'
 
 // A larger binned image is scanned only for faint stars.
@@ -10,38 +12,60 @@ const MAX_COARSE_CELL_COUNT = 260000
 const MIN_CELL_COUNT = 4000
 const CLEAR_THRESHOLD_SIGMAS = 4
 const FAINT_THRESHOLD_SIGMAS = 3
+// How far a star may lie from its predicted pixel, in half diagonals.
+const PREDICTION_ERROR = 0.005
 
-/** Bins the frame and finds its peaks at every coarse scale. The rest is done on demand. */
-export function* createDetector(frame) {
-  let fineImage = null
-  let coarseImage = yield* binFrame(frame, 4)
-  while (coarseImage.cells.length > MAX_COARSE_CELL_COUNT) {
-    fineImage = coarseImage
-    coarseImage = yield* halveImage(fineImage)
+/**
+ * Bins the frame and finds its peaks at every coarse scale. The rest is done on demand.
+ * `cellBuffers` is a Map in which the binned images' memory is kept from frame to frame.
+ */
+export function* createDetector(frame, cellBuffers) {
+  const images = [yield* binFrame(frame, 4, cellBuffers)]
+  while (images[0].cells.length / 4 >= MIN_CELL_COUNT) {
+    images.unshift(yield* halveImage(images[0], cellBuffers))
   }
-  const coarsePeaks = yield* findPeaksAtAllScales(coarseImage, CLEAR_THRESHOLD_SIGMAS)
+  const coarseImages = images.filter(({ cells }) => cells.length <= MAX_COARSE_CELL_COUNT)
+  const clearPeaks = yield* findAllPeaks(coarseImages, CLEAR_THRESHOLD_SIGMAS)
   const detectionsBySelection = new Map()
+  let faintPeaks = null
 
-  function* listPeaks({ hasFaintPeaks, region }) {
-    if (region) return selectPeaksInRegion(coarsePeaks, region, frame)
-    if (!hasFaintPeaks) return coarsePeaks
-    fineImage ??= yield* binFrame(frame, 2)
-    return yield* findPeaksAtAllScales(fineImage, FAINT_THRESHOLD_SIGMAS)
+  function* findFaintPeaks() {
+    if (!faintPeaks) {
+      const fineImage = images[coarseImages.length] ?? (yield* binFrame(frame, 2, cellBuffers))
+      faintPeaks = yield* findAllPeaks([...coarseImages, fineImage], FAINT_THRESHOLD_SIGMAS)
+    }
+    return faintPeaks
   }
 
   function* detectStars(selection) {
     if (!detectionsBySelection.has(selection)) {
-      const peaks = yield* listPeaks(selection)
-      detectionsBySelection.set(selection, yield* selectStars(frame, peaks, selection.rankPeaks))
+      const { hasFaintPeaks, region, rankPeaks } = selection
+      const framePeaks = hasFaintPeaks ? yield* findFaintPeaks() : clearPeaks
+      const peaks = region ? selectPeaksInRegion(framePeaks, region, frame) : framePeaks
+      detectionsBySelection.set(selection, yield* selectStars(frame, peaks, rankPeaks))
     }
     return detectionsBySelection.get(selection)
   }
 
-  return { detectStars, detectTrails: () => hasStarTrails(coarseImage) }
+  function* detectStarsAt(pixels) {
+    const framePeaks = yield* findFaintPeaks()
+    const peaks = []
+    for (const pixel of pixels) {
+      yield
+      peaks.push(...selectPeaksNear(framePeaks, pixel, PREDICTION_ERROR * getHalfDiagonalPx(frame)))
+    }
+    return yield* selectStars(frame, peaks, rankByContrast)
+  }
+
+  function detectTrails() {
+    return hasStarTrails(coarseImages[coarseImages.length - 1])
+  }
+
+  return { detectStars, detectStarsAt, detectTrails }
 }
 
-function* findPeaksAtAllScales(image, thresholdSigmas) {
-  const peaks = yield* findPeaks(image, thresholdSigmas)
-  if (image.cells.length / 4 < MIN_CELL_COUNT) return peaks
-  return peaks.concat(yield* findPeaksAtAllScales(yield* halveImage(image), thresholdSigmas))
+function* findAllPeaks(images, thresholdSigmas) {
+  let peaks = []
+  for (const image of images) peaks = peaks.concat(yield* findPeaks(image, thresholdSigmas))
+  return peaks
 }

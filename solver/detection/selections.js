@@ -35,6 +35,13 @@ export function selectPeaksInRegion(peaks, { normalX, normalY, offset }, { width
   )
 }
 
+export function selectPeaksNear(peaks, pixel, distancePx) {
+  return peaks.filter(
+    ({ x, y }) =>
+      Math.abs(x - pixel.x) < distancePx && Math.hypot(x - pixel.x, y - pixel.y) < distancePx
+  )
+}
+
 function createRegionSelections(selection, normals, offset) {
   return normals.map(([normalX, normalY]) => ({
     ...selection,

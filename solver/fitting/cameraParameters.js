@@ -1,5 +1,5 @@
 import { quat, vec3 } from 'gl-matrix'
-import { convertPixelToOpticalVector } from '../lens'
+import { convertPixelToOpticalVector, getCameraToOpticalRotation } from '../lens'
 
 // A camera is `{lens, rotation}`, where `rotation` turns optical-frame vectors into J2000. Its
 // parameters are three small rotations of the sky about the optical axes, then the lens's six.
@@ -7,6 +7,17 @@ import { convertPixelToOpticalVector } from '../lens'
 export const ROTATION_PARAMETER_COUNT = 3
 export const LENS_PARAMETER_COUNT = 6
 export const PARAMETER_COUNT = ROTATION_PARAMETER_COUNT + LENS_PARAMETER_COUNT
+
+/** Returns the rotation that turns camera-frame vectors into J2000. */
+export function getAttitude({ lens, rotation }) {
+  return quat.multiply([], rotation, getCameraToOpticalRotation(lens))
+}
+
+/** The inverse of `getAttitude`. */
+export function createCamera(lens, attitude) {
+  const opticalToCamera = quat.conjugate([], getCameraToOpticalRotation(lens))
+  return { lens, rotation: quat.multiply([], attitude, opticalToCamera) }
+}
 
 export function convertPixelToSkyVector({ lens, rotation }, { x, y }) {
   const vector = convertPixelToOpticalVector(lens, x, y)

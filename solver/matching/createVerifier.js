@@ -1,4 +1,3 @@
-import { fitSolution } from './fitSolution'
 import { matchStars } from './matchStars'
 import { weighEvidence } from './weighEvidence'
 
@@ -12,22 +11,18 @@ const SCREENING_MATCH_COUNT = 7
 
 /**
  * Returns the verifier for one frame, which counts the hypotheses tried on it. Given `{camera,
- * matches}`, it returns an accepted solution (a fit with its `confidence`) or null.
+ * matches}`, it returns `{camera, confidence}`, or null if the hypothesis may be chance.
  */
-export function createVerifier(sky, keptLens) {
+export function createVerifier(sky) {
   let hypothesisCount = 0
 
-  return function* verifyHypothesis(detections, hypothesis) {
+  return function verifyHypothesis(detections, hypothesis) {
     hypothesisCount++
-    yield
     if (hypothesis.matches.length > 0 && !passesScreening(sky, detections, hypothesis)) return null
 
     const { camera, evidence } = weighEvidence(sky, detections, hypothesis)
     const confidence = 1 - (CHANCE_SAFETY_FACTOR * hypothesisCount) / evidence
-    if (!(confidence >= MIN_CONFIDENCE)) return null
-
-    const solution = yield* fitSolution({ sky, detections, keptLens }, camera)
-    return solution && { ...solution, confidence }
+    return confidence >= MIN_CONFIDENCE ? { camera, confidence } : null
   }
 }
 

@@ -15,13 +15,17 @@ const MAX_COINCIDENCE = 0.012
 const MAX_STARS_PER_FRAME = 400
 // A detection that may be noise must match a star that is likely to show: one among the frame's
 // brightest, counting this many for each match so far. Chance would otherwise pad the count.
-const LIKELY_STARS_PER_MATCH = 5
+const LIKELY_STARS_PER_MATCH = 8
 // In half diagonals. Below this distance, the brighter of two stars wins rather than the nearer.
 const MIN_DISTANCE = 0.001
 
-export function createMatch({ starIndex, zenith }, detection, starId) {
+export function getApparentStarVector({ starIndex, zenith }, starId) {
   const vector = getStarVector(starIndex, starId)
-  return { detection, starId, vector: zenith ? applyRefraction(vector, zenith) : vector }
+  return zenith ? applyRefraction(vector, zenith) : vector
+}
+
+export function createMatch(sky, detection, starId) {
+  return { detection, starId, vector: getApparentStarVector(sky, starId) }
 }
 
 /** Pairs detections with the catalog stars that `camera` puts near them, one to one. */
