@@ -48,11 +48,12 @@ export function getGuidance(inputs) {
   const cues = getCues(geometry)
   const separationDeg = getSeparationDeg(geometry.tubeVector, geometry.targetVector)
   const isAtTarget = isInsideField(separationDeg, telescope)
+  const cueHint = isAtTarget ? null : getCueHint(geometry, cues)
   return {
     targetHorizontalVector,
     separationDeg,
     cues,
-    hint: isAtTarget ? null : getCueHint(geometry, cues),
+    hint: pointing.hasUntrackedMotion ? 'stopToUpdate' : cueHint,
     warning,
     isAtTargetByEstimate: isAtTarget && pointing.isEstimated,
   }

@@ -88,16 +88,13 @@ export function createMotionModel(calibration) {
     return { isMoving: !isStill && !isFirst, isStill, errorDeg: 0 }
   }
 
-  /** Returns whether the axes and the bias are both known well enough to carry an attitude. */
-  function isCalibrated() {
-    const isBiasMeasured = calibration.getBias().errorDegPerS <= MAX_SOLVABLE_RATE_DEG_PER_S
-    return isBiasMeasured && calibration.getAxes() !== null
-  }
+  const isBiasMeasured = () => calibration.getBias().errorDegPerS <= MAX_SOLVABLE_RATE_DEG_PER_S
 
   return {
     addSample,
     addSolve,
-    isCalibrated,
+    isBiasMeasured,
+    isCalibrated: () => isBiasMeasured() && calibration.getAxes() !== null,
     getLatestMs: history.getLatestMs,
     getFlags: (monotonicMs) => (listTrustedSteps(monotonicMs, monotonicMs) ? flags : null),
 

@@ -41,7 +41,7 @@ export function createPointing({ services, stores, observer, tracking }) {
     const axis = solve && getTubeAxis(solve)
     if (!axis) return null
 
-    const { attitude, isEstimated, isFresh, solveAgeMs } = tracking.getEstimate()
+    const { attitude, isEstimated, isFresh, solveAgeMs, unmappedTurnDeg } = tracking.getEstimate()
     const motionFlags = tracking.getMotionFlags()
     const apparentVector = vec3.transformQuat([], axis, attitude)
     return {
@@ -49,6 +49,7 @@ export function createPointing({ services, stores, observer, tracking }) {
       horizontalVector: frame && vec3.transformQuat([], apparentVector, frame.j2000ToHorizontal),
       isEstimated,
       isFresh,
+      hasUntrackedMotion: unmappedTurnDeg > 0,
       solveAgeMs,
       confidence: solve.confidence,
       isSteady: motionFlags && !motionFlags.isMoving,

@@ -67,6 +67,7 @@ export function createTracking({ services, stores }) {
 
   /** Returns whether the stars trailed in both halves of the exposure. */
   function isSmeared({ startMonotonicMs, exposureMs }) {
+    if (!motion.isBiasMeasured()) return false
     const halfMs = exposureMs / 2
     return [startMonotonicMs, startMonotonicMs + halfMs].every(
       (fromMs) => motion.getExcursionDeg(fromMs, fromMs + halfMs) > MAX_SOLVABLE_TRAIL_DEG

@@ -22,6 +22,7 @@ export default {
     confirm: 'Let go of the tube to confirm.',
   },
   hints: {
+    stopToUpdate: 'Let go of the tube to update the numbers.',
     turnBaseFirst: 'Only {{distance}} to go. Turn the base first.',
     acrossMeridian: 'The target is across the meridian. Your mount may need a flip.',
   },

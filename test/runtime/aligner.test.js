@@ -182,7 +182,16 @@ describe('the alignment does not shift', () => {
     runtime.stores.settings.getState().updateFields({ exposurePreset })
   }
 
-  test('off its pixel when the lens model is refined', async () => {
+  test('while other fields refine the lens model', async () => {
+    const night = await startAlignedNight(FAR_OFF_AXIS)
+    const getLens = () => night.runtime.stores.solve.getState().result.lens
+    const firstLens = getLens()
+    for (const id of [STAR_IDS.betelgeuse, STAR_IDS.pollux, STAR_IDS.hamal]) await night.moveTo(id)
+    expect(getLens().focalLengthPx).not.toBe(firstLens.focalLengthPx)
+    expect(night.getPointingErrorArcmin()).toBeLessThan(1.5)
+  })
+
+  test('off its pixel when the focal length is revised', async () => {
     const { runtime } = await startAlignedNight({ phone: { offAxisDeg: 10, distortion: 0 } })
     const { frame, result } = runtime.stores.solve.getState()
     const solve = { ...result, cameraId: frame.cameraId }

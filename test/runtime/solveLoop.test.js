@@ -70,6 +70,12 @@ test('only every fourth frame of a long push is given to the solver', async () =
   expect(night.solvedFrames).toHaveLength(2)
 })
 
+test('an unmeasured gyroscope bias does not make the first frame count as smeared', async () => {
+  const night = await startUnalignedNight({ gyroscope: { biasDegPerS: 2 } })
+  await night.clock.advance(1400)
+  expect(getSolveState(night).result.solved).toBe(true)
+})
+
 test('a new exposure starts within 0.25 s of the end of a push', async () => {
   const night = await startUnalignedNight()
   await night.waitForSolve()

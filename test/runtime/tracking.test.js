@@ -100,11 +100,14 @@ describe('the axes of the gyroscope', () => {
     expect(await measureEstimateErrorArcmin(night)).toBeLessThan(10)
   })
 
-  test('are not guessed behind a mirror', async () => {
+  test('are not guessed behind a mirror, and Guide says to stop for new numbers', async () => {
     const night = await startGuidedNight({ phone: { mirrored: true } })
     const startDeg = night.getReadout().separationDeg
     await night.pushTube({ upDeg: -10 })
-    expect(night.getReadout().separationDeg).toBeCloseTo(startDeg, 1)
+    expect(night.getReadout()).toMatchObject({
+      separationDeg: expect.closeTo(startDeg, 1),
+      hint: 'stopToUpdate',
+    })
   })
 
   test('are learned behind a mirror from two pushes, and survive a restart', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import memoizeOne from 'memoize-one'
 import { createLocalBackground } from '../../dev/services/localBackground'
 import { createLocalBilling } from '../../dev/services/localBilling'
 import { createLocalComets } from '../../dev/services/localComets'
@@ -11,6 +12,8 @@ import { skyData } from '../../services/skyData'
 import { createMemorySockets } from './memorySockets'
 import { createMemoryStorage } from './memoryStorage'
 import { createVirtualClock } from './virtualClock'
+
+const loadStarIndexBytes = memoizeOne(async () => readStarIndexBytes())
 
 /** A complete set of services for `createRuntime` in plain Node. Benchmarks use it too. */
 export function createTestServices(overrides = {}) {
@@ -33,7 +36,7 @@ export function createTestServices(overrides = {}) {
     networkInterfaces: loopbackInterfaces,
     skyData,
     sockets: createMemorySockets(),
-    starIndex: { loadBytes: async () => readStarIndexBytes() },
+    starIndex: { loadBytes: loadStarIndexBytes },
     storage: createMemoryStorage(),
     system: { createUuid: randomUUID, getAppVersion: () => '1.0.0', openSettings() {} },
     ...overrides,
