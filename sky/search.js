@@ -11,6 +11,7 @@ import { getTargetMagnitude } from './targetPosition'
 
 const HORIZON_SINE = Math.sin(getAirlessAltitudeDeg(0) * RADIANS_PER_DEGREE)
 const MIN_USEFUL_ALTITUDE_DEG = 10
+const MIN_USEFUL_SINE = Math.sin(MIN_USEFUL_ALTITUDE_DEG * RADIANS_PER_DEGREE)
 // Longer than any name. It bounds the work that pasted text can cause.
 const MAX_QUERY_LENGTH = 80
 const NO_MATCHES = { targets: [], hiddenCount: 0 }
@@ -34,23 +35,33 @@ function createFilter({ targets, getCosine }, filters, { frame, timeMs }) {
   }
 }
 
-/** Keeps the collections' order, but puts last what stays too low at the observer's latitude. */
+/**
+ * Returns a function that tells whether the target at an index of `collection` is too low to
+ * observe: now when the horizon filter is on, otherwise at any time of night.
+ */
+function createLowAltitudePredicate({ targets, getCosine }, { isAboveHorizon }, { frame }) {
+  if (!frame) return () => false
+  if (isAboveHorizon) return (index) => getCosine(index, frame.zenith, frame) < MIN_USEFUL_SINE
+  const minDecDeg = frame.site.latitude - 90 + MIN_USEFUL_ALTITUDE_DEG
+  const maxDecDeg = frame.site.latitude + 90 - MIN_USEFUL_ALTITUDE_DEG
+  return (index) => {
+    const { decDeg } = targets[index]
+    return decDeg !== null && (decDeg < minDecDeg || decDeg > maxDecDeg)
+  }
+}
+
+/** Keeps the collections' order, but puts last what is too low to observe. */
 function listAllTargets(collections, filters, sky) {
-  const { frame } = sky
-  const maxZenithAngleDeg = 90 - MIN_USEFUL_ALTITUDE_DEG
-  const minDecDeg = frame ? frame.site.latitude - maxZenithAngleDeg : -90
-  const maxDecDeg = frame ? frame.site.latitude + maxZenithAngleDeg : 90
   const highTargets = []
   const lowTargets = []
   for (const collection of collections) {
     const { targets } = collection
     const passesFilters = createFilter(collection, filters, sky)
+    const isLow = createLowAltitudePredicate(collection, filters, sky)
     for (let index = 0; index < targets.length; index++) {
       if (!passesFilters(index)) continue
-      const target = targets[index]
-      const { decDeg } = target
-      if (decDeg !== null && (decDeg < minDecDeg || decDeg > maxDecDeg)) lowTargets.push(target)
-      else highTargets.push(target)
+      if (isLow(index)) lowTargets.push(targets[index])
+      else highTargets.push(targets[index])
     }
   }
   return highTargets.concat(lowTargets)

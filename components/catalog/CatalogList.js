@@ -1,8 +1,6 @@
-import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useKeyboard } from '../../theme/useKeyboard'
-import { useViewport } from '../../theme/useViewport'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
 import TargetRow from '../TargetRow'
@@ -10,8 +8,6 @@ import VirtualList from '../VirtualList'
 import CatalogFilters from './CatalogFilters'
 import CatalogSearchBar from './CatalogSearchBar'
 
-// Below this height the filters scroll away with the rows instead of staying pinned.
-const MIN_HEIGHT_FOR_PINNED_FILTERS = 500
 const EMPTY_STATE_ICONS = {
   noMatch: 'search-outline',
   all: 'funnel-outline',
@@ -22,23 +18,14 @@ const EMPTY_STATE_ICONS = {
 /** The search field, filters and rows of the Catalog. It takes the result of `useCatalogSearch`. */
 export default function CatalogList({ search, selectedId, onSelect, onAddTarget }) {
   const { t } = useTranslation()
-  const { height } = useViewport()
   const { isCompact } = useKeyboard()
-  const listRef = useRef(null)
   const { collection, matchedQuery, filters, targets, hiddenCount, favoriteIds, frame, timeMs } =
     search
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [collection, matchedQuery, filters])
-
-  const areFiltersPinned = height >= MIN_HEIGHT_FOR_PINNED_FILTERS || targets.length === 0
   const isCollectionEmpty = collection !== 'all' && !matchedQuery && targets.length === 0
   const emptyReason = matchedQuery && hiddenCount === 0 ? 'noMatch' : collection
   const isUnmatched = targets.length === 0 && emptyReason === 'noMatch'
-  const filterControls = collection === 'all' && !isCompact && !isUnmatched && (
-    <CatalogFilters filters={filters} hasSite={frame !== null} onChange={search.changeFilters} />
-  )
+  const hasFilters = collection === 'all' && !isCompact && !isUnmatched
   const showHiddenButton = hiddenCount > 0 && (
     <Button
       label={t('catalog.showHidden', { count: hiddenCount })}
@@ -72,17 +59,22 @@ export default function CatalogList({ search, selectedId, onSelect, onAddTarget 
             onAddTarget={collection === 'own' ? onAddTarget : null}
           />
         )}
-        {areFiltersPinned && filterControls}
+        {hasFilters && (
+          <CatalogFilters
+            filters={filters}
+            hasSite={frame !== null}
+            onChange={search.changeFilters}
+          />
+        )}
       </View>
 
       {/* Rows */}
       {targets.length > 0 ? (
         <VirtualList
-          ref={listRef}
           testID='catalog-list'
           data={targets}
+          resetKey={JSON.stringify([collection, matchedQuery, filters])}
           renderItem={renderRow}
-          ListHeaderComponent={<>{!areFiltersPinned && filterControls}</>}
           ListFooterComponent={<>{showHiddenButton}</>}
         />
       ) : (

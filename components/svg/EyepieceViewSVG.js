@@ -7,8 +7,12 @@ import PlanetShape from './PlanetShape'
 const FIELD_STROKE_WIDTH = 1.5
 const ENLARGED_FIELD_FRACTION = 0.36
 const MARKER_RADIUS_PX = 7
-// These brighten toward a core; the other extended types are lit evenly.
-const CONDENSED_TYPES = ['galaxy', 'globularCluster']
+// Opacities at GLOW_OFFSETS from the center: a bright core, a shell or an even haze.
+const GLOW_OFFSETS = [0, 0.35, 0.75, 1]
+const CORE_GLOW = [0.95, 0.4, 0.2, 0.1]
+const SHELL_GLOW = [0.25, 0.3, 0.8, 0.2]
+const EVEN_GLOW = [0.3, 0.25, 0.16, 0.1]
+const GLOWS = { galaxy: CORE_GLOW, globularCluster: CORE_GLOW, planetaryNebula: SHELL_GLOW }
 
 function getStarRadiusPx(magnitude, size) {
   return clampToRange((9.5 - magnitude) * 0.32, 0.6, 2.6) * Math.sqrt(size / 100)
@@ -16,15 +20,20 @@ function getStarRadiusPx(magnitude, size) {
 
 function TargetOutline({ target, majorRadius, minorRadius, colors }) {
   const gradientId = useId()
-  const isCondensed = CONDENSED_TYPES.includes(target.type)
+  const opacities = GLOWS[target.type] ?? EVEN_GLOW
 
   return (
     <>
       <Defs>
         <RadialGradient id={gradientId}>
-          <Stop offset={0} stopColor={colors.accent} stopOpacity={isCondensed ? 0.95 : 0.3} />
-          <Stop offset={0.35} stopColor={colors.accent} stopOpacity={isCondensed ? 0.4 : 0.25} />
-          <Stop offset={1} stopColor={colors.accent} stopOpacity={0.1} />
+          {GLOW_OFFSETS.map((offset, index) => (
+            <Stop
+              key={offset}
+              offset={offset}
+              stopColor={colors.accent}
+              stopOpacity={opacities[index]}
+            />
+          ))}
         </RadialGradient>
       </Defs>
       {/* The position angle runs from north through east, which is counterclockwise here. */}
