@@ -8,12 +8,13 @@ const SOURCE_DIRECTORIES = 'components hooks navigation runtime screens services
   ' '
 )
 const KEY_PREFIX = new RegExp(`^(${Object.keys(common).join('|')})\\.`)
-const PLURAL_SUFFIX = /_(zero|one|other)$/
+// i18next adds a plural form or a context to a key.
+const VARIANT_SUFFIX = /_\w+$/
 
 function listKeys(group, prefix = '') {
   return Object.entries(group).flatMap(([name, value]) =>
     typeof value === 'string' || Array.isArray(value)
-      ? prefix + name.replace(PLURAL_SUFFIX, '')
+      ? prefix + name.replace(VARIANT_SUFFIX, '')
       : listKeys(value, `${prefix}${name}.`)
   )
 }
@@ -36,8 +37,11 @@ function findKeyPatterns(file) {
     StringLiteral({ node }) {
       partLists.push([node.value])
     },
-    TemplateLiteral({ node }) {
-      partLists.push(node.quasis.map(({ value }) => value.cooked))
+    TemplateLiteral({ node, parent }) {
+      const parts = node.quasis.map(({ value }) => value.cooked)
+      // A variable that is used as `${name}.title` holds a group of keys.
+      const isGroup = parent.id && source.includes(`\${${parent.id.name}}.`)
+      partLists.push(isGroup ? [...parts.slice(0, -1), `${parts.at(-1)}.`, ''] : parts)
     },
   })
 
