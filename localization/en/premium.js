@@ -52,12 +52,12 @@ export default {
     },
     background: {
       title: 'Background solving',
-      description: 'Stay live behind a planetarium app.',
+      description: 'Stay live behind other apps.',
       locked: 'Background solving is part of Premium',
     },
     unlimitedUserObjects: {
       title: 'Unlimited targets',
-      description: 'Add any number of comets and positions. The first 3 are free.',
+      description: 'Add your own comets and positions. The first 3 are free.',
       locked: 'The free version keeps 3 targets of your own',
     },
   },

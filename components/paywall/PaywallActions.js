@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import AppText from './AppText'
-import Notice from './Notice'
-import PurchaseNotice from './PurchaseNotice'
-import SystemPromptButton from './SystemPromptButton'
+import { useViewport } from '../../theme/useViewport'
+import AppText from '../AppText'
+import Notice from '../Notice'
+import PurchaseNotice from '../PurchaseNotice'
+import SystemPromptButton from '../SystemPromptButton'
 
 // The footer is pinned, so larger text would leave no room for the features.
 const MAX_FONT_SCALE = 1.3
@@ -24,7 +24,7 @@ export default function PaywallActions({ offerState, purchases }) {
   }
 
   return (
-    <View className='mx-auto max-w-4xl flex-1 gap-2'>
+    <View className='mx-auto max-w-[872px] flex-1 gap-2'>
       <PurchaseNotice outcome={purchases.outcome} />
       <View className={`items-center gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         <View className={columnClass}>

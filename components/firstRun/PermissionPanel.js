@@ -1,9 +1,9 @@
 import { View } from 'react-native'
-import AppText from './AppText'
-import BusyDots from './BusyDots'
-import Icon from './Icon'
-import IconRow from './IconRow'
-import Panel from './Panel'
+import AppText from '../AppText'
+import BusyDots from '../BusyDots'
+import Icon from '../Icon'
+import IconRow from '../IconRow'
+import Panel from '../Panel'
 
 const SUCCESS = { icon: 'checkmark-circle', color: 'accent' }
 const WARNING = { icon: 'warning-outline', color: 'warning' }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useViewport } from '../theme/useViewport'
-import AppText from './AppText'
-import Icon from './Icon'
-import IconRow from './IconRow'
-import Panel from './Panel'
+import { useViewport } from '../../theme/useViewport'
+import AppText from '../AppText'
+import Icon from '../Icon'
+import IconRow from '../IconRow'
+import Panel from '../Panel'
 
 const FEATURE_ICONS = {
   bestTonight: 'moon-outline',
@@ -20,10 +20,7 @@ export default function PlanComparison({ features }) {
 
   return (
     <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-      <Panel
-        isSelected
-        className={`flex-row flex-wrap gap-3 ${isLandscape ? 'w-[72%]' : 'w-full'}`}
-      >
+      <Panel isSelected className={`flex-row flex-wrap gap-3 ${isLandscape ? 'flex-1' : 'w-full'}`}>
         {features.map((feature) => (
           <View key={feature} className='shrink grow basis-64'>
             <IconRow
@@ -35,7 +32,7 @@ export default function PlanComparison({ features }) {
         ))}
       </Panel>
 
-      <Panel className={`gap-2 ${isLandscape ? 'flex-1' : 'w-full'}`}>
+      <Panel className={`gap-2 ${isLandscape ? 'w-48' : 'w-full'}`}>
         <AppText role='heading' variant='heading'>
           {t('premium.alwaysFree')}
         </AppText>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Button from './Button'
-import SystemPromptButton from './SystemPromptButton'
+import Button from '../Button'
+import SystemPromptButton from '../SystemPromptButton'
 
 const MAIN_BUTTON_PROPS = { variant: 'primary', isLarge: true, style: { flex: 1 } }
 
