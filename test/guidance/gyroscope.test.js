@@ -86,12 +86,16 @@ describe('the fit of the axes', () => {
   })
 })
 
-test('the bias follows at once when the system recalibrates the sensor', () => {
+test.each([
+  ['the system recalibrates the sensor', 1, 0],
+  ['the phone has cooled for ten minutes with the camera off', 600, 0.56],
+])('the bias follows at once when %s', (_, pauseSeconds, newRate) => {
   const calibration = createGyroCalibration()
-  for (let second = 0; second < 60; second++)
+  for (let second = -60; second <= 0; second++) {
     calibration.measureBias([0.5, 0, 0], 0.02, 1000 * second)
-  calibration.measureBias(NO_BIAS, 0.02, 60_000)
-  expect(calibration.getBias().rate[0]).toBeCloseTo(0, 2)
+  }
+  calibration.measureBias([newRate, 0, 0], 0.02, 1000 * pauseSeconds)
+  expect(calibration.getBias().rate[0]).toBeCloseTo(newRate, 2)
 })
 
 describe('the error of a solve', () => {

@@ -142,6 +142,18 @@ describe('Centered', () => {
     expect(night.getState()).toBe('centered')
   })
 
+  test('waits for the next solve when the tube moved unevenly during the exposure', async () => {
+    const night = await startAlignedNight()
+    await holdAboveAldebaran(night, 12)
+    night.runtime.guide.startGuiding(STAR_IDS.aldebaran)
+    await night.pushTube({ upDeg: -0.3, durationMs: 600 })
+    await night.clock.advance(500)
+    expect(night.getReadout().pointing.solveAgeMs).toBeLessThan(200)
+    expect(night.getState()).toBe('guiding')
+    await night.clock.advance(1000)
+    expect(night.getState()).toBe('centered')
+  })
+
   test('is never entered without an alignment', async () => {
     const night = await startUnalignedNight({ phone: { offAxisDeg: 0 } })
     night.runtime.guide.startGuiding(STAR_IDS.aldebaran)
