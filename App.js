@@ -8,6 +8,7 @@ import { useCallback, useEffect, useState } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import KeyboardProvider from './components/KeyboardProvider'
 import StorageNotice from './components/StorageNotice'
+import StrictLayout from './components/StrictLayout'
 import SystemBars from './components/SystemBars'
 import ThemeProvider from './components/ThemeProvider'
 import ViewportProvider from './components/ViewportProvider'
@@ -29,11 +30,13 @@ function AppShell({ isNight, children }) {
     <ThemeProvider isNight={isNight}>
       <SafeAreaProvider>
         <ViewportProvider>
-          <KeyboardProvider>
-            {children}
-            <PortalHost />
-          </KeyboardProvider>
-          <SystemBars />
+          <StrictLayout>
+            <KeyboardProvider>
+              {children}
+              <PortalHost />
+            </KeyboardProvider>
+            <SystemBars />
+          </StrictLayout>
         </ViewportProvider>
       </SafeAreaProvider>
     </ThemeProvider>

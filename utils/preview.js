@@ -1,8 +1,9 @@
 import { encodeBackgroundUri, sampleBackground } from './previewBackground'
 import { traceHighlights } from './previewHighlights'
 
-const DAY_TINT = { red: 240, green: 244, blue: 255 }
-const NIGHT_TINT = { red: 255, green: 0, blue: 0 }
+// Well below full brightness: a washed-out frame must not dazzle, or hide what is drawn over it.
+const DAY_TINT = { red: 140, green: 144, blue: 155 }
+const NIGHT_TINT = { red: 120, green: 0, blue: 0 }
 
 /**
  * Reduces a frame to the strings that FramePreview draws. Pixels must never be a prop: React's

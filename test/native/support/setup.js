@@ -8,6 +8,10 @@ jest.mock('react-native-nitro-image', () => require('../fakes/nitroImage'))
 
 // The first run has to transform React Native and every library.
 jest.setTimeout(240_000)
-jest.useFakeTimers({ now: new Date('2027-01-07T21:00:00Z') })
+jest.useFakeTimers()
 
-beforeEach(resetPhone)
+beforeEach(() => {
+  // Set here because importing Testing Library puts the fake clock back to the real time.
+  jest.setSystemTime(new Date('2027-01-07T21:00:00Z'))
+  resetPhone()
+})
