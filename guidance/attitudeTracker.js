@@ -1,6 +1,6 @@
 import { quat, vec3 } from 'gl-matrix'
 import { LOST_AFTER_MS } from './guideState'
-import { MAX_STILL_EXCURSION_DEG } from './stillness'
+import { getStillLimitDeg, MAX_VIBRATION_DEG } from './stillness'
 import { applyTurn, convertQuaternionToTurn, getRestingAttitude, getTurnBetween } from './turns'
 
 // After this long without a solve, the gyroscope's drift can exceed an eyepiece field.
@@ -58,14 +58,14 @@ export function createAttitudeTracker(motion) {
 
   /**
    * Takes a solve of `{ attitude, monotonicMs (mid-exposure), exposureMs }`.
-   * Returns `{ isMoving, isStill, errorDeg }` for its exposure.
+   * Returns the motion model's description of its exposure.
    */
   function addSolve(solve, acceptedAtMs) {
     const { monotonicMs } = solve
     const carriedAttitude = getCarriedAttitude(monotonicMs)
-    const { isMoving, isStill, errorDeg } = motion.addSolve(solve)
-    const attitude = correctAttitude(carriedAttitude, solve.attitude, errorDeg)
-    anchor = { attitude, monotonicMs, acceptedAtMs, isMoving }
+    const exposure = motion.addSolve(solve)
+    const attitude = correctAttitude(carriedAttitude, solve.attitude, exposure.errorDeg)
+    anchor = { ...exposure, attitude, monotonicMs, acceptedAtMs }
     carry = {
       rotation: quat.identity([]),
       untilMs: monotonicMs,
@@ -73,7 +73,7 @@ export function createAttitudeTracker(motion) {
       isInterrupted: motion.getFlags(monotonicMs) === null,
     }
     integrateNewSamples()
-    return { isMoving, isStill, errorDeg }
+    return exposure
   }
 
   /**
@@ -84,8 +84,9 @@ export function createAttitudeTracker(motion) {
     if (!anchor) return null
     const turn = convertQuaternionToTurn(carry.rotation)
     const turnDeg = vec3.length(turn)
-    const hasMoved = turnDeg > MAX_STILL_EXCURSION_DEG
-    const fraction = carry.isCalibrated ? Math.min(1, (turnDeg / NOISE_TURN_DEG) ** 2) : 0
+    const noiseDeg = anchor.isVibrating ? MAX_VIBRATION_DEG : NOISE_TURN_DEG
+    const hasMoved = turnDeg > getStillLimitDeg(anchor)
+    const fraction = carry.isCalibrated ? Math.min(1, (turnDeg / noiseDeg) ** 2) : 0
     const solveAgeMs = monotonicMs - anchor.acceptedAtMs
     const isFresh = solveAgeMs < LOST_AFTER_MS
     const differsFromSolve = carry.isCalibrated && (hasMoved || anchor.isMoving)

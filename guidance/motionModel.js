@@ -5,6 +5,7 @@ import {
   getNextMotionFlags,
   getSolveErrorDeg,
   MAX_STILL_EXCURSION_DEG,
+  MAX_VIBRATION_DEG,
   MOTION_WINDOW_MS,
 } from './stillness'
 import { getGroundTurn } from './turns'
@@ -13,8 +14,9 @@ import { getGroundTurn } from './turns'
 const MAX_SOLVABLE_RATE_DEG_PER_S = 0.1
 const MAX_PRECISE_BIAS_ERROR_DEG_PER_S = 0.04
 const MAX_CALIBRATION_SOLVE_ERROR_DEG = 0.1
-// The gyroscope is ignored once it has reported motion in this many solves at one position.
-const MAX_CONTRADICTION_COUNT = 3
+// Motion during this many solves at one position is either vibration or a faulty gyroscope.
+const MIN_RESTING_MOTION_COUNT = 3
+const NO_RESTING_MOTION = { solveCount: 0, minExcursionDeg: Infinity }
 
 /**
  * What the gyroscope knows about the tube's motion while the camera runs. Every answer is null
@@ -24,10 +26,12 @@ export function createMotionModel(calibration) {
   const history = createGyroHistory()
   let previousSolve = null
   let reference = null
-  let contradictionCount = 0
+  let restingMotion = NO_RESTING_MOTION
   let flags = { isMoving: false, isSmearing: false }
 
-  const isContradicted = () => contradictionCount >= MAX_CONTRADICTION_COUNT
+  const hasRestingMotion = () => restingMotion.solveCount >= MIN_RESTING_MOTION_COUNT
+  const isContradicted = () =>
+    hasRestingMotion() && restingMotion.minExcursionDeg > MAX_VIBRATION_DEG
 
   function listTrustedSteps(fromMs, toMs) {
     return isContradicted() ? null : history.listSteps(fromMs, toMs)
@@ -61,7 +65,8 @@ export function createMotionModel(calibration) {
 
   /**
    * Learns from a solve and describes its exposure: `isMoving` if the gyroscope saw motion,
-   * `isStill` if it or else the previous solve proves there was none, and the solve's `errorDeg`.
+   * `isStill` if it or else the previous solve proves there was none, `isVibrating` in wind,
+   * and the solve's `errorDeg`.
    */
   function addSolve(solve) {
     const isFirst = previousSolve === null
@@ -77,10 +82,17 @@ export function createMotionModel(calibration) {
 
     calibrateWithSolve(solve, steps)
     const bias = calibration.getBias()
-    const isMoving = getExcursionDeg(steps, bias.rate) > MAX_STILL_EXCURSION_DEG
-    if (isMoving && isRepeated) contradictionCount += 1
-    else if (!isMoving || !isContradicted()) contradictionCount = 0
-    if (isContradicted()) return withoutGyroscope
+    const excursionDeg = getExcursionDeg(steps, bias.rate)
+    const isMoving = excursionDeg > MAX_STILL_EXCURSION_DEG
+    if (isMoving && isRepeated) {
+      const minExcursionDeg = Math.min(restingMotion.minExcursionDeg, excursionDeg)
+      restingMotion = { solveCount: restingMotion.solveCount + 1, minExcursionDeg }
+    } else if (!isMoving || !hasRestingMotion()) {
+      restingMotion = NO_RESTING_MOTION
+    }
+    // An exposure averages vibration out, so its solve is as good as a still one.
+    const isVibrating = hasRestingMotion() && excursionDeg <= MAX_VIBRATION_DEG
+    if (isVibrating || isContradicted()) return { ...withoutGyroscope, isVibrating }
     if (isMoving) return { isMoving, isStill: false, errorDeg: getSolveErrorDeg(steps, bias.rate) }
 
     // A roughly known bias can hide a slow, even push, which the solves then have to rule out.

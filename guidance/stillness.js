@@ -2,6 +2,8 @@ import { getDwellRadiusDeg, getExcursionDeg, getMeanRate } from './gyroHistory'
 
 /** A tube that stays within this angle, about one pixel, counts as still. */
 export const MAX_STILL_EXCURSION_DEG = 0.05
+/** Motion within this angle, which goes on while the solves stay at one position, is wind. */
+export const MAX_VIBRATION_DEG = 0.2
 /** Motion is judged over this span. It delays the fresh exposure after a push. */
 export const MOTION_WINDOW_MS = 200
 /** Longer trails do not solve, unless the tube also paused. */
@@ -19,6 +21,11 @@ const MAX_TRAIL_ERROR_DEG = 0.04
 const UNEVEN_MOTION_FACTOR = 3
 // A pause this long outshines anything else that the exposure holds.
 const DOMINANT_PAUSE_FRACTION = 0.6
+
+/** Returns the largest turn since a solve that does not count as a push. */
+export function getStillLimitDeg({ isVibrating }) {
+  return isVibrating ? MAX_VIBRATION_DEG : MAX_STILL_EXCURSION_DEG
+}
 
 /** `isMoving` is any motion that the eyepiece shows, and `isSmearing` motion too fast to solve. */
 export function getNextMotionFlags({ isMoving, isSmearing }, steps, bias) {

@@ -1,5 +1,5 @@
 import { convertAxisToOffset } from '../guidance/alignmentOffset'
-import { MAX_STILL_EXCURSION_DEG } from '../guidance/stillness'
+import { getStillLimitDeg } from '../guidance/stillness'
 import { getSeparationDeg } from '../sky/vectors'
 import { createAlignmentChoice } from './alignmentChoice'
 import { createCenteringSolveFinder } from './centeringSolve'
@@ -51,7 +51,7 @@ export function createAligner({ services, stores, observer, targets, tracking, p
     if (!solve || solve.isMoving) return null
     const { attitude, isFresh } = tracking.getEstimate()
     const excursionDeg = tracking.getExcursionDeg(solve.monotonicMs, clock.getMonotonicMs()) ?? 0
-    const isCurrent = isFresh && excursionDeg <= MAX_STILL_EXCURSION_DEG
+    const isCurrent = isFresh && excursionDeg <= getStillLimitDeg(solve)
     return isCurrent ? { ...solve, attitude, timeMs: observer.getTimeMs() } : null
   }
 

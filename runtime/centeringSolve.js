@@ -1,4 +1,4 @@
-import { MAX_STILL_EXCURSION_DEG } from '../guidance/stillness'
+import { getStillLimitDeg, MAX_STILL_EXCURSION_DEG } from '../guidance/stillness'
 import { extendRest, getCenteringSolve, isSamePosition } from '../guidance/tubeRest'
 
 // Room for a shake to die away and for two of the longest exposures.
@@ -33,7 +33,7 @@ export function createCenteringSolveFinder({ clock, tracking }) {
   function describeOutcome(solve, tapMs) {
     const hasSprungBack = rest.first.monotonicMs < tapMs
     const shakeDeg = tracking.getExcursionDeg(tapMs + TAP_RELEASE_MS, solve.monotonicMs) ?? 0
-    if (hasSprungBack || shakeDeg <= MAX_STILL_EXCURSION_DEG) {
+    if (hasSprungBack || shakeDeg <= getStillLimitDeg(solve)) {
       return { solve: getCenteringSolve(rest) }
     }
     if (shakeDeg > MAX_TAP_SHAKE_DEG) return { refusal: 'tubeMoved' }

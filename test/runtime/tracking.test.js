@@ -158,3 +158,35 @@ test('a gyroscope that agrees with the solves again is used again', async () => 
   await pushAboutTwoAxes(night)
   expect(await measureEstimateErrorArcmin(night)).toBeLessThan(10)
 })
+
+describe('in a wind that shakes the tube by 4′', () => {
+  async function startWindyNight() {
+    const night = await startGuidedNight()
+    function shakeTube() {
+      night.simulator.tube.startShake(4 / 60)
+      night.clock.setTimeout(shakeTube, 250)
+    }
+    shakeTube()
+    await night.clock.advance(4000)
+    return night
+  }
+
+  test('the gyroscope still carries a push', async () => {
+    // 1% of scale error is 13′ here.
+    expect(await measureEstimateErrorArcmin(await startWindyNight())).toBeLessThan(20)
+  })
+
+  test('Guide reaches Centered and stays there', async () => {
+    const night = await startWindyNight()
+    await night.moveTo(STAR_IDS.betelgeuse)
+    await night.clock.advance(2000)
+    expect([night.getState(), night.getHapticCount()]).toEqual(['centered', 1])
+  })
+
+  test('an alignment is accurate to 2′', async () => {
+    const night = await startWindyNight()
+    await night.alignOn(STAR_IDS.betelgeuse)
+    await night.waitForSolve()
+    expect(60 * night.getReadout().separationDeg).toBeLessThan(2)
+  })
+})
