@@ -16,7 +16,7 @@ import { useVisibility } from '../hooks/useVisibility'
 import { useViewport } from '../theme/useViewport'
 
 const PORTRAIT_CHART_HEIGHT = 80
-const LANDSCAPE_CHART_HEIGHT_RATIO = 0.44
+const LANDSCAPE_CHART_HEIGHT_RATIO = 0.42
 
 function RankingPage({ frame }) {
   const { t } = useTranslation()

@@ -14,15 +14,18 @@ import { useTheme } from '../theme/useTheme'
 import { useViewport } from '../theme/useViewport'
 
 const COLLECTIONS = ['all', 'favorites', 'own']
+// In half of a narrower window, the filters and the rows would wrap.
+const MIN_WIDTH_FOR_DETAIL_PANE = 780
 
 const SelectedTargetPane = memo(function SelectedTargetPane({ target }) {
   return <TargetDetailPane detail={useTargetDetail(target)} />
 })
 
-/** Search and filters over every target. In landscape, the selected one's detail is beside them. */
+/** Search and filters over every target. A wide window also shows the selected one's detail. */
 export default function CatalogScreen({ route }) {
   const { t } = useTranslation()
-  const { isLandscape } = useViewport()
+  const { width, isLandscape } = useViewport()
+  const hasDetailPane = isLandscape && width >= MIN_WIDTH_FOR_DETAIL_PANE
   const { colors } = useTheme()
   const { isCompact } = useKeyboard()
   const openScreen = useOpenScreen()
@@ -38,7 +41,7 @@ export default function CatalogScreen({ route }) {
     search.changeCollection('own')
   }
 
-  const selectedTarget = isLandscape
+  const selectedTarget = hasDetailPane
     ? (search.targets.find(({ id }) => id === tappedId) ?? search.targets[0])
     : undefined
   const tabs = COLLECTIONS.map((value) => ({ value, label: t(`catalog.collections.${value}`) }))
@@ -47,9 +50,9 @@ export default function CatalogScreen({ route }) {
     (target) => {
       Keyboard.dismiss()
       setTappedId(target.id)
-      if (!isLandscape) openScreen('TargetDetail', { targetId: target.id })
+      if (!hasDetailPane) openScreen('TargetDetail', { targetId: target.id })
     },
-    [isLandscape, openScreen]
+    [hasDetailPane, openScreen]
   )
 
   return (
@@ -66,7 +69,7 @@ export default function CatalogScreen({ route }) {
             onAddTarget={() => openScreen('UserObjectForm', { name: search.matchedQuery })}
           />
         </View>
-        {isLandscape && (
+        {hasDetailPane && (
           <View className='flex-1 border-l border-hairline bg-dialog'>
             {selectedTarget ? (
               <SelectedTargetPane target={selectedTarget} />

@@ -23,10 +23,6 @@ function NightHeading({ nightStartMs, count }) {
   )
 }
 
-function getRowKind(row) {
-  return row.kind
-}
-
 /** The log's `observations` under a heading for each night, in two columns in landscape. */
 export default function ObservationList({ observations, findTarget, onOpen }) {
   const columnCount = useViewport().isLandscape ? 2 : 1
@@ -36,10 +32,9 @@ export default function ObservationList({ observations, findTarget, onOpen }) {
     if (row.kind === 'night') return <NightHeading {...row} />
     return (
       <View className='flex-row gap-2 pb-2'>
-        {/* Keying by column lets the list recycle a tile for another entry. */}
-        {row.observations.map((observation, columnIndex) => (
+        {row.observations.map((observation) => (
           <ObservationTile
-            key={columnIndex}
+            key={observation.id}
             observation={observation}
             target={findTarget(observation.targetId)}
             onPress={onOpen}
@@ -50,7 +45,5 @@ export default function ObservationList({ observations, findTarget, onOpen }) {
     )
   }
 
-  return (
-    <VirtualList testID='log-list' data={rows} renderItem={renderRow} getItemType={getRowKind} />
-  )
+  return <VirtualList testID='log-list' data={rows} renderItem={renderRow} />
 }

@@ -3,11 +3,15 @@ import { View } from 'react-native'
 import { getMoonPhase } from '../../sky/moon'
 import { joinDetails } from '../../sky/targetSummary'
 import { useTheme } from '../../theme/useTheme'
+import { useViewport } from '../../theme/useViewport'
 import { formatTime } from '../../utils/formatTime'
 import AltitudeChart from '../AltitudeChart'
 import AppText from '../AppText'
 import Panel from '../Panel'
 import MoonPhaseSVG from '../svg/MoonPhaseSVG'
+
+// Beside the ranking in a narrower window, the Moon's picture would make every line wrap.
+const MIN_LANDSCAPE_WIDTH_FOR_MOON = 760
 
 function describeDarkness(t, { darkness, darkStartMs, darkEndMs }, timeMs) {
   if (darkness !== 'normal') return t(`tonight.darkness.${darkness}`)
@@ -29,6 +33,8 @@ function describeNextMoonEvent(t, { pass, position }) {
 export default function NightSummary({ moonVisibility, site, chartHeight }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const { width, isLandscape } = useViewport()
+  const isNarrow = isLandscape && width < MIN_LANDSCAPE_WIDTH_FOR_MOON
   const { night, timeMs } = moonVisibility
   const phase = getMoonPhase(timeMs)
 
@@ -47,7 +53,9 @@ export default function NightSummary({ moonVisibility, site, chartHeight }) {
             {describeNextMoonEvent(t, moonVisibility)}
           </AppText>
         </View>
-        <MoonPhaseSVG phase={phase} isSouthUp={site.latitude < 0} size={56} colors={colors} />
+        {!isNarrow && (
+          <MoonPhaseSVG phase={phase} isSouthUp={site.latitude < 0} size={56} colors={colors} />
+        )}
       </View>
       <AltitudeChart
         label={t('tonight.moonCurve')}

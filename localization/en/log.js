@@ -3,7 +3,7 @@ export default {
   new: 'New observation',
   edit: 'Edit observation',
   emptyTitle: 'No observations yet',
-  emptyMessage: 'When a target is centered, tap Log observation. Or add one here.',
+  emptyMessage: 'Tap Log observation on Guide, or add one here.',
   loadFailedTitle: 'The log could not be read',
   loadFailedMessage: 'Your entries are still on the phone.',
   nightOf: 'Night of {{date}}',

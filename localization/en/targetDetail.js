@@ -12,7 +12,7 @@ export default {
     fits: 'Fits your {{fovArcmin}}′ field',
     tooLarge: 'Wider than your {{fovArcmin}}′ field',
     unknown: 'Size unknown',
-    noTelescope: 'Add a telescope to see if it fits',
+    noTelescope: 'Add a telescope to see whether it fits',
   },
   enlarged: 'enlarged',
   magnitude: 'Magnitude',
