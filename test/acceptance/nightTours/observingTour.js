@@ -6,11 +6,15 @@ import { startTour } from './tourDriver'
 
 const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
 const COLOR_PHOTO_SVG = `
-  <svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
-    <rect width="640" height="480" fill="#2050e0"/>
+  <svg xmlns="http://www.w3.org/2000/svg" width="1280" height="960" viewBox="0 0 640 480">
+    <rect width="640" height="480" fill="#40c0ff"/>
     <rect y="320" width="640" height="160" fill="#20e040"/>
     <circle cx="320" cy="200" r="60" fill="#ffffff"/>
   </svg>`
+// A star field behind Align's panels stays well below this.
+const MIN_PHOTO_MEAN_RED = 40
+const MAX_FRAME_COUNT = 20
+const FRAME_INTERVAL_MS = 1000
 
 async function visitGuide({ page, tap, scan, pointAt, setConditions, advanceClock }) {
   await openTarget(page, 'M42')
@@ -41,13 +45,25 @@ async function visitConnections({ page, tap, fill, scan, waitForText }, serverPo
   await scan('Connections', 'It is below the horizon.')
 }
 
-async function showColorPhoto({ page, tap }) {
+async function measureMeanRed(page) {
+  const { channels } = await sharp(await page.screenshot()).stats()
+  return channels[0].mean
+}
+
+/** Resolves once the photo is drawn, so that a black preview cannot pass the scan. */
+async function showColorPhoto({ page, tap, advanceClock }) {
   const buffer = await sharp(Buffer.from(COLOR_PHOTO_SVG)).png().toBuffer()
   await tap('Show simulator')
   await tap('Camera')
   await page.locator('[type=file]').setInputFiles({ name: 'a.png', mimeType: 'image/png', buffer })
   await page.getByText('Remove the photo').waitFor()
   await tap('Hide simulator')
+
+  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
+    await advanceClock(FRAME_INTERVAL_MS)
+    if ((await measureMeanRed(page)) >= MIN_PHOTO_MEAN_RED) return
+  }
+  throw new Error(`The preview did not show the photo within ${MAX_FRAME_COUNT} frames`)
 }
 
 async function visitAlign(tour) {
@@ -66,7 +82,6 @@ async function visitAlign(tour) {
   await scan('Align-color-photo', 'Not solved')
   await tap('Exposure')
   await scan('Align-exposure', 'Dark site')
-  await tap('Done')
 }
 
 async function visitGuideNextMorning({ tap, scan, setTime }) {
