@@ -1,38 +1,32 @@
 import { openApp } from './support/openApp'
+import { openTab, openTarget, tapButton, waitForText } from './support/targetScreens'
 
 const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
 
-/** Plans, guides and logs one object. Resolves to the requests that left this machine. */
-async function observeOrionNebula(app) {
+test('with the network cut, a target can be planned, reached and logged', async () => {
+  const app = await openApp({ setup: 'aligned', premium: true, conditions: { isOnline: false } })
   const { page } = app
-  const urls = []
-  const recordUrl = (request) => urls.push(new URL(request.url()))
-  page.on('request', recordUrl).on('websocket', recordUrl)
-  const launchRequests = await page.requests()
-  launchRequests.forEach(recordUrl)
+  await app.pauseClock()
 
-  await page.getByRole('tab', { name: 'Tonight' }).click()
-  await page.getByText('Pleiades').waitFor()
-  await page.getByRole('tab', { name: 'Catalog' }).click()
-  await page.getByRole('textbox', { name: 'Search' }).fill('M42')
-  await page.getByRole('button', { name: /^Orion Nebula/ }).click()
-  await page.getByRole('button', { name: 'Guide' }).click()
+  await openTab(page, 'Tonight')
+  await waitForText(page, 'Pleiades')
+  await openTarget(page, 'M42')
+  await tapButton(page, 'Guide')
   await app.pointAt(ORION_NEBULA)
   await app.advanceUntilVisible(page.getByText('Look through the eyepiece'))
-  await page.getByRole('button', { name: 'Log observation' }).click()
-  await page.getByRole('button', { name: 'Save' }).click()
-  await page.getByRole('tab', { name: 'Log', exact: true }).click()
-  await page.getByTestId('observation-tile').waitFor()
+  await tapButton(page, 'Log observation')
+  await tapButton(page, 'Save')
+  await openTab(page, 'Log')
 
-  return urls.filter(({ hostname }) => !['', 'localhost', '127.0.0.1'].includes(hostname))
-}
+  expect(await page.getByTestId('observation-tile').innerText()).toContain('Orion Nebula')
+})
 
-test.each([
-  ['with the network cut', false],
-  ['online', true],
-])('%s, a whole observation works and sends no request', async (_name, isOnline) => {
-  const app = await openApp({ setup: 'aligned', premium: true, conditions: { isOnline } })
+// In every other test such a request fails to resolve, which is a console error and fails the test.
+test('online, the app sends no request by default', async () => {
+  const { page, callDev, advanceClock } = await openApp({ setup: 'located' })
+  await advanceClock(60_000)
 
-  expect(await observeOrionNebula(app)).toEqual([])
-  expect(await app.callDev('diagnostics.stateStore.getState')).toEqual({ events: [] })
+  const urls = (await page.requests()).map((request) => new URL(request.url()))
+  expect(new Set(urls.map(({ hostname }) => hostname))).toEqual(new Set(['localhost']))
+  expect(await callDev('diagnostics.stateStore.getState')).toEqual({ events: [] })
 })

@@ -1,5 +1,6 @@
 import { loadStores } from '../../stores/loadStores'
 import * as repositoryModule from '../../stores/repository'
+import { startNight } from '../support/simulatedNight'
 import { createTestServices } from '../support/testServices'
 import { createFormatOneStorage, FORMAT_ONE_RECORDS } from './formatOneStorage'
 
@@ -53,4 +54,16 @@ test('the snapshot holds every kind of record that the app loads', async () => {
 
   const loadedKinds = loaders.flatMap(({ mock }) => mock.calls.map(([path]) => path))
   expect(new Set(Object.keys(FORMAT_ONE_RECORDS).map(getRecordKind))).toEqual(new Set(loadedKinds))
+})
+
+test('the lens and alignment of format 1 still point the telescope', async () => {
+  const setupNight = await startNight()
+  const { entries } = setupNight.services.storage
+  await setupNight.runtime.stores.repository.flushWrites()
+  entries.clear()
+  for (const [key, text] of createFormatOneStorage().entries) entries.set(key, text)
+
+  const night = await setupNight.restartApp()
+  await night.moveTo({ raDeg: 56.87, decDeg: 24.11 })
+  expect(night.getPointingErrorArcmin()).toBeLessThan(3)
 })
