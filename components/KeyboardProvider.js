@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardContext } from '../theme/useKeyboard'
+import { useTheme } from '../theme/useTheme'
 import Keypad from './keypad/Keypad'
 import { KeypadContext } from './keypad/useKeypadField'
 
@@ -32,6 +33,7 @@ function useIsSystemKeyboardOpen() {
  */
 export default function KeyboardProvider({ children }) {
   const insets = useSafeAreaInsets()
+  const { isNight } = useTheme()
   const [keypadField, setKeypadField] = useState(null)
   const [isShort, setIsShort] = useState(false)
   const isKeyboardOpen = useIsSystemKeyboardOpen() || keypadField !== null
@@ -48,6 +50,11 @@ export default function KeyboardProvider({ children }) {
     setKeypadField(field)
     return () => setKeypadField((current) => (current === field ? null : current))
   }, [])
+
+  // A system keyboard that is open at sunset would otherwise stay, beneath the red keypad.
+  useEffect(() => {
+    if (isNight) Keyboard.dismiss()
+  }, [isNight])
 
   function handleLayout({ nativeEvent }) {
     setIsShort(nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT)
