@@ -9,16 +9,20 @@ const GLARE_DARK_LEVEL = 150
 // A sky brighter than the first level is to blame if stars are few; above the second, it always is.
 const BRIGHT_SKY_LEVEL = 140
 const WASHED_OUT_LEVEL = 220
-// Full width at half maximum in half diagonals: 6.4 px in a 1280×960 frame.
-const DEFOCUSED_STAR_SIZE = 0.008
+// A Gaussian's sigma, in half diagonals: 6.4 px at half maximum in a 1280×960 frame.
+const DEFOCUSED_SIGMA = 0.0034
+// Leaves and lamps are wide too, so focus is judged by the sharper detections.
+const SHARP_QUANTILE = 0.2
 // A single point may be a flaw of the sensor.
 const MIN_STAR_COUNT = 2
 
 /** Returns what is wrong with an unsolved frame, or null. `image` is from `describeImage`. */
-export function findImageFault({ frame, hasTrails }, image) {
-  const { starCount, backgroundLevel, starSizePx } = image
+export function findImageFault({ frame, detections, hasTrails }, image) {
+  const { starCount, backgroundLevel } = image
   const hasFewStars = starCount < MIN_MATCH_COUNT
-  const hasWideStars = starSizePx > DEFOCUSED_STAR_SIZE * getHalfDiagonalPx(frame)
+  const sigmasPx = detections.filter((star) => star.isClearStar).map((star) => star.sigmaPx)
+  const hasWideStars =
+    getQuantile(sigmasPx, SHARP_QUANTILE) > DEFOCUSED_SIGMA * getHalfDiagonalPx(frame)
 
   if (hasTrails) return 'moving'
   if (hasGlare(frame)) return 'glare'

@@ -13,6 +13,10 @@ const CONVERGENCE_FRACTION = 0.15
 // These two keep noise from making the iteration overshoot.
 const MAX_VARIANCE_RATIO = 0.7
 const MATCHED_WINDOW_GAIN = 2
+// A trail's variance along its length exceeds its mean variance by this ratio. Noise does the same
+// to a less significant peak.
+const TRAIL_VARIANCE_RATIO = 1.4
+const MIN_TRAIL_SIGNIFICANCE = 8
 
 const columnWeights = new Float64Array(2 * MAX_SAMPLE_RADIUS + 2)
 
@@ -26,26 +30,39 @@ export function measureStar(frame, peak) {
   let windowSigma = Math.max(star.sigmaPx, MIN_WINDOW_SIGMA_PX)
 
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const { sum, meanX, meanY, variance } = getMoments(frame, star, windowSigma, peak.background)
+    const { sum, meanX, meanY, variance, majorVariance } = getMoments(
+      frame,
+      star,
+      windowSigma,
+      peak.background
+    )
     if (!(sum > 0)) return null
 
-    // For two Gaussians, 1 / measured variance = 1 / the star's + 1 / the window's. The window
-    // shrinks the star's flux and its offset from the window's center by the same factor.
-    const windowVariance = windowSigma * windowSigma
-    const gain = 1 / (1 - clampToRange(variance / windowVariance, 0, MAX_VARIANCE_RATIO))
+    const gain = getWindowGain(variance, windowSigma)
     const shiftGain = Math.min(gain, MATCHED_WINDOW_GAIN)
     star.x += shiftGain * meanX
     star.y += shiftGain * meanY
     star.flux = gain * sum
-    star.sigmaPx = Math.sqrt((gain - 1) * windowVariance)
+    star.sigmaPx = Math.sqrt(gain - 1) * windowSigma
     if (Math.abs(star.x - peak.x) + Math.abs(star.y - peak.y) > 2 * peak.binSize) return null
 
-    const nextSigma = clampToRange(star.sigmaPx, MIN_WINDOW_SIGMA_PX, maxWindowSigma)
+    // A window that is shorter than a trail would settle anywhere along it.
+    const isTrail =
+      peak.significance >= MIN_TRAIL_SIGNIFICANCE && majorVariance > TRAIL_VARIANCE_RATIO * variance
+    const lengthGain = isTrail ? getWindowGain(majorVariance, windowSigma) : gain
+    const lengthSigmaPx = Math.sqrt(lengthGain - 1) * windowSigma
+    const nextSigma = clampToRange(lengthSigmaPx, MIN_WINDOW_SIGMA_PX, maxWindowSigma)
     const shift = shiftGain * (Math.abs(meanX) + Math.abs(meanY))
     if (shift + Math.abs(nextSigma - windowSigma) < CONVERGENCE_FRACTION * windowSigma) break
     windowSigma = nextSigma
   }
   return star
+}
+
+// For two Gaussians, 1 / measured variance = 1 / the star's + 1 / the window's. The window shrinks
+// the star's flux, and its offset from the window's center, by the factor that is returned.
+function getWindowGain(measuredVariance, windowSigma) {
+  return 1 / (1 - clampToRange(measuredVariance / windowSigma ** 2, 0, MAX_VARIANCE_RATIO))
 }
 
 function getMoments({ pixels, width, height }, center, sigma, background) {
@@ -67,26 +84,37 @@ function getMoments({ pixels, width, height }, center, sigma, background) {
   let sum = 0
   let sumX = 0
   let sumY = 0
-  let sumSquares = 0
+  let sumXX = 0
+  let sumYY = 0
+  let sumXY = 0
   for (let row = top; row <= bottom; row += stride) {
     const y = row - center.y
-    const rowWeight = Math.exp(exponentScale * y * y)
     let rowSum = 0
+    let rowSumX = 0
+    let rowSumXX = 0
     let index = row * width + left
     let x = left - center.x
     for (let column = 0; column < columnCount; column++, index += stride, x += stride) {
-      const value = (pixels[index] - background) * weights[column] * rowWeight
+      const value = (pixels[index] - background) * weights[column]
       rowSum += value
-      sumX += value * x
-      sumSquares += value * x * x
+      rowSumX += value * x
+      rowSumXX += value * x * x
     }
-    sum += rowSum
-    sumY += rowSum * y
-    sumSquares += rowSum * y * y
+    const rowWeight = Math.exp(exponentScale * y * y)
+    sum += rowWeight * rowSum
+    sumX += rowWeight * rowSumX
+    sumY += rowWeight * rowSum * y
+    sumXX += rowWeight * rowSumXX
+    sumYY += rowWeight * rowSum * y * y
+    sumXY += rowWeight * rowSumX * y
   }
 
   const meanX = sumX / sum
   const meanY = sumY / sum
-  const variance = (sumSquares / sum - meanX * meanX - meanY * meanY) / 2
-  return { sum: sum * stride * stride, meanX, meanY, variance }
+  const varianceX = sumXX / sum - meanX * meanX
+  const varianceY = sumYY / sum - meanY * meanY
+  const covariance = sumXY / sum - meanX * meanY
+  const variance = (varianceX + varianceY) / 2
+  const majorVariance = variance + Math.sqrt((varianceX - variance) ** 2 + covariance ** 2)
+  return { sum: sum * stride * stride, meanX, meanY, variance, majorVariance }
 }

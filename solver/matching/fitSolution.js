@@ -2,6 +2,7 @@ import { fitCamera, getCenterErrorDeg } from '../fitting/fitCamera'
 import { createGenericPrior } from '../fitting/lensPrior'
 import { refineLens } from '../fitting/refineLens'
 import { matchStars } from './matchStars'
+import { removeClutterMatches } from './removeClutterMatches'
 
 export const MIN_MATCH_COUNT = 8
 
@@ -38,7 +39,9 @@ function* growMatches({ sky, detections, mayBeCropped }, camera) {
   let previousMatches = []
   for (let refitCount = 0; refitCount < MAX_REFIT_COUNT; refitCount++) {
     yield
-    const matches = matchStars(sky, detections, fit.camera)
+    const allMatches = matchStars(sky, detections, fit.camera)
+    const cleanMatches = removeClutterMatches(allMatches, detections, camera.lens)
+    const matches = cleanMatches.length >= MIN_MATCH_COUNT ? cleanMatches : allMatches
     // A fit that is one star short may still find it.
     if (matches.length < MIN_MATCH_COUNT - 1 || haveSameStars(matches, previousMatches)) break
     previousMatches = matches
