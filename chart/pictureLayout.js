@@ -47,7 +47,8 @@ export function getPictureLayout({ frame, layout, quarterTurns, focusPixel }) {
   }
 
   const center = getBoxCenter(layout.clearArea)
-  if (focusPixel) {
+  // The pixel comes from the last solved frame, which can be larger than this one.
+  if (focusPixel && focusPixel.x < frame.width && focusPixel.y < frame.height) {
     const { x, y } = convertPixelToOffset(focusPixel)
     const { left, top, right, bottom } = expandBox(layout.clearArea, -FOCUS_MARGIN)
     center.x = clampToRange(center.x + x, left, right) - x

@@ -27,6 +27,15 @@ test('the chosen star is in the clear area wherever it lies in the frame', () =>
   )
 })
 
+test('a star from a larger frame does not move the picture', () => {
+  const options = { frame, layout, quarterTurns: 0 }
+  const { left, top } = getPictureLayout(options)
+  expect(getPictureLayout({ ...options, focusPixel: { x: 3000, y: 2000 } })).toMatchObject({
+    left,
+    top,
+  })
+})
+
 test('an upside-down picture is upright after a half turn', () => {
   const solve = { attitude: [0, 0, 0, 1], mirrored: false }
   const zenithTowardPictureBottom = [0, 1, 0]
