@@ -2,7 +2,7 @@ import { SERVER_NAMES } from '../stores/connectionsStore'
 import { useAppStore } from './useAppStore'
 import { useRuntime } from './useRuntime'
 
-/** Returns each server as `{ name, port, isOn, error }`, the LX200 epoch, and their setters. */
+/** Returns the props of ServersPanel. Each server is `{ name, port, isOn, error }`. */
 export function useServers() {
   const { servers } = useRuntime()
   const states = useAppStore('connections', (connections) => connections.servers)
@@ -12,8 +12,8 @@ export function useServers() {
   return {
     servers: SERVER_NAMES.map((name) => ({ name, port: ports[name], ...states[name] })),
     lx200Epoch,
-    setEnabled: servers.setEnabled,
-    setPort: servers.setPort,
-    setLx200Epoch: (epoch) => updateFields({ lx200Epoch: epoch }),
+    onChangeEnabled: servers.setEnabled,
+    onChangePort: servers.setPort,
+    onChangeEpoch: (epoch) => updateFields({ lx200Epoch: epoch }),
   }
 }

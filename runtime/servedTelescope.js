@@ -62,11 +62,8 @@ export function createServedTelescope(dependencies) {
     return convertVectorToAltAz(convertJ2000ToHorizontal(vector, getFrame()))
   }
 
-  function identifyTarget(vector) {
-    return (
-      targets.findTargetAt(vector, TARGET_MATCH_RADIUS_DEG, getFrame()) ??
-      targets.findTarget(createPositionTargetId(convertVectorToRaDec(vector)))
-    )
+  function findNamedTarget(vector) {
+    return targets.findTargetAt(vector, TARGET_MATCH_RADIUS_DEG, getFrame())
   }
 
   function endFinishedSlew({ session }) {
@@ -74,10 +71,12 @@ export function createServedTelescope(dependencies) {
   }
 
   function slewTo(coordinates, epoch) {
-    const target = identifyTarget(convertToJ2000(coordinates, epoch))
-    const refusal = guide.startGuiding(target.id)
-    if (!refusal) slewTargetId = target.id
-    publishRequest({ kind: 'slew', targetName: target.name, refusal, targetId: target.id })
+    const vector = convertToJ2000(coordinates, epoch)
+    const namedTarget = findNamedTarget(vector)
+    const targetId = namedTarget?.id ?? createPositionTargetId(convertVectorToRaDec(vector))
+    const refusal = guide.startGuiding(targetId)
+    if (!refusal) slewTargetId = targetId
+    publishRequest({ kind: 'slew', targetName: namedTarget?.name ?? null, refusal, targetId })
     return refusal
   }
 
@@ -85,7 +84,7 @@ export function createServedTelescope(dependencies) {
     const vector = convertToJ2000(coordinates, epoch)
     const refusal = aligner.syncToVector(vector)
     const alignmentId = refusal ? null : stores.align.getState().undoableAlignmentId
-    const targetName = identifyTarget(vector).name
+    const targetName = findNamedTarget(vector)?.name ?? null
     publishRequest({ kind: 'sync', targetName, refusal, alignmentId })
     return refusal
   }

@@ -5,9 +5,8 @@ import ActivityPanel from '../components/connections/ActivityPanel'
 import BackgroundPanel from '../components/connections/BackgroundPanel'
 import ClientSetupDialog from '../components/connections/ClientSetupDialog'
 import ClientSetupPanel from '../components/connections/ClientSetupPanel'
-import EpochField from '../components/connections/EpochField'
 import RequestPanel from '../components/connections/RequestPanel'
-import ServerPanel from '../components/connections/ServerPanel'
+import ServersPanel from '../components/connections/ServersPanel'
 import SharingPanel from '../components/connections/SharingPanel'
 import Notice from '../components/Notice'
 import Page from '../components/Page'
@@ -39,7 +38,7 @@ function LockedConnections() {
 function UnlockedConnections() {
   const { t } = useTranslation()
   const { isLandscape } = useViewport()
-  const { servers, lx200Epoch, setEnabled, setPort, setLx200Epoch } = useServers()
+  const serverControls = useServers()
   const { position, clients, lastCommand, lastRequest, undoSync } = useServerActivity()
   const localInterfaces = useLocalInterfaces()
   const backgroundSolving = useBackgroundSolving()
@@ -60,35 +59,28 @@ function UnlockedConnections() {
       />
     </>
   )
-  const activityPanel = <ActivityPanel clients={clients} lastCommand={lastCommand} />
-  const setupPanel = <ClientSetupPanel onSelectProgram={setSetupProgram} />
+  const clientPanels = (
+    <>
+      <ActivityPanel clients={clients} lastCommand={lastCommand} />
+      <ClientSetupPanel onSelectProgram={setSetupProgram} />
+    </>
+  )
 
   // The first column exists in both orientations, so that a rotation keeps a half-typed port.
   return (
     <View className='w-full max-w-5xl flex-1 flex-row self-center'>
       <ScrollArea style={{ flex: 1 }}>
         {!isLandscape && statusPanels}
-        {servers.map((server) => (
-          <ServerPanel
-            key={server.name}
-            server={server}
-            onChangeEnabled={setEnabled}
-            onChangePort={setPort}
-          >
-            {server.name === 'lx200' && <EpochField value={lx200Epoch} onChange={setLx200Epoch} />}
-          </ServerPanel>
-        ))}
-        {!isLandscape && activityPanel}
+        <ServersPanel {...serverControls} />
+        {!isLandscape && clientPanels}
         <BackgroundPanel {...backgroundSolving} />
-        {!isLandscape && setupPanel}
         <Notice severity='info' message={t('connections.privacy')} />
       </ScrollArea>
 
       {isLandscape && (
         <ScrollArea style={{ flex: 1 }} className='gap-3 py-3 pr-3'>
           {statusPanels}
-          {activityPanel}
-          {setupPanel}
+          {clientPanels}
         </ScrollArea>
       )}
 
@@ -96,10 +88,7 @@ function UnlockedConnections() {
         <ClientSetupDialog
           program={setupProgram}
           address={localInterfaces?.[0]?.address}
-          servers={servers}
-          lx200Epoch={lx200Epoch}
-          onChangeEnabled={setEnabled}
-          onChangeEpoch={setLx200Epoch}
+          {...serverControls}
           onClose={() => setSetupProgram(null)}
         />
       )}

@@ -33,7 +33,7 @@ export default function ActivityPanel({ clients, lastCommand }) {
         title={t('connections.lastCommand.title')}
         detail={commandSource ?? t('connections.lastCommand.none')}
       >
-        {lastCommand && <AppText numberOfLines={2}>{lastCommand.text}</AppText>}
+        {lastCommand && <AppText numberOfLines={1}>{lastCommand.text}</AppText>}
       </IconRow>
     </Panel>
   )

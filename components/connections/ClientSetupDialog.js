@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next'
+import { Trans, useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AppText from '../AppText'
 import Button from '../Button'
 import Dialog from '../Dialog'
 import Notice from '../Notice'
+
+const STEP_MARKUP = { entry: <AppText variant='heading' color='accent' /> }
 
 /** The steps to connect `program`, with one button that prepares the server that it needs. */
 export default function ClientSetupDialog({
@@ -18,11 +20,9 @@ export default function ClientSetupDialog({
   const { t } = useTranslation()
   const { id, serverName, epoch = lx200Epoch } = program
   const { port, isOn, error } = servers.find(({ name }) => name === serverName)
-  const steps = t(`connections.setup.${id}.steps`, {
-    returnObjects: true,
-    address: address ?? t('connections.setup.unknownAddress'),
-    port,
-  })
+  const stepsKey = `connections.setup.${id}.steps`
+  const steps = t(stepsKey, { returnObjects: true })
+  const stepValues = { address: address ?? t('connections.setup.unknownAddress'), port }
   const prepareLabel = isOn
     ? t('connections.setup.useEpoch', { epoch: t(`connections.epoch.${epoch}`) })
     : t('connections.setup.turnOn', { server: t(`connections.servers.${serverName}.name`) })
@@ -56,7 +56,9 @@ export default function ClientSetupDialog({
               {index + 1}
             </AppText>
           </View>
-          <AppText className='flex-1'>{step}</AppText>
+          <AppText className='flex-1'>
+            <Trans i18nKey={`${stepsKey}.${index}`} values={stepValues} components={STEP_MARKUP} />
+          </AppText>
         </View>
       ))}
     </Dialog>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import AppText from '../AppText'
 import SegmentedControl from '../SegmentedControl'
-import InlineField from './InlineField'
 
 const EPOCHS = ['jnow', 'j2000']
 
@@ -11,8 +12,13 @@ export default function EpochField({ value, onChange }) {
   const options = EPOCHS.map((epoch) => ({ value: epoch, label: t(`connections.epoch.${epoch}`) }))
 
   return (
-    <InlineField label={label}>
-      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
-    </InlineField>
+    <View className='flex-row items-center gap-4'>
+      <AppText variant='detail' color='muted'>
+        {label}
+      </AppText>
+      <View className='flex-1'>
+        <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+      </View>
+    </View>
   )
 }

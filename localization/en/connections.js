@@ -7,7 +7,7 @@ export default {
     noneHint: 'Join Wi-Fi or turn on this phone’s hotspot. Mobile data and VPNs are never used.',
   },
   position: {
-    off: { title: 'Not sharing', detail: 'Turn on a server to share where the telescope points.' },
+    off: { title: 'Not sharing', detail: 'Turn on a server to start.' },
     noCamera: { title: 'No position', detail: 'Skytiller needs the camera to see the stars.' },
     noLocation: { title: 'No location', detail: 'Gotos are refused until a location is set.' },
     notAligned: { title: 'Not aligned', detail: 'Other apps see the pole until you align.' },
@@ -22,9 +22,10 @@ export default {
     seconds: '{{count}} s ago',
     minutes: '{{count}} min ago',
   },
+  serversTitle: 'Servers',
   servers: {
-    lx200: { name: 'LX200', label: 'LX200 server', hint: 'SkySafari, Stellarium Mobile' },
-    alpaca: { name: 'Alpaca', label: 'ASCOM Alpaca server', hint: 'N.I.N.A., Cartes du Ciel' },
+    lx200: { name: 'LX200', label: 'LX200 server', hint: 'SkySafari' },
+    alpaca: { name: 'Alpaca', label: 'Alpaca server', hint: 'ASCOM programs' },
     indi: { name: 'INDI', label: 'INDI server', hint: 'KStars, Stellarium' },
   },
   port: 'Port',
@@ -53,15 +54,19 @@ export default {
   requests: {
     slew: {
       title: 'Target: {{targetName}}',
+      title_unnamed: 'New target',
       detail: 'Sent by another app.',
       action: 'Open Guide',
       refused: 'Goto refused: {{targetName}}',
+      refused_unnamed: 'Goto refused',
     },
     sync: {
       title: 'Synced on {{targetName}}',
+      title_unnamed: 'Alignment synced',
       detail: 'Another app changed the alignment.',
       action: 'Undo sync',
       refused: 'Sync refused: {{targetName}}',
+      refused_unnamed: 'Sync refused',
     },
   },
   refusals: {
@@ -69,8 +74,8 @@ export default {
     noTelescope: 'Add a telescope first.',
     belowHorizon: 'It is below the horizon.',
     nearSun: 'It is too close to the Sun.',
-    noFreshSolve: 'Hold the telescope still until the position is live, then sync again.',
-    implausible: 'The telescope points too far from it. Center it, or align in Skytiller.',
+    noFreshSolve: 'Hold the telescope still, then sync again.',
+    implausible: 'The telescope points too far from it.',
   },
   background: {
     label: 'Keep solving in background',
@@ -116,9 +121,9 @@ export default {
     skySafari: {
       name: 'SkySafari',
       steps: [
-        'Open Settings, then Telescope, and add a device.',
-        'Choose the scope type Meade LX200 Classic and the mount type Alt-Az. GoTo.',
-        'Connect by Wi-Fi to {{address}}, port {{port}}.',
+        'In Settings, Telescope, add a device.',
+        'Choose <entry>Meade LX200 Classic</entry> and the mount <entry>Alt\u2011Az.\u00a0GoTo</entry>.',
+        'Connect by Wi-Fi to <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
         'GoTo sets the target here. Align corrects the alignment.',
       ],
     },
@@ -126,7 +131,7 @@ export default {
       name: 'Stellarium Mobile',
       steps: [
         'Open the telescope control of Stellarium Plus, and choose a network link.',
-        'Enter {{address}}, port {{port}}.',
+        'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
         'Keep the LX200 epoch on J2000 here, or positions are off by up to 0.4°.',
       ],
     },
@@ -134,8 +139,8 @@ export default {
       name: 'Stellarium',
       steps: [
         'Load the Telescope Control plug-in and add a telescope.',
-        'Choose INDI/INDIGO. Its “external software” option does not work here.',
-        'Enter {{address}}, port {{port}}, refresh the devices and pick Skytiller.',
+        'Choose <entry>INDI/INDIGO</entry>, not “external software”.',
+        'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, refresh the devices and pick <entry>Skytiller</entry>.',
         'Connect. Slew sets the target here.',
       ],
     },
@@ -143,7 +148,7 @@ export default {
       name: 'KStars',
       steps: [
         'Open Tools, Devices, Device Manager, then the Client tab. Ekos is not needed.',
-        'Add {{address}}, port {{port}}, and connect.',
+        'Add <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, and connect.',
         'Right-click an object and choose Skytiller, then Goto.',
       ],
     },

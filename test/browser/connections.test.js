@@ -1,6 +1,20 @@
+import { M31_J2000 } from '../support/servedNight'
 import { exchangeMessage, findServerPorts, occupyPort } from '../support/tcpClient'
 import { expectNightColors } from './support/nightScan'
 import { openConnections } from './support/openConnections'
+
+const M31_TARGET_COMMANDS = ':Sr00:44:14#:Sd+41*25:05#'
+
+/** Opens Connections at night, with the LX200 server on and the tube solved on M31. */
+async function serveM31() {
+  const connections = await openConnections({ setup: 'aligned', nightMode: 'on' })
+  const { app, turnOn } = connections
+  await turnOn('LX200 server')
+  await app.pauseClock()
+  await app.pointAt(M31_J2000)
+  await app.advanceClock(3000)
+  return connections
+}
 
 test('a free user sees the Premium offer instead of the servers', async () => {
   const { app, page } = await openConnections({ premium: false, nightMode: 'on' })
@@ -30,19 +44,11 @@ test('a busy or invalid port leaves the switch off until a usable one is typed',
 })
 
 test("a client's address, command, refusal and sync are shown, all in red at night", async () => {
-  const { app, page, ports, turnOn } = await openConnections({
-    setup: 'aligned',
-    time: '2027-01-07T20:00:00Z',
-    nightMode: 'on',
-  })
-  await turnOn('LX200 server')
-  await app.pauseClock()
-  await app.pointAt({ raDeg: 10.685, decDeg: 41.269 })
-  await app.advanceClock(3000)
+  const { app, page, ports } = await serveM31()
 
   await exchangeMessage(ports.lx200, ':Sr00:00:00#:Sd-80*00:00#:MS#')
   await page.getByText('It is below the horizon.').waitFor()
-  await exchangeMessage(ports.lx200, ':Sr00:44:14#:Sd+41*25:05#:CM#')
+  await exchangeMessage(ports.lx200, `${M31_TARGET_COMMANDS}:CM#`)
   await page.getByText('Synced on Andromeda Galaxy').waitFor()
   await app.advanceUntilVisible(page.getByText(':CM#'))
   await page.getByText('127.0.0.1 · LX200').waitFor()
@@ -50,6 +56,19 @@ test("a client's address, command, refusal and sync are shown, all in red at nig
 
   await page.getByRole('button', { name: 'Undo sync' }).click()
   await page.getByText('Synced on Andromeda Galaxy').waitFor({ state: 'detached' })
+})
+
+test("Guide shows a client's sync and can undo it", async () => {
+  const { app, page, ports } = await serveM31()
+  await exchangeMessage(ports.lx200, `${M31_TARGET_COMMANDS}:MS#`)
+  await page.getByRole('button', { name: 'Open Guide' }).click()
+
+  await exchangeMessage(ports.lx200, ':CM#')
+  const notice = page.getByRole('alert').filter({ hasText: 'Synced on Andromeda Galaxy' })
+  const undoButton = notice.getByRole('button', { name: 'Undo', exact: true })
+  await app.advanceUntilVisible(undoButton)
+  await undoButton.click()
+  await undoButton.waitFor({ state: 'detached' })
 })
 
 test("a planetarium's set-up steps prepare the server and epoch that it needs", async () => {
