@@ -3,11 +3,13 @@
  * a bare position. `interpolation` holds i18next's options of that name.
  */
 export function formatClientRequest(t, { kind, targetName, refusal }, interpolation) {
-  const key = `connections.requests.${kind}`
-  const context = targetName === null ? 'unnamed' : undefined
+  const outcome = refusal ? 'refused' : 'accepted'
+  const form = targetName === null ? 'unnamed' : 'named'
 
   return {
-    title: t(`${key}.${refusal ? 'refused' : 'title'}`, { targetName, context, interpolation }),
-    detail: t(refusal ? `connections.refusals.${refusal}` : `${key}.detail`),
+    title: t(`connections.requests.${kind}.${outcome}.${form}`, { targetName, interpolation }),
+    detail: refusal
+      ? t(`connections.refusals.${refusal}`)
+      : t(`connections.requests.${kind}.detail`),
   }
 }

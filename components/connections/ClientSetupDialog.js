@@ -20,9 +20,11 @@ export default function ClientSetupDialog({
   const { t } = useTranslation()
   const { id, serverName, epoch = lx200Epoch } = program
   const { port, isOn, error } = servers.find(({ name }) => name === serverName)
-  const stepsKey = `connections.setup.${id}.steps`
-  const steps = t(stepsKey, { returnObjects: true })
-  const stepValues = { address: address ?? t('connections.setup.unknownAddress'), port }
+  const steps = t(`connections.setup.${id}.steps`, {
+    returnObjects: true,
+    address: address ?? t('connections.setup.unknownAddress'),
+    port,
+  })
   const prepareLabel = isOn
     ? t('connections.setup.useEpoch', { epoch: t(`connections.epoch.${epoch}`) })
     : t('connections.setup.turnOn', { server: t(`connections.servers.${serverName}.name`) })
@@ -57,7 +59,7 @@ export default function ClientSetupDialog({
             </AppText>
           </View>
           <AppText className='flex-1'>
-            <Trans i18nKey={`${stepsKey}.${index}`} values={stepValues} components={STEP_MARKUP} />
+            <Trans defaults={step} components={STEP_MARKUP} />
           </AppText>
         </View>
       ))}

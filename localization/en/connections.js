@@ -53,20 +53,16 @@ export default {
   },
   requests: {
     slew: {
-      title: 'Target: {{targetName}}',
-      title_unnamed: 'New target',
+      accepted: { named: 'Target: {{targetName}}', unnamed: 'New target' },
       detail: 'Sent by another app.',
       action: 'Open Guide',
-      refused: 'Goto refused: {{targetName}}',
-      refused_unnamed: 'Goto refused',
+      refused: { named: 'Goto refused: {{targetName}}', unnamed: 'Goto refused' },
     },
     sync: {
-      title: 'Synced on {{targetName}}',
-      title_unnamed: 'Alignment synced',
+      accepted: { named: 'Synced on {{targetName}}', unnamed: 'Alignment synced' },
       detail: 'Another app changed the alignment.',
       action: 'Undo sync',
-      refused: 'Sync refused: {{targetName}}',
-      refused_unnamed: 'Sync refused',
+      refused: { named: 'Sync refused: {{targetName}}', unnamed: 'Sync refused' },
     },
   },
   refusals: {
