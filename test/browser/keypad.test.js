@@ -1,4 +1,5 @@
-import { MIN_TOUCH_SIZE } from '../../theme/sizes'
+import { listUnusableControls } from './support/listUnusableControls'
+import { rotateViewport } from './support/nightScan'
 import { openApp, VIEWPORTS } from './support/openApp'
 
 async function openNotes(viewport) {
@@ -51,24 +52,21 @@ test('the phone’s keyboard replaces the keypad after a warning, for one edit',
   await keypad.waitFor()
 })
 
-test.each([
-  ['portrait', VIEWPORTS.small],
-  ['landscape', { width: 640, height: 360 }],
-])('a small phone in %s fits full-size keys below the focused field', async (_name, viewport) => {
-  const { page } = await openApp({ setup: 'located', nightMode: 'on', viewport })
-  await page.getByRole('button', { name: 'Add telescope' }).click()
-  await page.getByLabel('Name').focus()
-  const keys = page.getByRole('toolbar', { name: 'Keypad' }).getByRole('button')
-  await keys.first().waitFor()
-  const keySizes = await keys.evaluateAll((elements) =>
-    elements.flatMap((element) => [element.offsetWidth, element.offsetHeight])
-  )
-  expect(Math.min(...keySizes)).toBeGreaterThanOrEqual(MIN_TOUCH_SIZE)
-  await waitUntilUncovered(page, page.getByLabel('Name'))
+test('on a small phone the keypad never covers the focused field', async () => {
+  const { page } = await openApp({ setup: 'located', nightMode: 'on', viewport: VIEWPORTS.small })
 
+  async function expectUsableInBothOrientations(field) {
+    await field.click()
+    await page.getByRole('toolbar', { name: 'Keypad' }).waitFor()
+    for (let turn = 0; turn < 2; turn += 1) {
+      await waitUntilUncovered(page, field)
+      expect(await listUnusableControls(page)).toEqual([])
+      await rotateViewport(page)
+    }
+  }
+
+  await page.getByRole('button', { name: 'Add telescope' }).click()
+  await expectUsableInBothOrientations(page.getByLabel('Name'))
   await page.getByRole('button', { name: 'Work out the field' }).click()
-  const lastDialogField = page.getByRole('dialog').getByRole('textbox').last()
-  await lastDialogField.click()
-  await keys.first().waitFor()
-  await waitUntilUncovered(page, lastDialogField)
+  await expectUsableInBothOrientations(page.getByRole('dialog').getByRole('textbox').last())
 })

@@ -131,6 +131,16 @@ describe('buying and restoring', () => {
     expect(runtime.premium.canUse('servers')).toBe(expectedPremium)
   })
 
+  test('a pending purchase unlocks Premium when it is approved', async () => {
+    const runtime = await createRuntime(createTestServices())
+    const billing = runtime.services.billing.local
+    billing.setBehavior('pending')
+    await settleRequest(runtime, runtime.premium.purchase('local.premium'))
+
+    await settleRequest(runtime, billing.setSubscription('premium'))
+    expect(runtime.premium.canUse('servers')).toBe(true)
+  })
+
   test('a slow check that began before the purchase does not undo it', async () => {
     const services = createTestServices()
     services.billing.local.getEntitlement = () =>

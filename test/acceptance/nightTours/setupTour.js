@@ -30,7 +30,7 @@ async function visitEmptyScreens({ tap, scan }) {
   await scan('BestTonight-blocked', /part of Premium|needs your location/)
 }
 
-async function visitSettings({ page, tap, fill, scan, findControl, callDev }) {
+async function visitSettings({ page, tap, fill, scan, findControl, callDev, waitForText }) {
   await openSetupTab(page, 'Settings')
   await tap('Share diagnostics', 'switch')
   await page.keyboard.press('Tab')
@@ -48,7 +48,8 @@ async function visitSettings({ page, tap, fill, scan, findControl, callDev }) {
   await tap('Close')
 
   await tap('See Premium')
-  await scan('Paywall', 'a year')
+  await waitForText('a year')
+  await scan('Paywall', 'Background solving')
   await callDev('billing.local.setBehavior', 'fail')
   await tap('Buy Premium')
   await tap('Continue')
