@@ -11,11 +11,32 @@ const nodeProject = {
   sandboxInjectedGlobals: ['Math'],
 }
 
+const PLAIN_DIRECTORIES =
+  'camera|chart|dev|guidance|localization|protocols|runtime|sky|solver|stores|utils'
+
 function createNativeProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    // The first match applies. Only the app's own React code needs the whole, slow Babel config.
+    transform: {
+      '/node_modules/@?react-native/.+\\.js$': [
+        'babel-jest',
+        {
+          configFile: false,
+          caller: { name: 'metro', engine: 'hermes', platform },
+          presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
+        },
+      ],
+      '/node_modules/.+\\.[jt]sx?$': '<rootDir>/test/native/support/libraryTransformer.js',
+      [`^${__dirname}/(${PLAIN_DIRECTORIES})/`]: nodeProject.transform['\\.js$'],
+    },
+    // These packages ship JSX, Flow or TypeScript.
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|@rn-primitives|standard-navigation)',
+      '/node_modules/(react-native-css-interop/dist/(?!doctor)|@react-native/babel-preset/)',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
     sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
   }

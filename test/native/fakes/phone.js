@@ -1,6 +1,7 @@
 const DEFAULT_STATE = {
   cameraPermission: 'granted',
   isCameraInterrupted: false,
+  isSubscribed: true,
   // What the sensor sees, in sensor order.
   sensorImage: { pixels: new Uint8Array(64 * 48).fill(20), width: 64, height: 48 },
   // The clockwise turn that makes the sensor's image upright: 90 when the phone is held upright.
