@@ -36,32 +36,28 @@ function createFilter({ targets, getCosine }, filters, { frame, timeMs }) {
 }
 
 /**
- * Returns a function that tells whether the target at an index of `collection` is too low to
- * observe: now when the horizon filter is on, otherwise at any time of night.
+ * Keeps the collections' order, but puts last what is too low to observe: what always is at this
+ * latitude and, with the horizon filter, what is now.
  */
-function createLowAltitudePredicate({ targets, getCosine }, { isAboveHorizon }, { frame }) {
-  if (!frame) return () => false
-  if (isAboveHorizon) return (index) => getCosine(index, frame.zenith, frame) < MIN_USEFUL_SINE
-  const minDecDeg = frame.site.latitude - 90 + MIN_USEFUL_ALTITUDE_DEG
-  const maxDecDeg = frame.site.latitude + 90 - MIN_USEFUL_ALTITUDE_DEG
-  return (index) => {
-    const { decDeg } = targets[index]
-    return decDeg !== null && (decDeg < minDecDeg || decDeg > maxDecDeg)
-  }
-}
-
-/** Keeps the collections' order, but puts last what is too low to observe. */
-function listAllTargets(collections, filters, sky) {
+function listAllTargets(collections, { isAboveHorizon, ...otherFilters }, sky) {
+  const { frame } = sky
+  const zenith = isAboveHorizon && frame?.zenith
+  const maxZenithAngleDeg = 90 - MIN_USEFUL_ALTITUDE_DEG
+  const minDecDeg = frame ? frame.site.latitude - maxZenithAngleDeg : -90
+  const maxDecDeg = frame ? frame.site.latitude + maxZenithAngleDeg : 90
   const highTargets = []
   const lowTargets = []
   for (const collection of collections) {
-    const { targets } = collection
-    const passesFilters = createFilter(collection, filters, sky)
-    const isLow = createLowAltitudePredicate(collection, filters, sky)
+    const { targets, getCosine } = collection
+    const passesOtherFilters = createFilter(collection, otherFilters, sky)
     for (let index = 0; index < targets.length; index++) {
-      if (!passesFilters(index)) continue
-      if (isLow(index)) lowTargets.push(targets[index])
-      else highTargets.push(targets[index])
+      const altitudeSine = zenith ? getCosine(index, zenith, frame) : 1
+      if (altitudeSine < HORIZON_SINE || !passesOtherFilters(index)) continue
+      const target = targets[index]
+      const { decDeg } = target
+      const isAlwaysLow = decDeg !== null && (decDeg < minDecDeg || decDeg > maxDecDeg)
+      if (isAlwaysLow || altitudeSine < MIN_USEFUL_SINE) lowTargets.push(target)
+      else highTargets.push(target)
     }
   }
   return highTargets.concat(lowTargets)

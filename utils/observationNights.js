@@ -1,13 +1,10 @@
-import { setHours } from 'date-fns/setHours'
-import { startOfDay } from 'date-fns/startOfDay'
-import { subDays } from 'date-fns/subDays'
-
 const NOON_HOUR = 12
 
 /** Returns the local noon before `timeMs`. A night runs from noon to noon and takes that date. */
 export function getNightStartMs(timeMs) {
-  const noon = setHours(startOfDay(timeMs), NOON_HOUR)
-  return (timeMs < noon ? subDays(noon, 1) : noon).getTime()
+  const date = new Date(timeMs)
+  if (date.getHours() < NOON_HOUR) date.setDate(date.getDate() - 1)
+  return date.setHours(NOON_HOUR, 0, 0, 0)
 }
 
 /**

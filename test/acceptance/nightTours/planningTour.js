@@ -14,7 +14,7 @@ async function visitFilterDialogs({ tap, scanOrientation }) {
 async function visitCatalog(tour) {
   const { page, tap, fill, scan, rotateToPortrait } = tour
   await tap('Catalog', 'tab')
-  // Each orientation has its own filter buttons, and the scan between these visits rotates.
+  // The scan between these visits rotates, so the dialogs are seen in each orientation.
   await visitFilterDialogs(tour)
   await scan('Catalog', 'Alt ')
   await visitFilterDialogs(tour)
