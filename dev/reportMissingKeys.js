@@ -4,6 +4,7 @@ import i18n from '../localization/i18n'
 export function reportMissingKeys() {
   i18n.options.saveMissing = true
   i18n.on('missingKey', (_languages, _namespace, key) => {
-    console.error(`Missing localization key: ${key}`)
+    // A Trans element without a key looks up its `defaults` sentence, which is already translated.
+    if (!key.includes(' ')) console.error(`Missing localization key: ${key}`)
   })
 }
