@@ -1,16 +1,8 @@
-import { createAlpacaProtocol } from '../protocols/alpaca/alpacaProtocol'
-import { createIndiProtocol } from '../protocols/indi/indiProtocol'
-import { createLx200Protocol } from '../protocols/lx200/lx200Protocol'
+import { PROTOCOL_FACTORIES } from '../protocols/protocolFactories'
 import { SERVER_NAMES } from '../stores/connectionsStore'
 import { createInterfaceMonitor } from './interfaceMonitor'
 import { createManagedServer } from './managedServer'
 import { createServedTelescope } from './servedTelescope'
-
-const PROTOCOL_FACTORIES = {
-  lx200: createLx200Protocol,
-  alpaca: createAlpacaProtocol,
-  indi: createIndiProtocol,
-}
 
 /**
  * The LX200, Alpaca and INDI servers. While any is on, solving runs on every screen. They close

@@ -20,11 +20,9 @@ export default function ClientSetupDialog({
   const { t } = useTranslation()
   const { id, serverName, epoch = lx200Epoch } = program
   const { port, isOn, error } = servers.find(({ name }) => name === serverName)
-  const steps = t(`connections.setup.${id}.steps`, {
-    returnObjects: true,
-    address: address ?? t('connections.setup.unknownAddress'),
-    port,
-  })
+  const stepsKey = `connections.setup.${id}.steps`
+  const stepNumbers = Object.keys(t(stepsKey, { returnObjects: true }))
+  const stepValues = { address: address ?? t('connections.setup.unknownAddress'), port }
   const prepareLabel = isOn
     ? t('connections.setup.useEpoch', { epoch: t(`connections.epoch.${epoch}`) })
     : t('connections.setup.turnOn', { server: t(`connections.servers.${serverName}.name`) })
@@ -51,15 +49,19 @@ export default function ClientSetupDialog({
   return (
     <Dialog title={t(`connections.setup.${id}.name`)} actions={actions} onClose={onClose}>
       {error && <Notice severity='error' message={t(`connections.serverErrors.${error}`)} />}
-      {steps.map((step, index) => (
-        <View key={step} className='flex-row items-start gap-3'>
+      {stepNumbers.map((stepNumber) => (
+        <View key={stepNumber} className='flex-row items-start gap-3'>
           <View className='min-h-6 min-w-6 items-center justify-center rounded-full bg-accentTint'>
             <AppText variant='label' color='accent'>
-              {index + 1}
+              {stepNumber}
             </AppText>
           </View>
           <AppText className='flex-1'>
-            <Trans defaults={step} components={STEP_MARKUP} />
+            <Trans
+              i18nKey={`${stepsKey}.${stepNumber}`}
+              values={stepValues}
+              components={STEP_MARKUP}
+            />
           </AppText>
         </View>
       ))}

@@ -116,37 +116,37 @@ export default {
     useEpoch: 'Use {{epoch}}',
     skySafari: {
       name: 'SkySafari',
-      steps: [
-        'In Settings, Telescope, add a device.',
-        'Choose <entry>Meade LX200 Classic</entry> and the mount <entry>Alt\u2011Az.\u00a0GoTo</entry>.',
-        'Connect by Wi-Fi to <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
-        'GoTo sets the target here. Align corrects the alignment.',
-      ],
+      steps: {
+        1: 'In Settings, Telescope, add a device.',
+        2: 'Choose <entry>Meade LX200 Classic</entry> and the mount <entry>Alt\u2011Az.\u00a0GoTo</entry>.',
+        3: 'Connect by Wi-Fi to <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
+        4: 'GoTo sets the target here. Align corrects the alignment.',
+      },
     },
     stellariumMobile: {
       name: 'Stellarium Mobile',
-      steps: [
-        'Open the telescope control of Stellarium Plus, and choose a network link.',
-        'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
-        'Keep the LX200 epoch on J2000 here, or positions are off by up to 0.4°.',
-      ],
+      steps: {
+        1: 'Open the telescope control of Stellarium Plus, and choose a network link.',
+        2: 'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>.',
+        3: 'Keep the LX200 epoch on J2000 here, or positions are off by up to 0.4°.',
+      },
     },
     stellarium: {
       name: 'Stellarium',
-      steps: [
-        'Load the Telescope Control plug-in and add a telescope.',
-        'Choose <entry>INDI/INDIGO</entry>, not “external software”.',
-        'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, refresh the devices and pick <entry>Skytiller</entry>.',
-        'Connect. Slew sets the target here.',
-      ],
+      steps: {
+        1: 'Load the Telescope Control plug-in and add a telescope.',
+        2: 'Choose <entry>INDI/INDIGO</entry>, not “external software”.',
+        3: 'Enter <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, refresh the devices and pick <entry>Skytiller</entry>.',
+        4: 'Connect. Slew sets the target here.',
+      },
     },
     kstars: {
       name: 'KStars',
-      steps: [
-        'Open Tools, Devices, Device Manager, then the Client tab. Ekos is not needed.',
-        'Add <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, and connect.',
-        'Right-click an object and choose Skytiller, then Goto.',
-      ],
+      steps: {
+        1: 'Open Tools, Devices, Device Manager, then the Client tab. Ekos is not needed.',
+        2: 'Add <entry>{{address}}</entry>, port\u00a0<entry>{{port}}</entry>, and connect.',
+        3: 'Right-click an object and choose Skytiller, then Goto.',
+      },
     },
   },
   privacy:

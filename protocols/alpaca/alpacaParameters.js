@@ -1,7 +1,7 @@
+import { parseDecimal } from '../parseDecimal'
 import { BadRequestError } from './alpacaErrors'
 
 const MAX_UINT32 = 2 ** 32 - 1
-const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)?$/
 
 // Each type returns the parsed value, or undefined when the text is not of that type.
@@ -9,7 +9,7 @@ const PARAMETER_PARSERS = {
   text: (text) => text,
   boolean: (text) => (/^(true|false)$/i.test(text) ? /^t/i.test(text) : undefined),
   integer: (text) => (/^[+-]?\d+$/.test(text) ? Number(text) : undefined),
-  decimal: (text) => (DECIMAL_PATTERN.test(text) ? Number(text) : undefined),
+  decimal: parseDecimal,
   date: (text) => (ISO_DATE_PATTERN.test(text) ? text : undefined),
   id: (text) => (/^\d+$/.test(text) && Number(text) <= MAX_UINT32 ? Number(text) : undefined),
 }

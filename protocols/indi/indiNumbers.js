@@ -1,12 +1,15 @@
-const DECIMAL_PATTERN = /^(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
+import { parseDecimal } from '../parseDecimal'
 
 /** Parses an INDI number, decimal (`-1e-7`) or sexagesimal (`-0:30`, `5 30 00`). NaN if invalid. */
 export function parseIndiNumber(text) {
   const trimmedText = text.trim()
-  const parts = trimmedText.replace(/^[+-]/, '').split(/[:;]| +/)
-  if (parts.length > 3 || !parts.every((part) => DECIMAL_PATTERN.test(part))) return NaN
+  const parts = trimmedText
+    .replace(/^[+-]/, '')
+    .split(/[:;]| +/)
+    .map(parseDecimal)
+  if (parts.length > 3 || !parts.every((part) => part >= 0)) return NaN
 
-  const [whole, minutes = 0, seconds = 0] = parts.map(Number)
+  const [whole, minutes = 0, seconds = 0] = parts
   if (minutes >= 60 || seconds >= 60) return NaN
   const magnitude = whole + minutes / 60 + seconds / 3600
   return trimmedText.startsWith('-') ? -magnitude : magnitude

@@ -1,10 +1,9 @@
 import getPort from 'get-port'
 import { openConnections } from '../browser/support/openConnections'
+import { M31_J2000 } from '../support/servedNight'
 import { exchangeMessage, LOOPBACK_ADDRESS } from '../support/tcpClient'
 
 // On 2027-01-07, M31 is at 00:44:14, +41°25′05″ of date.
-const M31_J2000 = { raDeg: 10.685, decDeg: 41.269 }
-
 test('check 9: an LX200 client reads the current RA and sets the guide target', async () => {
   // Another port is used only if this machine already has a server on 10001.
   const port = await getPort({ host: LOOPBACK_ADDRESS, port: 10001 })

@@ -10,6 +10,8 @@ test('102,000 bad inputs cause no crash, no hang and no change of target or alig
   const output = execFileSync(
     process.execPath,
     [
+      // Stack traces for the parsers' errors would take much of the run time.
+      '--stack-trace-limit=1',
       '-r',
       'esbuild-register',
       require.resolve('./support/fuzzServers'),

@@ -1,16 +1,9 @@
-import { createAlpacaProtocol } from '../../../protocols/alpaca/alpacaProtocol'
-import { createIndiProtocol } from '../../../protocols/indi/indiProtocol'
-import { createLx200Protocol } from '../../../protocols/lx200/lx200Protocol'
+import { PROTOCOL_FACTORIES } from '../../../protocols/protocolFactories'
 import { startServer } from '../../../protocols/server'
 import { createMemorySockets } from '../../support/memorySockets'
 import { createVirtualClock } from '../../support/virtualClock'
 
 const PORT = 10001
-const PROTOCOL_FACTORIES = {
-  lx200: createLx200Protocol,
-  alpaca: createAlpacaProtocol,
-  indi: createIndiProtocol,
-}
 
 /** A served telescope at RA 05:35:17, Dec −05:23:28, built from Jest mocks. */
 function createMockTelescope(clock) {
