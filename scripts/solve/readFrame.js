@@ -19,7 +19,7 @@ export async function readFrame(filePath) {
 /** Runs a sharp pipeline to its end and returns 8-bit greyscale `{pixels, width, height}`. */
 export async function convertImageToFrame(image) {
   const { data, width, height } = await decodeImage(image, 'b-w', 'uchar')
-  return { pixels: new Uint8Array(data), width, height }
+  return { pixels: new Uint8Array(data.buffer, data.byteOffset, data.length), width, height }
 }
 
 async function convert16BitImageToFrame(image) {

@@ -8,13 +8,15 @@ const NOISE_QUANTILE = 0.4
 const NOISE_QUANTILE_SIGMAS = 0.742
 // In gray levels per pixel. Denoised or clipped skies measure as noiseless, but are still quantized.
 const MIN_PIXEL_NOISE = 0.35
+// In a crowded sky, where many cells are peaks whose rings are read too.
+const READS_PER_CELL = 5
 
 /** Returns the star-like peaks of a binned image, as `measurePeak` describes them. */
 export function* findPeaks(image, thresholdSigmas) {
   const noise = estimateCellNoise(image)
   const threshold = Math.ceil(thresholdSigmas * noise)
   const peaks = []
-  yield* processRows(image, 2 * image.width, (startRow, endRow) => {
+  yield* processRows(image, READS_PER_CELL * image.width, (startRow, endRow) => {
     for (const index of findLocalMaxima(image, threshold, startRow, endRow)) {
       const peak = measurePeak(image, index, noise)
       if (peak) peaks.push(peak)
