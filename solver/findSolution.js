@@ -1,8 +1,8 @@
-import { createDetector } from './detection/createDetector'
+import { createDetector, detectStars, detectTrails } from './detection/detector'
 import { PRIMARY_SELECTION } from './detection/selections'
 import { createCamera } from './fitting/cameraParameters'
-import { createFitter } from './matching/createFitter'
 import { createVerifier } from './matching/createVerifier'
+import { extendSolution, fitField } from './matching/fitField'
 import { MIN_MATCH_COUNT } from './matching/fitSolution'
 import { searchPatterns } from './matching/searchPatterns'
 import { createExpectedGuess, listQuickTasks, listThoroughTasks } from './matching/searchPlan'
@@ -18,54 +18,61 @@ const PRECISE_CENTER_ERROR_DEG = 0.02
 export function* findSolution(attempt, { starIndex, cursors, cellBuffers }) {
   const { frame, options } = attempt
   const keptLens = isLensForFrame(options.lens, frame) ? options.lens : null
-  const sky = { starIndex, zenith: options.zenith ?? null }
   const expectedGuess = createExpectedGuess(frame, keptLens, options.fovDeg)
-  const tracking = keptLens && options.priorAttitude && createTrackingHypothesis(options)
-  const verifyHypothesis = createVerifier(sky)
+  const sky = { starIndex, zenith: options.zenith ?? null }
   const detector = yield* createDetector(frame, cellBuffers)
-  const fitter = createFitter({ sky, keptLens, detector })
-  const trackedSelections = new Set()
-
-  function* solveHypothesis(detections, hypothesis) {
-    yield
-    const verified = verifyHypothesis(detections, hypothesis)
-    const fit = verified && (yield* fitter.fitField(detections, verified.camera))
-    return fit && { ...fit, confidence: verified.confidence }
+  const search = {
+    sky,
+    keptLens,
+    detector,
+    verifyHypothesis: createVerifier(sky),
+    trackingHypothesis: keptLens && options.priorAttitude && createTrackingHypothesis(options),
+    trackedSelections: new Set(),
   }
 
-  function* runTask(task) {
-    const detections = yield* detector.detectStars(task.selection)
-    if (!isWorthSearching(detections, task)) return null
-    const verify = (hypothesis) => solveHypothesis(detections, hypothesis)
-    if (tracking && !trackedSelections.has(task.selection)) {
-      trackedSelections.add(task.selection)
-      const solution = yield* verify(tracking)
-      if (solution) return solution
-    }
-    return yield* searchPatterns({ starIndex, detections, verify }, task)
-  }
-
-  // Goes once around `tasks`, from where the cursor was left.
-  function* runTasks(tasks, cursor) {
-    for (let count = 0; count < tasks.length; count++, cursor.taskIndex++) {
-      yield
-      const solution = yield* runTask(tasks[cursor.taskIndex % tasks.length])
-      if (solution) return solution
-    }
-    return null
-  }
-
-  attempt.solution = yield* runTasks(listQuickTasks(frame, expectedGuess), cursors.quick)
+  attempt.solution = yield* runTasks(search, listQuickTasks(frame, expectedGuess), cursors.quick)
   const isFinal = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
   if (!attempt.solution) {
-    attempt.hasTrails = yield* detector.detectTrails()
-    attempt.detections = yield* detector.detectStars(PRIMARY_SELECTION)
-    attempt.solution = yield* runTasks(listThoroughTasks(frame, expectedGuess), cursors.thorough)
+    attempt.hasTrails = yield* detectTrails(detector)
+    attempt.detections = yield* detectStars(detector, PRIMARY_SELECTION)
+    const tasks = listThoroughTasks(frame, expectedGuess)
+    attempt.solution = yield* runTasks(search, tasks, cursors.thorough)
   }
   cursors.quick.taskIndex = 0
   cursors.thorough.taskIndex = 0
   if (attempt.solution && !isFinal)
-    attempt.solution = yield* fitter.extendSolution(attempt.solution)
+    attempt.solution = yield* extendSolution(search, attempt.solution)
+}
+
+// Goes once around `tasks`, from where the cursor was left.
+function* runTasks(search, tasks, cursor) {
+  for (let count = 0; count < tasks.length; count++, cursor.taskIndex++) {
+    yield
+    const solution = yield* runTask(search, tasks[cursor.taskIndex % tasks.length])
+    if (solution) return solution
+  }
+  return null
+}
+
+function* runTask(search, task) {
+  const { sky, detector, trackingHypothesis, trackedSelections } = search
+  const detections = yield* detectStars(detector, task.selection)
+  if (!isWorthSearching(detections, task)) return null
+
+  const verify = (hypothesis) => solveHypothesis(search, detections, hypothesis)
+  if (trackingHypothesis && !trackedSelections.has(task.selection)) {
+    trackedSelections.add(task.selection)
+    const solution = yield* verify(trackingHypothesis)
+    if (solution) return solution
+  }
+  return yield* searchPatterns({ starIndex: sky.starIndex, detections, verify }, task)
+}
+
+function* solveHypothesis(search, detections, hypothesis) {
+  yield
+  const verified = search.verifyHypothesis(detections, hypothesis)
+  const fit = verified && (yield* fitField(search, detections, verified.camera))
+  return fit && { ...fit, confidence: verified.confidence }
 }
 
 function isWorthSearching(detections, { minClearStarCount }) {

@@ -1,4 +1,6 @@
 // The solver is a generator that yields after each step of at most about a millisecond on Hermes.
+// Its generator functions are declared at module level: V8 keeps a nested one, with all that it
+// closes over, until a full collection.
 // Both runners return true if the steps finished, and false if the time limit came first.
 
 // With the step that overruns it, a slice stays within half of a 60 Hz display frame.
