@@ -21,7 +21,11 @@ const OPTIONS = {
 
 /** Returns `{isHelp, isJson, fovDeg, points, files}`. Throws an Error that names a bad argument. */
 export function parseSolveArguments(args) {
-  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true })
+  const { values, positionals } = parseArgs({
+    args: attachNegativeValues(args),
+    options: OPTIONS,
+    allowPositionals: true,
+  })
   if (positionals.length === 0 && !values.help) throw new Error('At least one FILE is required')
   return {
     isHelp: values.help,
@@ -30,6 +34,16 @@ export function parseSolveArguments(args) {
     points: values.at.map(parsePoint),
     files: positionals,
   }
+}
+
+// parseArgs takes a negative value only in the form --at=-0.5,10.
+function attachNegativeValues(args) {
+  const attached = []
+  for (const arg of args) {
+    const isNegativeValue = /^-[\d.]/.test(arg) && ['--at', '--fov'].includes(attached.at(-1))
+    attached.push(isNegativeValue ? `${attached.pop()}=${arg}` : arg)
+  }
+  return attached
 }
 
 function parseFovDeg(text) {

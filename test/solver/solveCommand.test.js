@@ -101,12 +101,16 @@ test.each([
 test.each([
   [[], 'At least one FILE is required'],
   [['--fov', 'wide', 'a.jpg'], '--fov must be a number of degrees between 0 and 180, not "wide"'],
-  [['--fov', '0', 'a.jpg'], '--fov must be a number'],
+  [['--fov', '-60', 'a.jpg'], '--fov must be a number'],
   [['--at', '12', 'a.jpg'], '--at must be two pixel coordinates'],
   [['--at', '12,', 'a.jpg'], '--at must be two pixel coordinates'],
   [['--field', '60', 'a.jpg'], "Unknown option '--field'"],
 ])('the arguments %j are refused', (args, message) => {
   expect(() => parseSolveArguments(args)).toThrow(message)
+})
+
+test('--at takes a negative coordinate', () => {
+  expect(parseSolveArguments(['--at', '-0.5,10', 'a.jpg']).points).toEqual([{ x: -0.5, y: 10 }])
 })
 
 test('a failure is printed in words', () => {
