@@ -44,7 +44,10 @@ export function createRepository({ storage, clock }) {
 
   /** Lists every stored key. A long log makes that slow, so start-up's loads share one listing. */
   function listKeys() {
-    keyListing ??= storage.getAllKeys().catch(throwReadError)
+    keyListing ??= storage.getAllKeys().catch((cause) => {
+      keyListing = null
+      throwReadError(cause)
+    })
     return keyListing
   }
 

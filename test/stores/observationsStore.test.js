@@ -107,3 +107,17 @@ test('a failed read can be retried', async () => {
   await observations.getState().loadObservations()
   expect(observations.getState().observations).toEqual([createObservation()])
 })
+
+test('a failed listing of the keys can be retried', async () => {
+  const services = await createServicesWithLog([createObservation()])
+  const { observations, settings } = await loadStores(services)
+  // A write discards the listing that start-up made.
+  await settings.getState().updateFields({ magLimit: 9 })
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('disk I/O error'))
+
+  await observations.getState().loadObservations()
+  expect(observations.getState().loadStatus).toBe('failed')
+
+  await observations.getState().loadObservations()
+  expect(observations.getState().observations).toEqual([createObservation()])
+})
