@@ -1,13 +1,17 @@
 import { withTimeout } from '../utils/withTimeout'
 
 const FIX_TIMEOUT_MS = 15000
+// The sky turns 30″ in this time.
+const MIN_CLOCK_JUMP_MS = 2000
 
 /**
- * Takes one GPS fix at launch and on each return to the foreground, if Settings uses it for the
- * location or the time. Without a fix, the saved location and clock correction stay as they are.
+ * Takes one GPS fix at launch, on each return to the foreground and after a jump of the clock, if
+ * Settings uses it for the location or the time. Without a fix, the saved location and clock
+ * correction stay as they are.
  */
 export function createGps({ services, stores }) {
   const { clock, location } = services
+  let clockOriginMs = clock.getTimeMs() - clock.getMonotonicMs()
 
   function applyFix({ latitude, longitude, elevationM, timeMs }) {
     const { locationSource, updateFields } = stores.settings.getState()
@@ -38,6 +42,14 @@ export function createGps({ services, stores }) {
     if (locationSource === 'gps' || timeSource === 'gps') takeFix(location.getPermission)
   }
 
+  // Once the network has set the clock, the saved correction would put it wrong again.
+  function refreshFixAfterClockJump() {
+    const previousOriginMs = clockOriginMs
+    clockOriginMs = clock.getTimeMs() - clock.getMonotonicMs()
+    if (Math.abs(clockOriginMs - previousOriginMs) >= MIN_CLOCK_JUMP_MS) refreshFix()
+  }
+
+  stores.solve.subscribe(refreshFixAfterClockJump)
   services.lifecycle.subscribe((isForeground) => isForeground && refreshFix())
   stores.settings.subscribe(({ locationSource, timeSource }, previous) => {
     if (locationSource !== previous.locationSource || timeSource !== previous.timeSource) {

@@ -58,7 +58,9 @@ export function createManagedServer({ services, stores, name, protocol, canListe
       if (getEnabledAt() !== null) saveEnabledAt(services.clock.getTimeMs())
     }
     if (shouldListen && !running) {
-      if (services.clock.getTimeMs() - getEnabledAt() > MAX_RESTORE_AGE_MS) turnOff()
+      // A time in the future means that the clock was changed, so the true age is unknown.
+      const ageMs = Math.abs(services.clock.getTimeMs() - getEnabledAt())
+      if (ageMs > MAX_RESTORE_AGE_MS) turnOff()
       else await listen(port)
     }
     const { isOn } = stores.connections.getState().servers[name]

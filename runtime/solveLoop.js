@@ -23,8 +23,9 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
   const lenses = createCalibrationCache({ services, stores }, 'lenses')
   const holders = new Set()
   let solver = null
-  // Replaced on every start, so that a solve that outlives its run is recognized.
   let currentRun = null
+  // Incremented to make the solve in flight obsolete.
+  let generation = 0
   let pendingFrame = null
   let isDraining = false
 
@@ -62,6 +63,7 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
   }
 
   async function processFrame(frame, run) {
+    const startGeneration = generation
     const timeMs = getMidExposureTimeMs(frame)
     const isSkipped = run.skipCount < MAX_CONSECUTIVE_SKIP_COUNT && tracking.isSmeared(frame)
     run.skipCount = isSkipped ? run.skipCount + 1 : 0
@@ -69,7 +71,8 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
     const result = isSkipped ? createFailure('moving') : await solveFrame(frame, timeMs)
 
     const frameAgeMs = clock.getMonotonicMs() - frame.startMonotonicMs - frame.exposureMs
-    if (run === currentRun && frameAgeMs <= MAX_FRAME_AGE_MS) publishResult(frame, result, timeMs)
+    const isCurrent = generation === startGeneration && frameAgeMs <= MAX_FRAME_AGE_MS
+    if (isCurrent) publishResult(frame, result, timeMs)
     else stores.solve.setState({ isSolving: false })
   }
 
@@ -97,6 +100,13 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
     frameSource.reportMotion(isSmearing)
   }
 
+  /** The tube can move unseen while the camera is off, so no earlier frame describes it. */
+  function discardPosition() {
+    generation += 1
+    pendingFrame = null
+    tracking.reset()
+  }
+
   function startRun() {
     currentRun = { skipCount: 0, isSmearing: false }
     currentRun.unsubscribeMotion = services.motion.subscribe(handleSample)
@@ -108,10 +118,9 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
   function stopRun() {
     currentRun.unsubscribeMotion()
     currentRun = null
-    pendingFrame = null
     services.keepAwake.deactivate()
     frameSource.stop()
-    tracking.reset()
+    discardPosition()
     stores.solve.setState({ isRunning: false, isSolving: false, frame: null, result: null })
   }
 
@@ -124,6 +133,10 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
     if (!currentRun) startRun()
     return release
   }
+
+  stores.camera.subscribe(({ activeAdapter }, previous) => {
+    if (previous.activeAdapter && !activeAdapter) discardPosition()
+  })
 
   return { acquire }
 }

@@ -21,7 +21,7 @@ export function createTracking({ services, stores }) {
     for (const listener of listeners) listener(solve)
   }
 
-  /** Forgets the position, since the tube can move unseen while the camera is off. */
+  /** Discards the position. The gyroscope's calibration is kept. */
   function reset() {
     motion = createMotionModel(calibration)
     tracker = createAttitudeTracker(motion)
@@ -80,9 +80,6 @@ export function createTracking({ services, stores }) {
   }
 
   reset()
-  stores.camera.subscribe(({ activeAdapter }, previous) => {
-    if (previous.activeAdapter && !activeAdapter) reset()
-  })
 
   return {
     reset,

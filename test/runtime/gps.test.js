@@ -1,5 +1,6 @@
 import { createRuntime } from '../../runtime/createRuntime'
 import { MS_PER_MINUTE } from '../../utils/units'
+import { startUnalignedNight } from '../support/guidedNight'
 import { createTestServices } from '../support/testServices'
 import { createVirtualClock } from '../support/virtualClock'
 
@@ -56,4 +57,16 @@ test.each([
 ])('the time source %s corrects the clock by %i ms', async (timeSource, expectedOffsetMs) => {
   const { observer, clock } = await startPhone({ settings: { timeSource } })
   expect(observer.getTimeMs() - clock.getTimeMs()).toBe(expectedOffsetMs)
+})
+
+test('a clock that the network corrects while solving is not corrected twice', async () => {
+  const { clock, runtime } = await startUnalignedNight()
+  const { updateFields } = runtime.stores.settings.getState()
+  updateFields({ timeSource: 'gps' })
+  await clock.advance(0)
+  updateFields({ gpsClockOffsetMs: 10 * MS_PER_MINUTE })
+
+  clock.setTimeMs(clock.getTimeMs() + 10 * MS_PER_MINUTE)
+  await clock.advance(1500)
+  expect(runtime.observer.getTimeMs()).toBe(clock.getTimeMs())
 })

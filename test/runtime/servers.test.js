@@ -129,6 +129,7 @@ describe('leaving and returning', () => {
   test.each([
     [1, SERVER_NAMES],
     [13, []],
+    [-48, []],
   ])('a restart after %d h restores %j', async (hours, expectedNames) => {
     const runtime = await restartApp(await startServedNight(), hours * MS_PER_HOUR)
     expect(listListeningServers(runtime)).toEqual(expectedNames)

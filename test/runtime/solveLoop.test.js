@@ -1,5 +1,5 @@
 import { loadBundledSolver } from '../../runtime/solveLoop'
-import { startUnalignedNight } from '../support/guidedNight'
+import { startAlignedNight, startUnalignedNight } from '../support/guidedNight'
 import { loadTimedSolver } from '../support/simulatedNight'
 
 /** Starts a night whose solver first waits `delayMs`, and lists the frames given to it. */
@@ -115,6 +115,15 @@ test('a solve that outlives its run of the loop is dropped', async () => {
   night.runtime.solveLoop.acquire()
   await night.clock.advance(500)
   expect(getSolveState(night)).toMatchObject({ isSolving: false, result: null, history: [] })
+})
+
+test('a solve that finishes after the camera has closed does not restore the position', async () => {
+  const night = await startAlignedNight()
+  await night.advanceUntil(() => getSolveState(night).isSolving)
+  night.simulator.setConditions({ isForeground: false })
+  await night.pushTube({ rightDeg: 20 })
+  night.simulator.setConditions({ isForeground: true })
+  expect(night.runtime.pointing.getPointing()).toBeNull()
 })
 
 test('a star index that fails to load is reported, and loaded again for the next frame', async () => {
