@@ -18,6 +18,7 @@ const GREEK_ABBREVIATIONS = new Map([
   ['tet', 'theta'],
   ['ksi', 'xi'],
 ])
+const GROUPED_NUMBER_PATTERN = /\b((?:ngc|ic) ?\d)[,.](\d{3})\b/gi
 const STOP_WORDS = ['the', 'in', 'of', 'object', 'number', 'no']
 const SUPERSCRIPT_DIGITS = /[¹²³⁴-⁹]/
 
@@ -27,8 +28,9 @@ function joinCatalogNumber(_match, prefix, number) {
 
 /** Splits a query or a name into words. A catalog number is one word: `NGC 0224` is `ngc224`. */
 export function splitIntoSearchWords(text) {
+  const ungroupedText = text.replace(GROUPED_NUMBER_PATTERN, '$1$2')
   // The last word may be unfinished: "the" can still become "theta".
-  const words = splitIntoWords(text).filter(
+  const words = splitIntoWords(ungroupedText).filter(
     (word, index, { length }) => index === length - 1 || !STOP_WORDS.includes(word)
   )
   if (words.length <= 1) return words

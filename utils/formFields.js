@@ -1,15 +1,18 @@
 import { z } from 'zod'
+import { normalizeText } from './normalizeText'
 import { parseDecimal, parseInteger } from './parseNumber'
 
 // Bounds the work that pasted text can cause in a parser.
 const MAX_TEXT_LENGTH = 400
-// Other ways of typing a unit that a form shows as a symbol.
-const UNIT_SPELLINGS = [
-  ['′', "'", '’', 'arcmin'],
-  ['°', 'º', 'deg', 'degrees'],
-  ['ft', 'feet'],
-  ['m', 'meters', 'metres'],
-]
+// For each unit's symbol, its name in messages and the ways of typing it after a number.
+const UNITS = {
+  '′': { name: 'arcminutes', pattern: /([′'’‘´]|(arc ?)?min(ute)?s?)\.?$/i },
+  '°': { name: 'degrees', pattern: /([°º˚]|deg(ree)?s?)\.?$/i },
+  au: { name: 'au', pattern: /a\.?u\.?$/i },
+  ft: { name: 'feet', pattern: /(ft|feet)\.?$/i },
+  m: { name: 'meters', pattern: /(m|met(er|re)s?)\.?$/i },
+  mm: { name: 'millimeters', pattern: /(mm|millimet(er|re)s?)\.?$/i },
+}
 
 /**
  * Returns a zod field that turns typed text into the value of `parseText`, which returns
@@ -29,20 +32,17 @@ export function createParsedField(t, parseText, { isOptional = false } = {}) {
   })
 }
 
-function removeUnit(text, unit) {
-  const normalized = text.trim().toLowerCase()
-  const spellings = UNIT_SPELLINGS.find((group) => group.includes(unit)) ?? [unit.toLowerCase()]
-  const suffix = spellings.find((spelling) => normalized.endsWith(spelling)) ?? ''
-  return normalized.slice(0, normalized.length - suffix.length)
-}
-
 /** Returns a zod field for a number from `min` to `max`, which may be typed with its `unit`. */
 export function createNumberField(t, { min, max, isInteger = false, unit = '', isOptional }) {
   // A symbol such as ° touches its number; a word such as mm does not.
   const unitSuffix = /^[a-z]/i.test(unit) ? ` ${unit}` : unit
 
   function parseText(text) {
-    const result = (isInteger ? parseInteger : parseDecimal)(removeUnit(text, unit))
+    const numberText = unit ? normalizeText(text).replace(UNITS[unit].pattern, '') : text
+    const result = isInteger ? parseInteger(numberText) : parseDecimal(numberText)
+    if (unit && result.error === 'notNumber') {
+      return { error: 'notNumberInUnit', unitName: t(`forms.units.${UNITS[unit].name}`) }
+    }
     const isOutOfRange = result.value < min || result.value > max
     return isOutOfRange ? { error: 'numberRange', min, max, unit: unitSuffix } : result
   }

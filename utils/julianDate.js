@@ -1,4 +1,4 @@
-import { normalizeSign } from './parseNumber'
+import { normalizeText } from './normalizeText'
 import { MS_PER_DAY } from './units'
 
 // Orbital elements give their dates in Terrestrial Time (TT), as does every Julian date here.
@@ -40,7 +40,7 @@ export function convertCalendarToJulianDate(year, month, day) {
 
 /** Lowercases a typed date and puts its parts in the order year, month, day. */
 function normalizeDate(text) {
-  return normalizeSign(text)
+  return normalizeText(text)
     .toLowerCase()
     .replace(/,?\s+/g, ' ')
     .replace(',', '.')

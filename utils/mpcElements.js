@@ -1,6 +1,6 @@
 import { convertCalendarToJulianDate } from './julianDate'
+import { normalizeText } from './normalizeText'
 import { orbitSchema } from './orbitSchema'
-import { normalizeSign } from './parseNumber'
 import { splitIntoWords } from './searchText'
 
 const DECIMAL = String.raw`(-?\d+\.\d*)`
@@ -24,7 +24,7 @@ const MAX_LINE_LENGTH = 400
  * Returns `{ name, orbit, absoluteMagnitude, slope }`, or null when the line is malformed.
  */
 export function parseMpcLine(line) {
-  const match = line.length <= MAX_LINE_LENGTH && LINE_PATTERN.exec(normalizeSign(line))
+  const match = line.length <= MAX_LINE_LENGTH && LINE_PATTERN.exec(normalizeText(line))
   if (!match) return null
 
   const numbers = match.slice(1, -1).map((text) => (text === undefined ? null : Number(text)))

@@ -1,21 +1,29 @@
-import { normalizeSign } from './parseNumber'
+import { normalizeText } from './normalizeText'
 import { DEGREES_PER_HOUR } from './units'
 
 // Each parser returns `{ value }` in degrees, or `{ error }`, a key in localization/en/forms.js.
 
 const LABEL_PATTERN =
   /^\s*(right ascension|r\.?a|declination|decl?|latitude|lat|longitude|long?|lng|α|δ)\.?\s*[:=]?/i
+// An epoch or a footnote mark, copied from a web page with the coordinate.
+const ANNOTATION_PATTERN = /\(?J2000(\.0)?\)?|\[\d+\]$/gi
+// After minutes marked "m" or "min", "s" is seconds. "S" is south, unless all is in capitals.
+const SECONDS_LETTER_PATTERN =
+  /([mM](?:in\w*?)?\s*[\d.,]+\s*)s(?!ec|outh)|(M(?:IN\w*?)?\s*[\d.,]+\s*)S(?!EC|ec|OUTH|outh)/
 const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`
 const ANGLE_PATTERN = new RegExp(
   `^([+-]?)${NUMBER}(?:([h°: ])(?:${NUMBER}(?:[': ](?:${NUMBER}"?)?)?)?)?$`
 )
 
+function removeLabels(text) {
+  return text.trim().replace(ANNOTATION_PATTERN, '').replace(LABEL_PATTERN, '')
+}
+
 /** Rewrites the ways of marking sexagesimal parts to `h`, `°`, `'`, `"`, `:` or one space. */
 function normalizeAngle(text) {
   return (
-    normalizeSign(text.replace(LABEL_PATTERN, ''))
-      // After minutes marked "m", an "s" in the same letter case means seconds and not south.
-      .replace(/(m\s*[\d.,]+\s*)s(?!ec|outh)|(M\s*[\d.,]+\s*)S(?!EC|OUTH)/, '$1$2"')
+    normalizeText(removeLabels(text))
+      .replace(SECONDS_LETTER_PATTERN, '$1$2"')
       .toLowerCase()
       .replace(/hours?|hrs?|ʰ/g, 'h')
       .replace(/(arc)?sec(ond)?s?|['′’‘´`]{2}|[″”“ˢ]/g, '"')
@@ -77,7 +85,7 @@ function parseSignedAngle(text, { name, limitDeg, positiveDirection, negativeDir
 /** Sexagesimal input is in hours unless marked as degrees. A bare number to 24 is ambiguous. */
 export function parseRightAscension(text) {
   if (text.trim() === '') return { error: 'required' }
-  const angle = parseAngle(normalizeAngle(text), 'rightAscensionFormat')
+  const angle = parseAngle(normalizeAngle(text.toLowerCase()), 'rightAscensionFormat')
   if (angle.error) return angle
 
   const { value, unit, isSexagesimal } = angle

@@ -1,26 +1,20 @@
-// The minus sign and the hyphens and dashes that keyboards and web pages put in its place.
-const MINUS_SIGNS = /[\u2212\u2010-\u2015]/g
+import { normalizeText } from './normalizeText'
+
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i
 const SPACE_GROUPED_PATTERN = /^[+-]?\d{1,3}(\s\d{3})+([.,]\d*)?$/
 const COMMA_GROUPED_PATTERN = /^[+-]?\d{1,3}(,\d{3})+\.\d*$/
+const DOT_GROUPED_PATTERN = /^[+-]?\d{1,3}(\.\d{3})+,\d+$/
 const GROUPED_INTEGER_PATTERN = /^[+-]?[1-9]\d{0,2}([.,'’]\d{3})+$/
-
-/** Trims `text`, makes any minus sign ASCII and joins a leading sign to its number. */
-export function normalizeSign(text) {
-  return text
-    .replace(MINUS_SIGNS, '-')
-    .trim()
-    .replace(/^([+-])\s+/, '$1')
-}
 
 function removeGrouping(text) {
   if (SPACE_GROUPED_PATTERN.test(text)) return text.replace(/\s/g, '')
+  if (DOT_GROUPED_PATTERN.test(text)) return text.replace(/\./g, '')
   return COMMA_GROUPED_PATTERN.test(text) ? text.replace(/,/g, '') : text
 }
 
 /** Parses a number with a decimal point or a decimal comma. Returns `{ value }` or `{ error }`. */
 export function parseDecimal(text) {
-  const normalized = removeGrouping(normalizeSign(text)).replace(',', '.')
+  const normalized = removeGrouping(normalizeText(text)).replace(',', '.')
   if (normalized === '') return { error: 'required' }
   const value = Number(normalized)
   return DECIMAL_PATTERN.test(normalized) && Number.isFinite(value)
@@ -30,7 +24,7 @@ export function parseDecimal(text) {
 
 /** Parses a whole number, in which `1,200` and `1.200` can only mean 1200. */
 export function parseInteger(text) {
-  const normalized = normalizeSign(text)
+  const normalized = normalizeText(text)
   const result = parseDecimal(
     GROUPED_INTEGER_PATTERN.test(normalized) ? normalized.replace(/[.,'’]/g, '') : normalized
   )

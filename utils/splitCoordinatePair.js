@@ -2,8 +2,9 @@ import { parseLatitude, parseLongitude } from './parseCoordinates'
 
 /** Bounds the work that pasted text can cause. */
 export const MAX_PAIR_LENGTH = 100
-const WRAPPER_PATTERN = /^\s*(geo:|[([@])|[)\]]\s*$/gi
-const SEPARATOR_PATTERN = /\s*[,;/]\s*|\s+/g
+// Brackets, a geo: URI with its uncertainty, or a map link's "@" with its zoom level.
+const WRAPPER_PATTERN = /^(geo:|[([@])|([)\]]|;u=[\d.]+|,[\d.]+z)$/gi
+const SEPARATOR_PATTERN = /\s*[,，;/]\s*|\s+/g
 const NUMBER_PATTERN = /\d+([.,]\d+)?/g
 const LONGITUDE_MARK_PATTERN = /lon|lng|(^|[^a-z])(e|east|w|west)([^a-z]|$)/i
 
@@ -30,7 +31,7 @@ function splitAtSeparator({ 0: separator, index, input }) {
  */
 export function splitCoordinatePair(text) {
   if (text.length > MAX_PAIR_LENGTH) return null
-  const pairText = text.replace(WRAPPER_PATTERN, '').trim()
+  const pairText = text.trim().replace(WRAPPER_PATTERN, '').trim()
   const isSingle = [parseLatitude(pairText), parseLongitude(pairText)].some(isCoordinate)
   if (isSingle && !pairText.includes(', ')) return null
 

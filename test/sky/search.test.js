@@ -39,7 +39,7 @@ describe.each([
   ['NGC4486B', ['NGC 4486B', 'ngc 4486 b', '4486b']],
   ['M31', ['andromeda nebula', 'Messier object 31', 'NGC no. 224', 'ndromeda']],
   ['NGC869', ['h and chi', 'h+chi persei']],
-  ['NGC7000', ['ngc7000', 'NGC-7000', 'c20', 'north america']],
+  ['NGC7000', ['ngc7000', 'NGC-7000', 'NGC 7,000', 'NGC 7.000', 'c20', 'north america']],
   ['HIP32349', ['α CMa', 'a cma', 'alph canis majoris', 'sirus', 'sirrius', 'Sirius B']],
   ['HIP91919', ['eps lyr', 'e lyr', 'ϵ Lyrae', 'double double']],
   ['HIP95947', ['albireo', 'alberio', 'beta cygni']],

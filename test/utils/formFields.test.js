@@ -18,6 +18,11 @@ test.each([
   ['1 200,5', 1200.5],
   ['1,200.5', 1200.5],
   ['6.5E-01', 0.65],
+  ['1.200,5', 1200.5],
+  ['\u200e52.5', 52.5],
+  ['５２．５', 52.5],
+  ['٥٢٫٥', 52.5],
+  ['۵۲٫۵', 52.5],
 ])('parseDecimal reads "%s"', (text, value) => {
   expect(parseDecimal(text)).toEqual({ value })
 })
@@ -37,24 +42,40 @@ test('parseDecimal reads any number that JavaScript prints', () => {
   )
 })
 
-test.each(['1200', ' 1200 MM', '1200mm', '1,200', '1.200', '1 200', '1200.0'])(
-  'an integer field reads "%s" as 1200',
-  (text) => {
-    expect(focalLengthField.parse(text)).toBe(1200)
-  }
-)
+test.each([
+  '1200',
+  ' 1200 MM',
+  '1200mm',
+  '1,200',
+  '1.200',
+  '1 200',
+  '1200.0',
+  '1200 millimetres',
+  '1200 mm.',
+])('an integer field reads "%s" as 1200', (text) => {
+  expect(focalLengthField.parse(text)).toBe(1200)
+})
 
 test.each([
   ['50', 'Enter a value from 100 to 5000 mm.'],
   ['650.5', 'Enter a whole number.'],
-  ['120 cm', 'Enter a number.'],
+  ['120 cm', 'Enter a number in mm.'],
+  ['48"', 'Enter a number in mm.'],
   ['', 'Enter a value.'],
 ])('an integer field refuses "%s" with "%s"', (text, expectedMessage) => {
   expect(getMessage(focalLengthField, text)).toBe(expectedMessage)
 })
 
-test.each(['52,5′', "52.5'", '52.5 arcmin'])('an arcminute field reads "%s"', (text) => {
-  expect(createNumberField(t, { min: 5, max: 180, unit: 'arcmin' }).parse(text)).toBe(52.5)
+test.each(['52,5′', "52.5'", '52.5 arcmin', '52.5 arc minutes', '52.5‘'])(
+  'an arcminute field reads "%s"',
+  (text) => {
+    expect(createNumberField(t, { min: 5, max: 180, unit: '′' }).parse(text)).toBe(52.5)
+  }
+)
+
+test('an arcminute field names its unit when given degrees', () => {
+  const field = createNumberField(t, { min: 5, max: 180, unit: '′' })
+  expect(getMessage(field, '1.5°')).toBe('Enter a number in arcminutes.')
 })
 
 test('an optional field reads blank text as null', () => {
