@@ -30,6 +30,8 @@ const APP_DIRECTORIES = Object.keys(ALLOWED_IMPORTS)
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench']
 const REACT_FREE_FILES = ['{sky,solver,guidance,camera,chart,protocols,stores,runtime,utils}/**']
 const NODE_FILES = ['{scripts,plugins,dev,test,bench}/**', '*.config.js']
+// Metro does not tree-shake, so the barrel would put every function into the bundle.
+const BARREL_IMPORTS = [{ name: 'date-fns', message: 'Import from date-fns/<function>.' }]
 
 const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedImports]) => ({
@@ -51,6 +53,7 @@ module.exports = [
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-console': 'error',
+      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
       'no-undef': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
@@ -61,7 +64,10 @@ module.exports = [
   {
     files: REACT_FREE_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo)' }] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: BARREL_IMPORTS, patterns: [{ regex: '^@?(react|expo)' }] },
+      ],
     },
   },
   {

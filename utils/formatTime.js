@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 
 // Observers keep 24-hour time, and a named month reads the same in every country.
 const PATTERNS = {
