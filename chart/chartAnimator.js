@@ -1,5 +1,6 @@
 import { convertHorizontalToJ2000 } from '../sky/observerFrame'
 import { getSeparationDeg } from '../sky/vectors'
+import { ARCMIN_PER_DEGREE } from '../utils/units'
 import { createBoxAround, expandBox, getBoxCenter } from './boxes'
 import { buildChartLayer, getCornerDistance } from './chartLayer'
 import { createProjection, getLayerTransform, getMaxDisplacement } from './chartProjection'
@@ -41,7 +42,7 @@ function getChartGeometry({ pageWidth, pageHeight, clearArea }) {
  */
 export function createChartAnimator({ sources, layout, eyepieceFovArcmin }) {
   const { clearBox, clearRadius, bounds } = getChartGeometry(layout)
-  const eyepieceFovDeg = eyepieceFovArcmin / 60
+  const eyepieceFovDeg = eyepieceFovArcmin / ARCMIN_PER_DEGREE
   const zoomLevels = getZoomLevels(eyepieceFovDeg, clearRadius)
   let zoomLevel = null
   let view = null

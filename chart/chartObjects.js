@@ -1,10 +1,10 @@
 import { vec3 } from 'gl-matrix'
 import { RADIANS_PER_DEGREE } from '../sky/angles'
 import { getTargetVector } from '../sky/targetPosition'
-import { isPlanetOrMoon } from '../sky/targetTypes'
+import { isPlanetOrMoon, isStar } from '../sky/targetTypes'
+import { ARCMIN_PER_DEGREE } from '../utils/units'
 import { containsPoint } from './boxes'
 
-const STAR_TYPES = ['star', 'doubleStar']
 const SHOWPIECE_INTEREST = 4
 const FAINTEST_OBJECT_MAGNITUDE = 10.5
 // Wider than this, only showpieces are drawn.
@@ -15,12 +15,12 @@ const MOON_DIAMETER_ARCMIN = 31
 const MIN_OBJECT_RADIUS = 4
 
 /** Returns the shortest name that observers know a target by: "M42", "Vega", "Jupiter". */
-export function getShortName({ type, name, designations }) {
-  return STAR_TYPES.includes(type) ? name : (designations[0] ?? name)
+export function getShortName(target) {
+  return isStar(target) ? target.name : (target.designations[0] ?? target.name)
 }
 
 function isChartedDeepSky(target) {
-  if (STAR_TYPES.includes(target.type) || isPlanetOrMoon(target)) return false
+  if (isStar(target) || isPlanetOrMoon(target)) return false
   const isBright = target.magnitude !== null && target.magnitude <= FAINTEST_OBJECT_MAGNITUDE
   return isBright || target.interest >= SHOWPIECE_INTEREST
 }
@@ -35,7 +35,8 @@ function projectTargets(locatedTargets, { view, bounds, radiusDeg, projectVector
     .filter(({ vector }) => vec3.dot(vector, view.center) >= minCosine)
     .map(({ target, vector }) => {
       const sizeArcmin = target.type === 'moon' ? MOON_DIAMETER_ARCMIN : (target.sizeArcmin ?? 0)
-      const radius = Math.max(Math.round((sizeArcmin / 120) * view.pointsPerDeg), MIN_OBJECT_RADIUS)
+      const diameter = (sizeArcmin / ARCMIN_PER_DEGREE) * view.pointsPerDeg
+      const radius = Math.max(Math.round(diameter / 2), MIN_OBJECT_RADIUS)
       return { ...projectVector(vector), radius, id: target.id, text: getShortName(target) }
     })
     .filter((point) => containsPoint(bounds, point))

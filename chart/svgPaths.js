@@ -1,5 +1,5 @@
 /** Formats a point for SVG path data, to a tenth of a point. */
-export function formatPoint({ x, y }) {
+function formatPoint({ x, y }) {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`
 }
 

@@ -1,12 +1,12 @@
 import { vec3 } from 'gl-matrix'
 import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../sky/angles'
+import { HORIZONTAL_ZENITH } from '../sky/observerFrame'
 import { convertAltAzToVector, convertVectorToAltAz, getSeparationDeg } from '../sky/vectors'
 
 // Every vector here is an apparent horizontal one, so the cues are the angles that the mount's
 // axes must really turn, refraction included.
 
 const ORIGIN = [0, 0, 0]
-const ZENITH = [0, 0, 1]
 // Near the mount's main axis, a short distance takes a long turn about that axis.
 const MIN_BASE_TURN_DEG = 10
 const MIN_BASE_TURN_PER_SEPARATION = 4
@@ -81,7 +81,7 @@ export function getCueHint({ tubeVector, targetVector, telescope }, [, sideCue])
 
 /** Returns the direction that an 'up' arrow leads to: the zenith, or the pole above the horizon. */
 export function getUpVector({ mount }, latitude) {
-  if (mount !== 'eq') return ZENITH
+  if (mount !== 'eq') return HORIZONTAL_ZENITH
   return convertAltAzToVector({
     altitudeDeg: Math.abs(latitude),
     azimuthDeg: latitude >= 0 ? 0 : 180,

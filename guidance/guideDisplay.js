@@ -1,4 +1,5 @@
 import { formatAngle } from '../utils/formatAngles'
+import { ARCMIN_PER_DEGREE } from '../utils/units'
 import { getCueDecimals } from './cues'
 
 // Farther than this, a tap on "I have it centered" is a slip and not a knocked phone.
@@ -7,9 +8,9 @@ const MAX_REFINEMENT_DEG = 10
 function formatDistance(angleDeg, angleUnit) {
   if (angleUnit === 'decimal') return formatAngle(angleDeg, angleUnit, getCueDecimals(angleDeg))
   // Minutes matter only near the target, and would not fit at this size beside two-digit degrees.
-  const angleArcmin = Math.round(60 * angleDeg)
-  if (angleArcmin < 60) return `${angleArcmin}′`
-  return formatAngle(angleDeg, angleUnit, angleArcmin < 600 ? 1 : 0)
+  const angleArcmin = Math.round(ARCMIN_PER_DEGREE * angleDeg)
+  if (angleArcmin < ARCMIN_PER_DEGREE) return `${angleArcmin}′`
+  return formatAngle(angleDeg, angleUnit, angleArcmin < 10 * ARCMIN_PER_DEGREE ? 1 : 0)
 }
 
 function getCrosshairAppearance({ state, pointing }) {

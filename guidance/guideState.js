@@ -1,7 +1,8 @@
+import { ARCMIN_PER_DEGREE } from '../utils/units'
+
 export const GUIDE_STATES = ['searching', 'solving', 'guiding', 'centered', 'lost']
 export const LOST_AFTER_MS = 10_000
 
-const ARCMIN_PER_DEGREE = 60
 const ENTER_FIELD_FRACTION = 0.5
 // Wider than the entry limit, so that a target on the rim does not signal arrival repeatedly.
 const EXIT_FIELD_FRACTION = 0.55
@@ -14,7 +15,7 @@ const TRANSITIONS = {
   targetReached: { guiding: 'centered' },
   targetLeft: { centered: 'guiding' },
   solveTimedOut: { searching: 'lost', solving: 'lost', guiding: 'lost', centered: 'lost' },
-  positionForgotten: { guiding: 'searching', centered: 'searching' },
+  positionDiscarded: { guiding: 'searching', centered: 'searching' },
   loopStopped: {
     solving: 'searching',
     guiding: 'searching',

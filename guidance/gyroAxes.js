@@ -11,7 +11,7 @@ export const REAR_CAMERA_AXES = [0, -1, 0, -1, 0, 0, 0, 0, -1]
 const INITIAL_AXES_ERROR = 0.01
 const TYPICAL_SCALE_ERROR = 0.015
 const MAX_USABLE_FIT_ERROR = 0.05
-// A residual below this can come from one poor solve, so it is no reason to forget anything.
+// A residual below this can come from one poor solve, so it discards no evidence.
 const MIN_TOLERANCE_DEG = 0.1
 const TOLERANCE_SIGMA_COUNT = 3
 const POLAR_ITERATION_COUNT = 30
@@ -78,13 +78,13 @@ export function addEvidence(evidence, { deviceTurn, cameraTurn, errorDeg }) {
     retention = Math.exp(-((residualDeg / toleranceDeg) ** 2))
   }
 
-  function accumulate(sum, turn) {
+  function addOuterProduct(sum, turn) {
     const product = getOuterProduct(turn, deviceTurn)
     return mat3.multiplyScalarAndAdd([], scaleMatrix(sum, retention), product, 1 / errorDeg ** 2)
   }
 
   return {
-    deviceProducts: accumulate(evidence.deviceProducts, deviceTurn),
-    mixedProducts: accumulate(evidence.mixedProducts, cameraTurn),
+    deviceProducts: addOuterProduct(evidence.deviceProducts, deviceTurn),
+    mixedProducts: addOuterProduct(evidence.mixedProducts, cameraTurn),
   }
 }

@@ -16,8 +16,8 @@ const RESIDUAL_PATH_ERROR = 0.002
 const OUTLIER_SIGMA_COUNT = 3
 // Smaller turns between two solves measure the bias, and larger ones the axes.
 const MIN_PUSH_DEG = 1
-// A push that the gyroscope saw less of than this fraction counts as missed. One can be the
-// solves' fault, but a second in a row means that the gyroscope is stuck.
+// A push that the gyroscope saw less of than this fraction counts as missed. One can come
+// from a poor solve, but a second in a row means that the gyroscope is stuck.
 const MISSED_PUSH_FRACTION = 0.1
 
 /** Learns the gyroscope's bias and axes by comparing it with the turns between solves. */
@@ -52,9 +52,9 @@ export function createGyroCalibration() {
     const gyroAngleDeg = vec3.length(push.deviceTurn)
     const cameraAngleDeg = vec3.length(push.cameraTurn)
     const isMissed = gyroAngleDeg < MISSED_PUSH_FRACTION * cameraAngleDeg
-    const isExcused = isMissed && !wasLastPushMissed
+    const isFirstMiss = isMissed && !wasLastPushMissed
     wasLastPushMissed = isMissed
-    if (isExcused) return
+    if (isFirstMiss) return
 
     const toleranceDeg = OUTLIER_SIGMA_COUNT * push.errorDeg + MAX_PATH_ERROR * pathDeg
     agreesWithSolves = Math.abs(gyroAngleDeg - cameraAngleDeg) <= toleranceDeg

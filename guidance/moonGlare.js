@@ -1,9 +1,8 @@
+import { MOON } from '../sky/planets'
 import { getSunAltitudeDeg } from '../sky/sun'
 import { getTargetVector } from '../sky/targetPosition'
-import { createTarget } from '../sky/targetTypes'
 import { getSeparationDeg } from '../sky/vectors'
 
-const MOON = createTarget({ id: 'Moon', name: 'Moon', type: 'moon' })
 // The Moon is then in the picture.
 const GLARE_RADIUS_DEG = 35
 // With the Sun higher, twilight is the likelier cause.

@@ -123,7 +123,7 @@ export function createMotionModel(calibration) {
     },
 
     /** Keeps the next solve from being compared with those of a different camera. */
-    forgetSolves() {
+    clearSolves() {
       previousSolve = null
       reference = null
     },

@@ -1,9 +1,9 @@
 import { quat, vec3 } from 'gl-matrix'
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../sky/angles'
+import { MS_PER_SIDEREAL_DAY } from '../utils/units'
 
 // A turn is a rotation vector: its direction is the axis and its length the angle in degrees.
 
-const SIDEREAL_DAY_MS = 86_164_091
 const CELESTIAL_POLE = [0, 0, 1]
 
 export function convertTurnToQuaternion(turn) {
@@ -32,7 +32,7 @@ export function applyTurn(attitude, turn, fraction = 1) {
  * since `pose`. This needs no site or wall clock, so a change of either cannot disturb tracking.
  */
 export function getRestingAttitude(pose, monotonicMs) {
-  const angle = (2 * Math.PI * (monotonicMs - pose.monotonicMs)) / SIDEREAL_DAY_MS
+  const angle = (2 * Math.PI * (monotonicMs - pose.monotonicMs)) / MS_PER_SIDEREAL_DAY
   return quat.multiply([], quat.setAxisAngle([], CELESTIAL_POLE, angle), pose.attitude)
 }
 

@@ -19,7 +19,7 @@ export function createBackgroundSolving(dependencies) {
   let lastOperation = Promise.resolve()
 
   // Service calls run one at a time: an update that overtook a stop would restart the service.
-  function enqueue(operation) {
+  function enqueueOperation(operation) {
     lastOperation = lastOperation.then(operation).catch(() => stopService('failed'))
     return lastOperation
   }
@@ -45,7 +45,7 @@ export function createBackgroundSolving(dependencies) {
 
   function scheduleUpdate() {
     clock.clearTimeout(timerId)
-    timerId = clock.setTimeout(() => enqueue(updateNotification), STATUS_INTERVAL_MS)
+    timerId = clock.setTimeout(() => enqueueOperation(updateNotification), STATUS_INTERVAL_MS)
   }
 
   async function updateNotification() {
@@ -86,7 +86,7 @@ export function createBackgroundSolving(dependencies) {
   }
 
   function setEnabled(isEnabled) {
-    return enqueue(() => (isEnabled ? startService() : stopService()))
+    return enqueueOperation(() => (isEnabled ? startService() : stopService()))
   }
 
   background.subscribe(() => setEnabled(false))
@@ -95,7 +95,7 @@ export function createBackgroundSolving(dependencies) {
   })
   stores.camera.subscribe(() => {
     const problem = releaseSolveLoop && findCameraProblem()
-    if (problem) enqueue(() => stopService(problem))
+    if (problem) enqueueOperation(() => stopService(problem))
   })
   // The user may be returning from the permission prompt or from the system settings.
   lifecycle.subscribe((isForeground) => {
@@ -111,7 +111,7 @@ export function createBackgroundSolving(dependencies) {
       if (permissionError === 'notificationsDenied') return services.system.openSettings()
       if (await background.requestPermission()) return setEnabled(true)
       permissionError = 'notificationsDenied'
-      return enqueue(() => stopService(permissionError))
+      return enqueueOperation(() => stopService(permissionError))
     },
   }
 }

@@ -1,7 +1,7 @@
 import { getStillLimitDeg, MAX_STILL_EXCURSION_DEG } from '../guidance/stillness'
 import { extendRest, getCenteringSolve, isSamePosition } from '../guidance/tubeRest'
 
-// Room for a shake to die away and for two of the longest exposures.
+// Time for a shake to decay and for two of the longest exposures.
 const STILL_SOLVE_TIMEOUT_MS = 12_000
 // The finger pushes the phone from about this long before a tap registers until just after it.
 const TAP_LEAD_MS = 300
@@ -31,9 +31,9 @@ export function createCenteringSolveFinder({ clock, tracking }) {
   }
 
   function describeOutcome(solve, tapMs) {
-    const hasSprungBack = rest.first.monotonicMs < tapMs
+    const isAtPreTapPosition = rest.first.monotonicMs < tapMs
     const shakeDeg = tracking.getExcursionDeg(tapMs + TAP_RELEASE_MS, solve.monotonicMs) ?? 0
-    if (hasSprungBack || shakeDeg <= getStillLimitDeg(solve)) {
+    if (isAtPreTapPosition || shakeDeg <= getStillLimitDeg(solve)) {
       return { solve: getCenteringSolve(rest) }
     }
     if (shakeDeg > MAX_TAP_SHAKE_DEG) return { refusal: 'tubeMoved' }

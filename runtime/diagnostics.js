@@ -1,3 +1,5 @@
+import { getMedian } from '../solver/statistics'
+
 // About five minutes of guiding.
 const SOLVES_PER_EVENT = 300
 
@@ -23,10 +25,9 @@ export function startDiagnostics({ services, stores, startMonotonicMs }) {
     durationsMs.push(Math.round(durationMs))
     if (durationsMs.length < SOLVES_PER_EVENT) return
 
-    durationsMs.sort((first, second) => first - second)
     reportEvent('solves', {
-      medianMs: durationsMs[SOLVES_PER_EVENT / 2],
-      maxMs: durationsMs.at(-1),
+      medianMs: getMedian(durationsMs),
+      maxMs: Math.max(...durationsMs),
     })
     durationsMs = []
   }

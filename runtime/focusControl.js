@@ -4,7 +4,7 @@ import {
   selectSharpestPosition,
 } from '../camera/focusSweep'
 
-/** Decides the focus position: the one under test during a sweep, or else the remembered one. */
+/** Decides the focus position: the one under test during a sweep, or else the saved one. */
 export function createFocusControl(stores) {
   // Null unless a sweep is running.
   let samples = null

@@ -61,7 +61,7 @@ export function createGuideSession({ services, stores, tracking, pointing, readG
   function checkDeparture() {
     const state = getSession()?.state
     if (!tracking.getLatestSolve()) {
-      dispatchEvent('positionForgotten')
+      dispatchEvent('positionDiscarded')
     } else if (state === 'centered') {
       const telescope = getTelescope()
       const separationDeg = getTargetSeparationDeg(tracking.getEstimate())

@@ -1,4 +1,5 @@
 import { selectLocalInterfaces } from '../protocols/localNetwork'
+import { createReferenceCounter } from '../utils/referenceCounter'
 
 // Neither platform reports that its hotspot was turned on, so the list is polled.
 const POLL_INTERVAL_MS = 2000
@@ -6,7 +7,6 @@ const POLL_INTERVAL_MS = 2000
 /** Keeps `stores.connections.localInterfaces` up to date while anyone holds `acquire()`. */
 export function createInterfaceMonitor({ services, stores }) {
   const { clock, networkInterfaces } = services
-  let holderCount = 0
   let timerId
 
   async function refreshInterfaces() {
@@ -20,15 +20,8 @@ export function createInterfaceMonitor({ services, stores }) {
     refreshInterfaces()
   }
 
-  return {
-    /** Returns the function that releases the hold. */
-    acquire() {
-      holderCount += 1
-      if (holderCount === 1) pollInterfaces()
-      return () => {
-        holderCount -= 1
-        if (holderCount === 0) clock.clearTimeout(timerId)
-      }
-    },
-  }
+  return createReferenceCounter({
+    onFirstAcquire: pollInterfaces,
+    onLastRelease: () => clock.clearTimeout(timerId),
+  })
 }

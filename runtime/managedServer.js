@@ -32,7 +32,7 @@ export function createManagedServer({ services, stores, name, protocol, canListe
     return update()
   }
 
-  async function listen(port) {
+  async function startListening(port) {
     try {
       const server = await startServer({
         sockets: services.sockets,
@@ -61,7 +61,7 @@ export function createManagedServer({ services, stores, name, protocol, canListe
       // A time in the future means that the clock was changed, so the true age is unknown.
       const ageMs = Math.abs(services.clock.getTimeMs() - getEnabledAt())
       if (ageMs > MAX_RESTORE_AGE_MS) turnOff()
-      else await listen(port)
+      else await startListening(port)
     }
     const { isOn } = stores.connections.getState().servers[name]
     if (running && !isOn && getEnabledAt() !== null) publishState({ isOn: true, error: null })

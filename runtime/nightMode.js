@@ -1,7 +1,6 @@
+import { MIN_SUN_ALTITUDES_DEG } from '../sky/night'
 import { getSunAltitudeDeg } from '../sky/sun'
 
-// The Sun's upper limb touches the refracted horizon.
-const SUNSET_ALTITUDE_DEG = -0.833
 // Local hours that stand in for sunset and sunrise until a location is known.
 const NIGHT_START_HOUR = 18
 const NIGHT_END_HOUR = 6
@@ -10,7 +9,7 @@ const NIGHT_END_HOUR = 6
 export function createNightMode({ stores, observer }) {
   function isAfterSunset() {
     const frame = observer.getObserverFrame()
-    if (frame) return getSunAltitudeDeg(frame) < SUNSET_ALTITUDE_DEG
+    if (frame) return getSunAltitudeDeg(frame) < MIN_SUN_ALTITUDES_DEG.day
 
     const localHour = new Date(observer.getTimeMs()).getHours()
     return localHour >= NIGHT_START_HOUR || localHour < NIGHT_END_HOUR

@@ -1,11 +1,13 @@
+import { createReferenceCounter } from '../utils/referenceCounter'
+
 /** Applies the screen orientation from Settings. While held, "auto" keeps the current one. */
 export function createOrientation({ services, stores }) {
-  let holdCount = 0
+  const holders = createReferenceCounter({ onFirstAcquire: applyLock, onLastRelease: applyLock })
   let appliedLock = null
 
   function applyLock() {
     const { screenOrientation } = stores.settings.getState()
-    const lock = screenOrientation === 'auto' && holdCount > 0 ? 'current' : screenOrientation
+    const lock = screenOrientation === 'auto' && holders.isHeld() ? 'current' : screenOrientation
     if (lock === appliedLock) return
     appliedLock = lock
     services.display.setOrientationLock(lock)
@@ -14,15 +16,5 @@ export function createOrientation({ services, stores }) {
   stores.settings.subscribe(applyLock)
   applyLock()
 
-  return {
-    /** Returns the function that releases the hold. */
-    holdOrientation() {
-      holdCount += 1
-      applyLock()
-      return () => {
-        holdCount -= 1
-        applyLock()
-      }
-    },
-  }
+  return { holdOrientation: holders.acquire }
 }

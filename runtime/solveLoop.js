@@ -1,5 +1,6 @@
 import { createSolver } from '../solver/createSolver'
 import { parseStarIndex } from '../solver/starIndex'
+import { createReferenceCounter } from '../utils/referenceCounter'
 import { createCalibrationCache } from './calibrationCache'
 
 const HISTORY_LENGTH = 20
@@ -21,7 +22,7 @@ function createFailure(reason) {
 export function createSolveLoop({ services, stores, observer, frameSource, tracking, loadSolver }) {
   const { clock } = services
   const lenses = createCalibrationCache({ services, stores }, 'lenses')
-  const holders = new Set()
+  const holders = createReferenceCounter({ onFirstAcquire: startRun, onLastRelease: stopRun })
   let solver = null
   let currentRun = null
   // Incremented to make the solve in flight obsolete.
@@ -124,19 +125,9 @@ export function createSolveLoop({ services, stores, observer, frameSource, track
     stores.solve.setState({ isRunning: false, isSolving: false, frame: null, result: null })
   }
 
-  /** Returns the function that releases this hold. Calling it again does nothing. */
-  function acquire() {
-    function release() {
-      if (holders.delete(release) && holders.size === 0) stopRun()
-    }
-    holders.add(release)
-    if (!currentRun) startRun()
-    return release
-  }
-
   stores.camera.subscribe(({ activeAdapter }, previous) => {
     if (previous.activeAdapter && !activeAdapter) discardPosition()
   })
 
-  return { acquire }
+  return { acquire: holders.acquire }
 }

@@ -11,7 +11,7 @@ import { createCalibrationCache } from './calibrationCache'
  */
 export function createTracking({ services, stores }) {
   const { clock } = services
-  const rememberedAxes = createCalibrationCache({ services, stores }, 'gyroAxes')
+  const axesCache = createCalibrationCache({ services, stores }, 'gyroAxes')
   const calibration = createGyroCalibration()
   const listeners = new Set()
   let motion, tracker, latestSolve
@@ -37,9 +37,9 @@ export function createTracking({ services, stores }) {
 
   function switchGeometry({ geometryId, mirrored }) {
     const defaultAxes = mirrored ? null : REAR_CAMERA_AXES
-    calibration.resetAxes(rememberedAxes.getValue(geometryId) ?? defaultAxes)
+    calibration.resetAxes(axesCache.getValue(geometryId) ?? defaultAxes)
     calibratedGeometryId = geometryId
-    motion.forgetSolves()
+    motion.clearSolves()
     tracker = createAttitudeTracker(motion)
   }
 
@@ -55,7 +55,7 @@ export function createTracking({ services, stores }) {
     if (solve.geometryId !== calibratedGeometryId) switchGeometry(solve)
     latestSolve = { ...solve, ...tracker.addSolve(solve, clock.getMonotonicMs()) }
     const axes = calibration.getAxes()
-    if (axes) rememberedAxes.setValue(solve.geometryId, axes)
+    if (axes) axesCache.setValue(solve.geometryId, axes)
     notifyListeners(latestSolve)
   }
 

@@ -1,20 +1,15 @@
 import { convertColumnsToVectors } from './vectorColumns'
-import { convertRaDecToVector } from './vectors'
 
 /**
  * Converts the bundled chart file to J2000 unit vectors: three values a star in `starVectors`,
  * brightest first, and six a segment in `constellationLines`.
  */
-export function decodeChartData({ stars, starNames, lineEnds, constellations }) {
+export function decodeChartData({ stars, starNames, lineEnds }) {
   return {
     starCount: stars.magnitude.length,
     starVectors: convertColumnsToVectors(stars),
     starMagnitudes: new Float32Array(stars.magnitude),
     starNames,
     constellationLines: convertColumnsToVectors(lineEnds),
-    constellations: constellations.map((label) => ({
-      name: label.name,
-      vector: convertRaDecToVector(label),
-    })),
   }
 }

@@ -1,8 +1,9 @@
 import { vec3 } from 'gl-matrix'
-import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from './angles'
+import { ARCMIN_PER_DEGREE } from '../utils/units'
+import { DEGREES_PER_RADIAN } from './angles'
 import { convertRaDecToVector } from './vectors'
 
-const ARCMIN_PER_RADIAN = DEGREES_PER_RADIAN * 60
+const ARCMIN_PER_RADIAN = DEGREES_PER_RADIAN * ARCMIN_PER_DEGREE
 // More than this would only clutter a thumbnail.
 const MAX_STAR_COUNT = 60
 
@@ -16,7 +17,7 @@ export function findFieldStars(chartData, { raDeg, decDeg }, radiusArcmin) {
   const east = convertRaDecToVector({ raDeg: raDeg + 90, decDeg: 0 })
   const north = vec3.cross([], center, east)
   const [x, y, z] = center
-  const minCosine = Math.cos((radiusArcmin / 60) * RADIANS_PER_DEGREE)
+  const minCosine = Math.cos(radiusArcmin / ARCMIN_PER_RADIAN)
   const stars = []
 
   for (let index = 0; index < starCount && stars.length < MAX_STAR_COUNT; index++) {

@@ -79,7 +79,6 @@ export function getNight(site, timeMs) {
     startMs,
     endMs,
     sunsetMs: horizon.duskMs,
-    sunriseMs: horizon.dawnMs,
     civilDuskMs: civil.duskMs,
     civilDawnMs: civil.dawnMs,
     darkStartMs: nautical.duskMs,

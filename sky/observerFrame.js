@@ -5,7 +5,7 @@ import { wrapDegrees360 } from './angles'
 import { applyRefraction, removeRefraction } from './refraction'
 import { convertRotationToQuaternion } from './rotations'
 
-const HORIZONTAL_ZENITH = [0, 0, 1]
+export const HORIZONTAL_ZENITH = [0, 0, 1]
 
 /** Returns astronomy-engine's form of a site. */
 export function convertSiteToObserver({ latitude, longitude, elevationM = 0 }) {

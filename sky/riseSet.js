@@ -1,5 +1,5 @@
 import { MakeTime, Search } from 'astronomy-engine'
-import { MS_PER_DAY } from '../utils/units'
+import { MS_PER_DAY, MS_PER_SIDEREAL_DAY } from '../utils/units'
 import { wrapDegrees180, wrapDegrees360 } from './angles'
 import { createObserverFrame } from './observerFrame'
 import { getDiskRadiusDeg } from './planets'
@@ -9,10 +9,9 @@ import { convertVectorToRaDec } from './vectors'
 
 // The almanacs' refraction at the horizon.
 const HORIZON_ALTITUDE_DEG = -34 / 60
-const SIDEREAL_DAY_MS = 86164091
 const TRANSIT_ITERATION_COUNT = 3
 // An even count puts a sample on each culmination, where the briefest passes and dips occur.
-const SCAN_STEP_MS = SIDEREAL_DAY_MS / 36
+const SCAN_STEP_MS = MS_PER_SIDEREAL_DAY / 36
 
 /**
  * Returns the time, to a second, at which `getValue(timeMs)` passes through zero.
@@ -38,9 +37,9 @@ export function findTransitMs(target, site, startMs) {
     return frame.siderealTimeDeg - convertVectorToRaDec(vectorOfDate).raDeg
   }
 
-  let timeMs = startMs + (wrapDegrees360(-getHourAngleDeg(startMs)) / 360) * SIDEREAL_DAY_MS
+  let timeMs = startMs + (wrapDegrees360(-getHourAngleDeg(startMs)) / 360) * MS_PER_SIDEREAL_DAY
   for (let iteration = 0; iteration < TRANSIT_ITERATION_COUNT; iteration++) {
-    timeMs -= (wrapDegrees180(getHourAngleDeg(timeMs)) / 360) * SIDEREAL_DAY_MS
+    timeMs -= (wrapDegrees180(getHourAngleDeg(timeMs)) / 360) * MS_PER_SIDEREAL_DAY
   }
   return Math.round(timeMs)
 }

@@ -1,3 +1,4 @@
+import { ARCMIN_PER_DEGREE, ARCSEC_PER_ARCMIN } from '../utils/units'
 import { findConstellation } from './constellations'
 import { getDiskRadiusDeg } from './planets'
 import { getTargetRaDec } from './targetPosition'
@@ -5,8 +6,10 @@ import { isPlanetOrMoon } from './targetTypes'
 
 /** Returns the major axis, a planet's diameter or a double's separation; null when unknown. */
 export function getTargetSizeArcmin(target, timeMs) {
-  if (isPlanetOrMoon(target)) return 2 * 60 * getDiskRadiusDeg(target, null, timeMs)
-  return target.type === 'doubleStar' ? target.separationArcsec / 60 : target.sizeArcmin
+  if (isPlanetOrMoon(target)) return 2 * ARCMIN_PER_DEGREE * getDiskRadiusDeg(target, null, timeMs)
+  return target.type === 'doubleStar'
+    ? target.separationArcsec / ARCSEC_PER_ARCMIN
+    : target.sizeArcmin
 }
 
 /** Returns the full name of the constellation that the target is in. */

@@ -21,16 +21,20 @@ export function isPlanetOrMoon({ type }) {
   return type === 'planet' || type === 'moon'
 }
 
+export function isStar({ type }) {
+  return type === 'star' || type === 'doubleStar'
+}
+
 /** Solar-system bodies move, so they have no stored coordinates. */
 export function isSolarSystemBody({ raDeg }) {
   return raDeg === null
 }
 
 /** Whether the target is a naked-eye planet or a bright star with a proper name. */
-export function isAlignmentTarget({ id, name, designations, type, magnitude }) {
+export function isAlignmentTarget(target) {
+  const { id, name, designations, type, magnitude } = target
   if (type === 'planet') return NAKED_EYE_PLANET_IDS.includes(id)
-  const isStar = type === 'star' || type === 'doubleStar'
-  return isStar && magnitude <= MAX_ALIGNMENT_STAR_MAGNITUDE && name !== designations[0]
+  return isStar(target) && magnitude <= MAX_ALIGNMENT_STAR_MAGNITUDE && name !== designations[0]
 }
 
 /** Returns a target with every field that `fields` omits set to its unknown value. */

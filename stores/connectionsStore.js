@@ -14,7 +14,7 @@ const serverSettingsSchema = z.object({
     .default({ lx200: null, alpaca: null, indi: null }),
 })
 
-/** What the servers remember between launches. Their ports are in `settings.serverPorts`. */
+/** The servers' persisted settings. Their ports are in `settings.serverPorts`. */
 export function loadServerSettingsStore(repository) {
   return loadRecordStore(repository, 'serverSettings', serverSettingsSchema)
 }

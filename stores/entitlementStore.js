@@ -41,7 +41,7 @@ export async function loadEntitlementStore(repository, { clock }) {
 
       /** Replaces the cache with a definite answer from the app store. */
       recordCheck({ premium, productId, expiresAt }) {
-        // The stores do not list an ended subscription, so its product is remembered here.
+        // The stores do not list an ended subscription, so its product is kept here.
         const lastProductId = productId ?? get().entitlement.productId
         const lastCheckedAt = clock.getTimeMs()
         saveEntitlement({ premium, productId: lastProductId, expiresAt, lastCheckedAt }, false)

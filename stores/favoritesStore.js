@@ -12,7 +12,7 @@ export async function loadFavoritesStore(repository, { clock }) {
     favorites,
 
     addFavorite(targetId) {
-      if (selectIsFavorite(get(), targetId)) return
+      if (get().favorites.some((favorite) => favorite.targetId === targetId)) return
       const favorite = { targetId, addedAt: clock.getTimeMs() }
       repository.saveRecord(`${COLLECTION}/${targetId}`, favorite)
       set({ favorites: [...get().favorites, favorite] })
@@ -23,8 +23,4 @@ export async function loadFavoritesStore(repository, { clock }) {
       set({ favorites: get().favorites.filter((favorite) => favorite.targetId !== targetId) })
     },
   }))
-}
-
-export function selectIsFavorite({ favorites }, targetId) {
-  return favorites.some((favorite) => favorite.targetId === targetId)
 }

@@ -18,7 +18,7 @@ const lensStoreSchema = z.object({
   gyroAxes: z.record(z.string(), z.array(z.number()).length(9)).default({}),
 })
 
-/** What the solves have taught about each camera. All of it can be learned again. */
+/** The calibration that solves have measured for each camera. All of it can be measured again. */
 export function loadLensStore(repository) {
   return loadRecordStore(repository, 'lens', lensStoreSchema)
 }

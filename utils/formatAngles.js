@@ -1,28 +1,7 @@
-import { DEGREES_PER_HOUR } from './units'
+import { splitSexagesimal } from './sexagesimal'
+import { ARCMIN_PER_DEGREE, ARCSEC_PER_ARCMIN, DEGREES_PER_HOUR } from './units'
 
 const MINUS_SIGN = '\u2212'
-
-/**
- * Splits degrees or hours into `{ isNegative, whole, minutes, seconds }`. The last of `partCount`
- * parts is rounded to `decimals` and carries upward, so no part reads 60. With a `modulus`, the
- * result wraps into [0, modulus).
- */
-export function splitSexagesimal(value, { partCount = 3, decimals = 0, modulus = null } = {}) {
-  const stepsPerLastPart = 10 ** decimals
-  const stepsPerMinute = stepsPerLastPart * (partCount === 3 ? 60 : 1)
-  const stepsPerWhole = stepsPerMinute * 60
-  const wrappedValue = modulus === null ? value : ((value % modulus) + modulus) % modulus
-  const stepCount = Math.round(Math.abs(wrappedValue) * stepsPerWhole)
-  const whole = Math.floor(stepCount / stepsPerWhole)
-  const minutes = (stepCount % stepsPerWhole) / stepsPerMinute
-
-  return {
-    isNegative: wrappedValue < 0 && stepCount > 0,
-    whole: whole === modulus ? 0 : whole,
-    minutes: partCount === 3 ? Math.floor(minutes) : minutes,
-    seconds: partCount === 3 ? (stepCount % stepsPerMinute) / stepsPerLastPart : 0,
-  }
-}
 
 function formatTwoDigits(value, decimals = 0) {
   return (value < 10 ? '0' : '') + value.toFixed(decimals)
@@ -63,7 +42,7 @@ function roundForDisplay(value) {
 
 /** Formats an apparent size as `3.2°`, `17′` or `42″`. `unitReferenceArcmin` picks the unit. */
 export function formatAngularSize(sizeArcmin, unitReferenceArcmin = sizeArcmin) {
-  if (unitReferenceArcmin >= 120) return `${roundForDisplay(sizeArcmin / 60)}°`
+  if (unitReferenceArcmin >= 120) return `${roundForDisplay(sizeArcmin / ARCMIN_PER_DEGREE)}°`
   if (unitReferenceArcmin >= 1) return `${roundForDisplay(sizeArcmin)}′`
-  return `${roundForDisplay(sizeArcmin * 60)}″`
+  return `${roundForDisplay(sizeArcmin * ARCSEC_PER_ARCMIN)}″`
 }

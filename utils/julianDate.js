@@ -1,11 +1,11 @@
 import { normalizeText } from './normalizeText'
-import { MS_PER_DAY } from './units'
+import { sumSexagesimal } from './sexagesimal'
+import { DAYS_PER_YEAR, MS_PER_DAY } from './units'
 
 // Orbital elements give their dates in Terrestrial Time (TT), as does every Julian date here.
 
 const UNIX_EPOCH_JULIAN_DATE = 2440587.5
 const J2000_JULIAN_DATE = 2451545
-const DAYS_PER_JULIAN_YEAR = 365.25
 // Constant since the leap second of 2016.
 const TT_MINUS_UTC_MS = 69184
 const YEAR_RANGE = { min: 1800, max: 2200 }
@@ -24,7 +24,7 @@ export function convertJulianDateToTimeMs(julianDate) {
 }
 
 export function getYearsSinceJ2000(timeMs) {
-  return (convertTimeMsToJulianDate(timeMs) - J2000_JULIAN_DATE) / DAYS_PER_JULIAN_YEAR
+  return (convertTimeMsToJulianDate(timeMs) - J2000_JULIAN_DATE) / DAYS_PER_YEAR
 }
 
 /** Converts a date (`month` from 1, fractional `day`). Returns null when it does not exist. */
@@ -64,7 +64,7 @@ function parseCalendarDate(normalized) {
   if (midnight === null || hours >= 24 || minutes >= 60 || seconds >= 60) {
     return { error: 'dateInvalid' }
   }
-  return { value: midnight + dayFraction + (hours + minutes / 60 + seconds / 3600) / 24 }
+  return { value: midnight + dayFraction + sumSexagesimal(hours, minutes, seconds) / 24 }
 }
 
 /**

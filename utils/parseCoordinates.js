@@ -1,4 +1,5 @@
 import { normalizeText } from './normalizeText'
+import { sumSexagesimal } from './sexagesimal'
 import { DEGREES_PER_HOUR } from './units'
 
 // Each parser returns `{ value }` in degrees, or `{ error }`, a key in localization/en/forms.js.
@@ -52,7 +53,7 @@ function parseAngle(normalized, formatError) {
   if (Number(minutes) >= 60) return { error: 'minutesRange' }
   if (Number(seconds) >= 60) return { error: 'secondsRange' }
 
-  const absoluteValue = parts.reduce((sum, part, index) => sum + Number(part) / 60 ** index, 0)
+  const absoluteValue = sumSexagesimal(...parts)
   return {
     // Subtracting from zero avoids -0.
     value: sign === '-' ? 0 - absoluteValue : absoluteValue,

@@ -6,6 +6,7 @@ import {
   MAX_TELESCOPE_NAME_LENGTH,
   telescopeSchema,
 } from './telescopeSchema'
+import { ARCMIN_PER_DEGREE } from './units'
 
 function createFocalLengthField(t) {
   return createNumberField(t, { ...FOCAL_LENGTH_RANGE_MM, isInteger: true, unit: 'mm' })
@@ -41,6 +42,8 @@ export function createEyepieceFormSchema(t) {
     })
     .transform(({ focalLengthMm, eyepieceFocalLengthMm, apparentFovDeg }) => ({
       focalLengthMm,
-      eyepieceFovArcmin: Math.round((60 * apparentFovDeg * eyepieceFocalLengthMm) / focalLengthMm),
+      eyepieceFovArcmin: Math.round(
+        (ARCMIN_PER_DEGREE * apparentFovDeg * eyepieceFocalLengthMm) / focalLengthMm
+      ),
     }))
 }

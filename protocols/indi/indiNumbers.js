@@ -1,3 +1,4 @@
+import { sumSexagesimal } from '../../utils/sexagesimal'
 import { parseDecimal } from '../parseDecimal'
 
 /** Parses an INDI number, decimal (`-1e-7`) or sexagesimal (`-0:30`, `5 30 00`). NaN if invalid. */
@@ -11,6 +12,6 @@ export function parseIndiNumber(text) {
 
   const [whole, minutes = 0, seconds = 0] = parts
   if (minutes >= 60 || seconds >= 60) return NaN
-  const magnitude = whole + minutes / 60 + seconds / 3600
+  const magnitude = sumSexagesimal(whole, minutes, seconds)
   return trimmedText.startsWith('-') ? -magnitude : magnitude
 }

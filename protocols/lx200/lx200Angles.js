@@ -1,13 +1,9 @@
-import { splitSexagesimal } from '../../utils/formatAngles'
+import { splitSexagesimal, sumSexagesimal } from '../../utils/sexagesimal'
 import { DEGREES_PER_HOUR } from '../../utils/units'
 
 // Minutes are either decimal (low precision) or followed by seconds. 0xDF is Meade's degree mark.
 const RA_PATTERN = /^ *(\d{1,2}):([0-5]\d(?:\.\d+)?)(?::([0-5]\d(?:\.\d+)?))?$/
 const DEC_PATTERN = /^ *([+-]?)(\d{1,2})[*:\xdf]([0-5]\d)(?:[:']([0-5]\d(?:\.\d+)?))?$/
-
-function sumSexagesimal(whole, minutes, seconds = 0) {
-  return Number(whole) + Number(minutes) / 60 + Number(seconds) / 3600
-}
 
 function padNumber(value, digitCount = 2) {
   return String(value).padStart(digitCount, '0')

@@ -1,4 +1,3 @@
-import { getConstellation } from '../../sky/constellations'
 import { createPosition, readCelestialData } from './sourceFiles'
 
 function convertToColumns(coordinatesList) {
@@ -15,7 +14,7 @@ function listLineEnds() {
     .flatMap((line) => line.slice(1).flatMap((end, index) => [line[index], end]))
 }
 
-/** Returns the sky chart's stars to magnitude 8, lines and labels. Names are `starObjects`' own. */
+/** Returns the sky chart's stars to magnitude 8 and its lines. Names are `starObjects`' own. */
 export function buildChart(starObjects) {
   const namesById = new Map(starObjects.map(({ id, names }) => [id, names[0]]))
   const stars = readCelestialData('stars.8.json').features.toSorted(
@@ -31,9 +30,5 @@ export function buildChart(starObjects) {
       .map(({ id }, starIndex) => ({ starIndex, name: namesById.get(`HIP${id}`) }))
       .filter(({ name }) => name),
     lineEnds: convertToColumns(listLineEnds()),
-    constellations: readCelestialData('constellations.json').features.map(({ id, geometry }) => ({
-      name: getConstellation(id).name,
-      ...createPosition(geometry.coordinates),
-    })),
   }
 }
