@@ -88,6 +88,18 @@ test("the notification's foreground service has the camera type", () => {
   expect(service).toContain('android:foregroundServiceType="camera"')
 })
 
+test("the notification's icon is an Android resource", () => {
+  expect(findFiles(path.join(projectDirectory, 'android'), 'notification_icon.png')).toHaveLength(1)
+})
+
+test("Gradle is pointed at notifee's Android core", () => {
+  const [, repositories] = readProjectFile('android/gradle.properties').match(
+    /extraMavenRepos=(.+)/
+  )
+  const [{ url }] = JSON.parse(repositories)
+  expect(findFiles(path.join(projectDirectory, 'android/app', url), '.aar')).toHaveLength(1)
+})
+
 test('the iOS app requests exactly the expected permissions', () => {
   const keys = listUsageDescriptions().map(({ key }) => key)
   expect(keys.sort()).toEqual(IOS_USAGE_KEYS)

@@ -1,5 +1,7 @@
+import './fakes/installAppFakes'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, NativeModules, Platform, StyleSheet } from 'react-native'
+import App from '../../App'
 import { dayPalette } from '../../theme/palettes'
 import { phone } from './fakes/phone'
 import { findBrowserOnlyUsage, findNonRedColors } from './support/findNativeFaults'
@@ -10,6 +12,7 @@ import {
   PORTRAIT,
   pressControl,
   renderApp,
+  renderInWindow,
 } from './support/renderApp'
 import { renderCapella } from './support/cameraFixture'
 
@@ -66,6 +69,12 @@ afterEach(() => expect(consoleSpies.flatMap(({ mock }) => mock.calls)).toEqual([
 test('First run renders', async () => {
   await startApp({ hasCompletedFirstRun: false })
   expectScreen('Camera')
+})
+
+test('the screen for unreadable storage renders', async () => {
+  const loadRuntime = () => Promise.reject({ name: 'StorageReadError' })
+  await renderInWindow(<App loadRuntime={loadRuntime} />, PORTRAIT)
+  expectScreen('Try again')
 })
 
 test('Telescopes and its form render', async () => {

@@ -54,18 +54,24 @@ export async function advanceApp(durationMs = SETTLE_DURATION_MS) {
   measureViews()
 }
 
-/**
- * Mounts the root that index.js registered. The runtime outlives it, as it does when Android
- * recreates the Activity, so `prepare(runtime)` sets the state before the first screen mounts.
- */
-export async function renderApp(metrics, prepare) {
+export async function renderInWindow(element, metrics, prepare = () => {}) {
   windowMetrics = metrics
   registerStyles()
-  render(<Root />)
-  await act(async () => prepare(await screen.UNSAFE_getByType(App).props.loadRuntime()))
+  render(element)
+  await act(async () => prepare())
   const [safeAreaProvider] = findHostViews((view) => view.props.onInsetsChange)
   fireEvent(safeAreaProvider, 'insetsChange', { nativeEvent: metrics })
   await advanceApp()
+}
+
+/**
+ * Mounts the root that index.js registered. The runtime outlives it, as it does when Android
+ * recreates the Activity, so `prepareRuntime` sets the state before the first screen mounts.
+ */
+export function renderApp(metrics, prepareRuntime) {
+  return renderInWindow(<Root />, metrics, async () =>
+    prepareRuntime(await screen.UNSAFE_getByType(App).props.loadRuntime())
+  )
 }
 
 export async function pressControl(role, name) {
