@@ -8,23 +8,25 @@ const PENALTY_PER_DEG_FROM_KNOWN_AXIS = 0.5
 const NEAR_AXIS_RADIUS_DEG = 12
 // Larger than any difference in brightness, so a star near the axis always wins.
 const FAR_FROM_AXIS_PENALTY = 10
-// A rival is a star that could be mistaken for the candidate in a finder's field.
-const RIVAL_RADIUS_DEG = 6
-const RIVAL_MAGNITUDE_MARGIN = 1
-const RIVAL_PENALTY = 0.7
+// A neighbor within these limits could be mistaken for the candidate in a finder's field.
+const NEIGHBOR_RADIUS_DEG = 6
+const NEIGHBOR_MAGNITUDE_MARGIN = 1
+const NEIGHBOR_PENALTY = 0.7
 // Pushing one axis at a time can lead this far away from a star on the way to it.
 const MAX_DETOUR_DEG = 2
 
 /** Returns the nearest candidate that could be mistaken for `candidate`, or null. */
-export function findRival(candidate, candidates) {
+export function findConfusableNeighbor(candidate, candidates) {
   const getDistanceDeg = (other) => getSeparationDeg(other.cameraVector, candidate.cameraVector)
-  const rivals = candidates.filter(
+  const neighbors = candidates.filter(
     (other) =>
       other !== candidate &&
-      other.magnitude <= candidate.magnitude + RIVAL_MAGNITUDE_MARGIN &&
-      getDistanceDeg(other) <= RIVAL_RADIUS_DEG
+      other.magnitude <= candidate.magnitude + NEIGHBOR_MAGNITUDE_MARGIN &&
+      getDistanceDeg(other) <= NEIGHBOR_RADIUS_DEG
   )
-  return rivals.sort((first, second) => getDistanceDeg(first) - getDistanceDeg(second))[0] ?? null
+  return (
+    neighbors.sort((first, second) => getDistanceDeg(first) - getDistanceDeg(second))[0] ?? null
+  )
 }
 
 /** Returns the bright, unmistakable candidate nearest the camera vector `axis`, or null. */
@@ -37,7 +39,7 @@ export function proposeCandidate(candidates, { axis, isAxisKnown }) {
       candidate.magnitude +
       penaltyPerDeg * distanceDeg +
       (distanceDeg > NEAR_AXIS_RADIUS_DEG ? FAR_FROM_AXIS_PENALTY : 0) +
-      (findRival(candidate, candidates) ? RIVAL_PENALTY : 0)
+      (findConfusableNeighbor(candidate, candidates) ? NEIGHBOR_PENALTY : 0)
     )
   }
 

@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useAppStore } from './useAppStore'
 import { useRuntime } from './useRuntime'
 
-/** Returns the alignment `candidates` in view, the selected `star`, its `rival`, and `selectStar`. */
+/** Returns the alignment `candidates` in view, the selected `star`, its `neighbor`, and `selectStar`. */
 export function useAlignmentStars() {
   const { aligner } = useRuntime()
   const candidates = useAppStore('solve', () => aligner.getCandidates())
-  const [selectedId, rivalId] = useAppStore('align', (align) => [
+  const [selectedId, neighborId] = useAppStore('align', (align) => [
     align.selectedTargetId,
-    align.rivalTargetId,
+    align.neighborTargetId,
   ])
 
   useFocusEffect(aligner.beginAlignment)
@@ -20,7 +20,7 @@ export function useAlignmentStars() {
   return {
     candidates,
     star: findCandidate(selectedId),
-    rival: findCandidate(rivalId),
+    neighbor: findCandidate(neighborId),
     selectStar: aligner.selectTarget,
   }
 }

@@ -1,5 +1,9 @@
 import { OPTICAL_AXIS } from '../guidance/alignmentOffset'
-import { findRival, isBeingFollowed, proposeCandidate } from '../guidance/alignmentProposal'
+import {
+  findConfusableNeighbor,
+  isBeingFollowed,
+  proposeCandidate,
+} from '../guidance/alignmentProposal'
 import { getTargetRefusal } from '../guidance/targetSafety'
 import { convertJ2000ToHorizontal } from '../sky/observerFrame'
 import { getSunVector } from '../sky/sun'
@@ -49,10 +53,10 @@ export function createAlignmentChoice({ stores, observer, targets, tracking, poi
   }
 
   function publishChoice(candidate) {
-    const rival = candidate && findRival(candidate, getCandidates())
+    const neighbor = candidate && findConfusableNeighbor(candidate, getCandidates())
     stores.align.setState({
       selectedTargetId: candidate?.target.id ?? null,
-      rivalTargetId: rival?.target.id ?? null,
+      neighborTargetId: neighbor?.target.id ?? null,
     })
   }
 

@@ -36,7 +36,7 @@ function AlignSession({ telescope }) {
   const [openDialog, setOpenDialog] = useState(null)
   const [isCameraPanelOpen, setIsCameraPanelOpen] = useState(false)
   const [frame, result] = useAppStore('solve', (solve) => [solve.frame, solve.result])
-  const { candidates, star, rival, selectStar } = useAlignmentStars()
+  const { candidates, star, neighbor, selectStar } = useAlignmentStars()
   const pictureProps = useAlignPicture({ frame, result, layout, candidates, star })
   const { outcome, isAligning, alignOnTarget } = useAlignmentRequest()
   const cameraControls = useCameraControls()
@@ -90,7 +90,7 @@ function AlignSession({ telescope }) {
         ) : (
           <AlignPanel
             star={star}
-            rivalName={rival?.target.name}
+            neighborName={neighbor?.target.name}
             isAligning={isAligning}
             onAlign={finishAlignment}
             onChooseStar={() => setOpenDialog('stars')}

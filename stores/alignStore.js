@@ -5,7 +5,7 @@ export function createAlignStore() {
   return createStore(() => ({
     selectedTargetId: null,
     // A nearby star that could be mistaken for the selected one.
-    rivalTargetId: null,
+    neighborTargetId: null,
     isWaitingForSolve: false,
     undoableAlignmentId: null,
   }))

@@ -10,17 +10,6 @@ export const COMPASS_POINTS = [
 ]
 
 /** Returns the compass point nearest an azimuth in [0, 360). */
-function getCompassPoint(azimuthDeg) {
+export function getCompassPoint(azimuthDeg) {
   return COMPASS_POINTS[Math.round(azimuthDeg / 45) % COMPASS_POINTS.length]
-}
-
-/** Formats where to look for an alignment star: "Orion · 41° up in the southeast". */
-export function formatStarLocation(t, { target, altitudeDeg, azimuthDeg }) {
-  const region = target.constellation ?? t('align.planet')
-  if (altitudeDeg === null) return region
-  const direction = t('align.direction', {
-    altitudeDeg: Math.round(altitudeDeg),
-    compassPoint: t(`guide.compassPoints.${getCompassPoint(azimuthDeg)}`),
-  })
-  return `${region} · ${direction}`
 }

@@ -17,7 +17,7 @@ const LINE_PATTERN = new RegExp(
 )
 const REFERENCE_PATTERN = /(\s\s|\t|\s(MPEC|MPC|NK|CCO|JPL|unp)(?![a-z])|\s\d+,).*$/
 // A full line has about 175 characters.
-const MAX_LINE_LENGTH = 400
+export const MAX_LINE_LENGTH = 400
 
 /**
  * Parses one line of the Minor Planet Center's CometEls.txt.

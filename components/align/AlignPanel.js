@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useViewport } from '../../theme/useViewport'
-import { formatStarLocation } from '../../utils/compass'
+import { formatStarLocation } from '../../utils/formatStarLocation'
 import AppText from '../AppText'
 import Button from '../Button'
 import Plate from '../Plate'
@@ -10,7 +10,7 @@ import ScrollArea from '../ScrollArea'
 /** Names the star to center, says where it is, and holds Align's buttons. */
 export default function AlignPanel({
   star,
-  rivalName,
+  neighborName,
   isAligning,
   onAlign,
   onChooseStar,
@@ -37,12 +37,12 @@ export default function AlignPanel({
               {formatStarLocation(t, star)}
             </AppText>
             <AppText>{t('align.instruction')}</AppText>
-            {rivalName && (
+            {neighborName && (
               <AppText variant='detail' color='warning'>
-                {t('align.rival', { name: rivalName })}
+                {t('align.neighbor', { name: neighborName })}
               </AppText>
             )}
-            {isLandscape && !rivalName && (
+            {isLandscape && !neighborName && (
               <AppText variant='detail' color='muted'>
                 {t('align.otherStarHint')}
               </AppText>

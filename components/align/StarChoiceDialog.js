@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { formatStarLocation } from '../../utils/compass'
+import { formatStarLocation } from '../../utils/formatStarLocation'
 import AppText from '../AppText'
 import Button from '../Button'
 import Dialog from '../Dialog'

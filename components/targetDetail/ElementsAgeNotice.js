@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { getElementsAgeDays } from '../../sky/comet'
+import { DAYS_PER_YEAR } from '../../utils/units'
 import Notice from '../Notice'
-
-// The planets perturb an orbit enough to move a comet by degrees within a few years.
-const DAYS_PER_YEAR = 365.25
 
 /** Says how old a comet's `orbit` is, as a warning once it is over a year old. */
 export default function ElementsAgeNotice({ orbit, timeMs }) {
@@ -12,6 +10,7 @@ export default function ElementsAgeNotice({ orbit, timeMs }) {
 
   if (ageDays === null)
     return <Notice severity='info' message={t('targetDetail.undatedElements')} />
+  // The planets perturb an orbit enough to move a comet by degrees within a few years.
   if (ageDays > DAYS_PER_YEAR) {
     const count = Math.floor(ageDays / DAYS_PER_YEAR)
     return <Notice message={t('targetDetail.oldElements', { count })} />

@@ -1,11 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { getCompassPoint } from '../../utils/compass'
 import { formatAngle } from '../../utils/formatAngles'
 import { formatTime } from '../../utils/formatTime'
 import Fact from '../Fact'
-
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw']
 
 function EventTime({ label, eventMs, timeMs }) {
   const { t } = useTranslation()
@@ -21,7 +20,7 @@ function EventTime({ label, eventMs, timeMs }) {
 export default function PassTimes({ visibility }) {
   const { t } = useTranslation()
   const { pass, position, timeMs } = visibility
-  const compassPoint = COMPASS_POINTS[Math.round(position.azimuthDeg / 45) % COMPASS_POINTS.length]
+  const compassPoint = getCompassPoint(position.azimuthDeg)
   const altitudeKey = position.altitudeDeg < 0 ? 'targetDetail.below' : 'targetDetail.above'
 
   return (
@@ -37,7 +36,7 @@ export default function PassTimes({ visibility }) {
       <Fact
         label={t('targetDetail.now')}
         value={t(altitudeKey, { angle: formatAngle(Math.abs(position.altitudeDeg), 'decimal', 0) })}
-        note={t(`targetDetail.compass.${compassPoint}`)}
+        note={t(`guide.compassPoints.${compassPoint}`)}
       />
     </View>
   )

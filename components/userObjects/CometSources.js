@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { parseMpcLine } from '../../utils/mpcElements'
+import { MAX_LINE_LENGTH, parseMpcLine } from '../../utils/mpcElements'
 import Button from '../Button'
 import CometChoiceDialog from './CometChoiceDialog'
 import Notice from '../Notice'
@@ -12,8 +12,6 @@ const NOTICE_SEVERITIES = {
   notFound: 'warning',
   unavailable: 'warning',
 }
-// A Minor Planet Center line has about 170 characters.
-const MAX_LINE_LENGTH = 400
 
 /** The two ways to fill in a comet's elements: a lookup of `name`, or a pasted MPC line. */
 export default function CometSources({ name, lookup, timeMs }) {

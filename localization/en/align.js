@@ -8,7 +8,7 @@ export default {
   otherStarHint: 'Looking at another star? Tap it in the picture.',
   direction: '{{altitudeDeg}}° up in the {{compassPoint}}',
   planet: 'Planet',
-  rival: 'Take care: {{name}} is close by.',
+  neighbor: 'Take care: {{name}} is close by.',
   noStarTitle: 'Find a bright star',
   noStarMessage: 'Point the tube at one and let go. Skytiller will name it.',
   states: { waiting: 'Waiting for the camera', solved: 'Solved', unsolved: 'Not solved' },

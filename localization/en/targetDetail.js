@@ -35,16 +35,6 @@ export default {
   now: 'Now',
   above: '{{angle}} up',
   below: '{{angle}} below',
-  compass: {
-    n: 'north',
-    ne: 'northeast',
-    e: 'east',
-    se: 'southeast',
-    s: 'south',
-    sw: 'southwest',
-    w: 'west',
-    nw: 'northwest',
-  },
   facts: {
     rightAscension: 'RA (J2000)',
     declination: 'Dec (J2000)',

@@ -43,7 +43,7 @@ describe('the proposal', () => {
   test.each([
     ['a bright star near the axis to a faint one on it', [1, 7], [3, 0]],
     ['a faint star near the axis to a bright one far from it', [3, 10], [-2, -20]],
-    ['a lone star to a slightly brighter one with a rival', [1.5, -5], [1.1, 5], [1.6, 9]],
+    ['a lone star to a slightly brighter one with a neighbor', [1.5, -5], [1.1, 5], [1.6, 9]],
   ])('prefers %s', (_, ...stars) => {
     expect(getProposedIndex(stars)).toBe(0)
   })

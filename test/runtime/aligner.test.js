@@ -55,7 +55,7 @@ describe('the chosen star', () => {
     expect(getSelectedId(night)).toBe(STAR_IDS.hamal)
   })
 
-  test('is the one on the known axis of the tube, and its brighter rival is named', async () => {
+  test('is the one on the known axis of the tube, and its brighter neighbor is named', async () => {
     const night = await startAlignedNight({
       starId: STAR_IDS.castor,
       phone: { offAxisBearingDeg: 180 },
@@ -63,7 +63,7 @@ describe('the chosen star', () => {
     night.runtime.aligner.beginAlignment()
     expect(night.runtime.stores.align.getState()).toMatchObject({
       selectedTargetId: STAR_IDS.castor,
-      rivalTargetId: STAR_IDS.pollux,
+      neighborTargetId: STAR_IDS.pollux,
     })
   })
 })
