@@ -25,13 +25,16 @@ export function createServedTelescope(dependencies) {
   let slewTargetId = null
   let lastHorizontalVector = null
 
+  function readPointing() {
+    const current = pointing.getPointing()
+    if (current) lastHorizontalVector = current.horizontalVector
+    return current
+  }
+
   // The tube's aligned axis in J2000, or null. While the camera is off, the tube is taken to rest.
   function getVector() {
-    const current = pointing.getPointing()
-    if (current) {
-      lastHorizontalVector = current.horizontalVector
-      return current.vector
-    }
+    const current = readPointing()
+    if (current) return current.vector
     return lastHorizontalVector && convertHorizontalToJ2000(lastHorizontalVector, getFrame())
   }
 
@@ -90,6 +93,10 @@ export function createServedTelescope(dependencies) {
   }
 
   stores.guide.subscribe(endFinishedSlew)
+  // Keeps `lastHorizontalVector` current while no client is polling.
+  stores.solve.subscribe(({ history }, previous) => {
+    if (history !== previous.history) readPointing()
+  })
 
   return {
     version: services.system.getAppVersion() ?? '0.0',

@@ -96,6 +96,19 @@ describe('position', () => {
     )
   })
 
+  test('while the camera is off, the position is the last one solved, not the last one read', async () => {
+    const night = await startAlignedNight()
+    const client = createTelescopeClient(night, 'lx200')
+    client.readCoordinates()
+    await night.moveTo(M31_J2000)
+    night.simulator.setConditions({ isCameraInterrupted: true })
+    await night.clock.advance(1000)
+
+    expect(getSeparationArcmin(client.readCoordinates(), night.getTrueCoordinates())).toBeLessThan(
+      POINTING_TOLERANCE_ARCMIN
+    )
+  })
+
   test('the J2000 choice applies to LX200 alone', async () => {
     const night = await startAlignedNight()
     night.runtime.stores.serverSettings.getState().updateFields({ lx200Epoch: 'j2000' })
