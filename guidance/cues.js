@@ -24,7 +24,8 @@ function getDeltas(tubeVector, targetVector) {
 }
 
 function getSideArrow(isRight, { reverseLeftRight }) {
-  return isRight === Boolean(reverseLeftRight) ? 'left' : 'right'
+  const pointsRight = reverseLeftRight ? !isRight : isRight
+  return pointsRight ? 'right' : 'left'
 }
 
 function getAltAzCues({ tubeVector, targetVector, telescope }) {

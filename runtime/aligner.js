@@ -84,7 +84,9 @@ export function createAligner({ services, stores, observer, targets, tracking, p
     }
   }
 
-  stores.solve.subscribe(({ isRunning }) => isRunning || finder.cancelRequest())
+  stores.solve.subscribe(({ isRunning }) => {
+    if (!isRunning) finder.cancelRequest()
+  })
   stores.telescopes.subscribe(({ alignments }) => {
     const { undoableAlignmentId } = stores.align.getState()
     const isUndoable = alignments.some(({ id }) => id === undoableAlignmentId)

@@ -23,7 +23,9 @@ export function createCalibrationCache({ services, stores }, fieldName) {
     if (isNewKey || services.clock.getMonotonicMs() - savedAtMs >= SAVE_INTERVAL_MS) saveValues()
   }
 
-  stores.solve.subscribe(({ isRunning }) => isRunning || saveValues())
+  stores.solve.subscribe(({ isRunning }) => {
+    if (!isRunning) saveValues()
+  })
 
   return { getValue: (key) => values[key], setValue }
 }

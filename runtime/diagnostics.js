@@ -17,7 +17,7 @@ export function startDiagnostics({ services, stores, startMonotonicMs }) {
       const appVersion = services.system.getAppVersion()
       await services.diagnostics.sendDiagnostics({ name, appVersion, ...timings })
     } catch {
-      // A lost event must never trouble the user.
+      // A failed event is dropped without notice.
     }
   }
 

@@ -112,8 +112,8 @@ export async function createFrameSource({ services, stores }) {
     if (pacer.getPauseMs() === 0) supervisor.endPause()
 
     // Only a sharp frame taken with the current settings says anything about them.
-    if (plansByFrame.get(frame) !== currentPlan || !result.image || result.reason === 'moving')
-      return
+    const hasCurrentPlan = plansByFrame.get(frame) === currentPlan
+    if (!hasCurrentPlan || !result.image || result.reason === 'moving') return
     if (focus.isSweeping()) {
       focus.recordSample(capabilities.cameraId, result.image)
       supervisor.restartExposure()

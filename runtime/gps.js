@@ -50,7 +50,9 @@ export function createGps({ services, stores }) {
   }
 
   stores.solve.subscribe(refreshFixAfterClockJump)
-  services.lifecycle.subscribe((isForeground) => isForeground && refreshFix())
+  services.lifecycle.subscribe((isForeground) => {
+    if (isForeground) refreshFix()
+  })
   stores.settings.subscribe(({ locationSource, timeSource }, previous) => {
     if (locationSource !== previous.locationSource || timeSource !== previous.timeSource) {
       refreshFix()

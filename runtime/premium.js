@@ -44,7 +44,9 @@ export function createPremium({ services, stores }) {
     }
   }
 
-  services.lifecycle.subscribe((isForeground) => isForeground && refreshEntitlement())
+  services.lifecycle.subscribe((isForeground) => {
+    if (isForeground) refreshEntitlement()
+  })
   for (const billing of Object.values(services.billing)) billing.subscribe(refreshEntitlement)
   refreshEntitlement()
 
@@ -66,7 +68,7 @@ export function createPremium({ services, stores }) {
       return queryBilling((billing) => billing.getOffer())
     },
 
-    /** Resolves to `purchased`, `pending`, `cancelled` or `failed`. The user sets the pace. */
+    /** Resolves to `purchased`, `pending`, `cancelled` or `failed`. It has no timeout. */
     async purchase(productId) {
       try {
         const billing = await getOnlineBilling()

@@ -59,8 +59,9 @@ function decodeColumns(columns) {
       positionAngleDeg: columns.positionAngleDeg[index],
     }
   })
-  for (const index in columns.sparseFields)
+  for (const index in columns.sparseFields) {
     Object.assign(targets[index], columns.sparseFields[index])
+  }
   return targets
 }
 

@@ -1,5 +1,11 @@
 import { listSearchTerms } from './searchTerms'
 
+// Code-unit order, which is what the binary search compares by.
+function compareByTerm(first, second) {
+  if (first.term === second.term) return 0
+  return first.term < second.term ? -1 : 1
+}
+
 /**
  * Returns the sorted terms as one `text`, cut by `offsets`, with the target of each in
  * `targetIndexes`. Hermes loads that ten times faster than an array of strings.
@@ -8,10 +14,7 @@ function createTermList(termsByTarget) {
   const entries = termsByTarget.flatMap((terms, targetIndex) =>
     Array.from(new Set(terms), (term) => ({ term, targetIndex }))
   )
-  // Code-unit order, which is what the binary search compares by.
-  entries.sort((first, second) =>
-    first.term < second.term ? -1 : Number(first.term > second.term)
-  )
+  entries.sort(compareByTerm)
   const offsets = [0]
   entries.forEach(({ term }, position) => offsets.push(offsets[position] + term.length))
   return {

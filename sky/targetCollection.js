@@ -22,11 +22,10 @@ export function createTargetCollection(targets, searchIndex = createSearchIndex(
 
     /** Returns the target with this id, or undefined. */
     findById(id) {
-      if (!targetsById.has(id))
-        targetsById.set(
-          id,
-          targets.find((target) => target.id === id)
-        )
+      if (!targetsById.has(id)) {
+        const target = targets.find((candidate) => candidate.id === id)
+        targetsById.set(id, target)
+      }
       return targetsById.get(id)
     },
 

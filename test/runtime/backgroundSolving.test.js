@@ -1,7 +1,12 @@
 import i18n from '../../localization/i18n'
 import { formatBackgroundStatus } from '../../utils/formatBackgroundStatus'
 import { createTelescopeClient } from '../protocols/support/telescopeClients'
-import { M31_J2000, M31_OF_DATE, startAlignedNight, startServedNight } from '../support/servedNight'
+import {
+  M31_J2000,
+  M31_OF_DATE,
+  startAlignedServedNight,
+  startServedNight,
+} from '../support/servedNight'
 import { setPremium } from '../support/setPremium'
 
 const NOTIFICATION_INTERVAL_MS = 1000
@@ -27,7 +32,7 @@ describe('in the background, with no screen and no sensors', () => {
   let client
 
   beforeEach(async () => {
-    night = await enterBackground(await startAlignedNight({ phone: { hasGyroscope: false } }))
+    night = await enterBackground(await startAlignedServedNight({ phone: { hasGyroscope: false } }))
     client = createTelescopeClient(night, 'lx200')
   })
 

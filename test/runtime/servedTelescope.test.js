@@ -11,7 +11,7 @@ import {
   M31_J2000,
   M31_OF_DATE,
   NEVER_RISING_COORDINATES,
-  startAlignedNight,
+  startAlignedServedNight,
   startServedNight,
 } from '../support/servedNight'
 
@@ -32,7 +32,7 @@ describe('position', () => {
     let night
 
     beforeAll(async () => {
-      night = await startAlignedNight({ phone: { offAxisDeg: 5 } })
+      night = await startAlignedServedNight({ phone: { offAxisDeg: 5 } })
       await night.moveTo('Rigel')
     })
 
@@ -67,7 +67,7 @@ describe('position', () => {
   })
 
   test('a solve between :GR# and :GD# does not split the pair', async () => {
-    const night = await startAlignedNight({ phone: { hasGyroscope: false } })
+    const night = await startAlignedServedNight({ phone: { hasGyroscope: false } })
     const connection = night.connect('lx200')
     const getDecDeg = () => createTelescopeClient(night, 'indi').readCoordinates().decDeg
     night.simulator.pointAt('Rigel')
@@ -83,7 +83,7 @@ describe('position', () => {
   })
 
   test('while the camera is off, the position drifts across the sky as a resting tube does', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const client = createTelescopeClient(night, 'lx200')
     client.readCoordinates()
     night.simulator.setConditions({ isCameraInterrupted: true })
@@ -97,7 +97,7 @@ describe('position', () => {
   })
 
   test('while the camera is off, the position is the last one solved, not the last one read', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const client = createTelescopeClient(night, 'lx200')
     client.readCoordinates()
     await night.moveTo(M31_J2000)
@@ -110,7 +110,7 @@ describe('position', () => {
   })
 
   test('the J2000 choice applies to LX200 alone', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     night.runtime.stores.serverSettings.getState().updateFields({ lx200Epoch: 'j2000' })
     await night.moveTo(M31_J2000)
     const getErrorArcmin = (name, expected) =>
@@ -180,7 +180,7 @@ describe('a slew', () => {
   })
 
   test('ends at Centered', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const client = createTelescopeClient(night, 'lx200')
     client.slewTo(M31_OF_DATE)
     await night.moveTo(M31_J2000)
@@ -219,7 +219,7 @@ describe('a slew', () => {
 
 describe('a sync', () => {
   test.each(SERVER_NAMES)('over %s corrects a knocked phone across the sky', async (name) => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     night.simulator.knockPhone(1)
     await night.waitForSolve()
     expect(night.getPointingErrorArcmin()).toBeGreaterThan(50)
@@ -230,7 +230,7 @@ describe('a sync', () => {
   })
 
   test('can be undone', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const alignment = night.getAlignment()
     createTelescopeClient(night, 'lx200').syncTo(offsetDeclination(night.getTrueCoordinates(), 9))
     expect(night.getPointingErrorArcmin()).toBeCloseTo(9 * 60, -1)
@@ -241,7 +241,7 @@ describe('a sync', () => {
   })
 
   test('more than 10° from the aligned pointing is refused', async () => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const alignment = night.getAlignment()
     const coordinates = offsetDeclination(night.getTrueCoordinates(), 11)
     expect(createTelescopeClient(night, 'alpaca').syncTo(coordinates)).toMatch(/too far/)
@@ -260,7 +260,7 @@ describe('a sync', () => {
       500,
     ],
   ])('%s is refused', async (_description, changeConditions, delayMs) => {
-    const night = await startAlignedNight()
+    const night = await startAlignedServedNight()
     const alignment = night.getAlignment()
     changeConditions(night)
     await night.clock.advance(delayMs)

@@ -2,7 +2,7 @@ import { createRuntime } from '../../runtime/createRuntime'
 import { SERVER_NAMES } from '../../stores/connectionsStore'
 import { MS_PER_HOUR } from '../../utils/units'
 import { formatHttpRequest, parseHttpResponse } from '../protocols/support/clientMessages'
-import { startAlignedNight, startServedNight } from '../support/servedNight'
+import { startAlignedServedNight, startServedNight } from '../support/servedNight'
 import { setPremium } from '../support/setPremium'
 import { createTestServices } from '../support/testServices'
 import { createVirtualClock } from '../support/virtualClock'
@@ -197,7 +197,7 @@ describe('activity', () => {
   test.each([
     ['noCamera', () => startServedNight({ cameraPermission: 'denied' })],
     ['notAligned', () => startServedNight()],
-    ['live', () => startAlignedNight()],
+    ['live', () => startAlignedServedNight()],
   ])('reports the position as %s', async (status, startScenario) => {
     const { runtime } = await startScenario()
     expect(runtime.servers.getActivity().position.status).toBe(status)

@@ -51,7 +51,7 @@ export async function startServedNight({ sockets, serverPorts, ...options } = {}
 }
 
 /** `startServedNight`, aligned on Capella and still pointing at it. */
-export async function startAlignedNight(options) {
+export async function startAlignedServedNight(options) {
   const night = await startServedNight(options)
   await night.alignOn(CAPELLA_ID)
   return night

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SERVER_NAMES } from '../../../stores/connectionsStore'
-import { getSeparationArcmin, startAlignedNight } from '../../support/servedNight'
+import { getSeparationArcmin, startAlignedServedNight } from '../../support/servedNight'
 import { exchangeMessage, findServerPorts, LOOPBACK_ADDRESS } from '../../support/tcpClient'
 import { createIndiClient, startIndiServer } from './indiTools'
 import { createRecordedSockets } from './recordedSockets'
@@ -20,7 +20,7 @@ const LX200_DEVICE_NAMES = {
  */
 export async function startClientFixture(route) {
   const sockets = createRecordedSockets()
-  const night = await startAlignedNight({ sockets, serverPorts: await findServerPorts() })
+  const night = await startAlignedServedNight({ sockets, serverPorts: await findServerPorts() })
 
   const lx200DeviceName = LX200_DEVICE_NAMES[route]
   const driver = lx200DeviceName ? route : `Skytiller@${LOOPBACK_ADDRESS}:${night.getPort('indi')}`

@@ -1,5 +1,5 @@
 import { SERVER_NAMES } from '../../../stores/connectionsStore'
-import { M31_OF_DATE, startAlignedNight } from '../../support/servedNight'
+import { M31_OF_DATE, startAlignedServedNight } from '../../support/servedNight'
 import { createBadInputGenerator } from './badInputs'
 import { createTelescopeClient } from './telescopeClients'
 
@@ -36,7 +36,7 @@ function fuzzServer(night, name, { seed, inputCount }) {
 }
 
 // Usage: node -r esbuild-register fuzzServers.js <seed> <input count for each server>
-startAlignedNight().then((night) => {
+startAlignedServedNight().then((night) => {
   const [seed, inputCount] = process.argv.slice(2).map(Number)
   const results = SERVER_NAMES.map((name) => fuzzServer(night, name, { seed, inputCount }))
   console.log(JSON.stringify(results))
