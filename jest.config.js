@@ -43,6 +43,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // Chromium tests often wait, so three workers suit two cores too, where Jest would start one.
+  maxWorkers: 3,
   projects: [
     {
       ...nodeProject,
@@ -55,6 +57,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/{acceptance,browser}/**/*.test.js'],
+      testEnvironment: '<rootDir>/test/browser/support/environment.js',
       globalSetup: '<rootDir>/test/browser/support/globalSetup.js',
       globalTeardown: '<rootDir>/test/browser/support/globalTeardown.js',
     },

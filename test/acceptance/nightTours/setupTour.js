@@ -76,8 +76,9 @@ async function visitTelescopes({ page, tap, fill, scan }) {
 }
 
 async function visitLoadFailure({ page, restart, scan }) {
-  await page.addInitScript(breakStorage, 'getItem')
+  const initScript = await page.addInitScript(breakStorage, 'getItem')
   await restart()
+  await initScript.dispose()
   await scan('LoadFailure', 'Your data could not be read')
 }
 

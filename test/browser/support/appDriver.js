@@ -29,7 +29,7 @@ export function createAppDriver(page) {
     await callDev('clock.advance', durationMs)
   }
 
-  const waitForStart = () => page.getByTestId('viewport').waitFor()
+  const waitForStart = () => page.getByTestId('viewport').locator('button').first().waitFor()
 
   return {
     page,

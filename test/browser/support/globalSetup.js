@@ -1,10 +1,26 @@
+import getPort from 'get-port'
 import { startBuildServer } from './buildServer'
 import { startDevServer } from './devServer'
+import { launchChromium } from './launchChromium'
 
-/** Serves the dev entry once for all tests, unless DEV_SERVER_URL names a running server. */
-export default async function startSharedServer() {
-  if (process.env.DEV_SERVER_URL) return
-  const startServer = process.env.USE_DEV_SERVER ? startDevServer : startBuildServer
-  globalThis.sharedServer = await startServer()
-  process.env.DEV_SERVER_URL = globalThis.sharedServer.url
+/** Serves the dev entry, unless DEV_SERVER_URL names a running server. */
+async function startSharedServer() {
+  if (process.env.DEV_SERVER_URL) return null
+  const server = await (process.env.USE_DEV_SERVER ? startDevServer() : startBuildServer())
+  process.env.DEV_SERVER_URL = server.url
+  return server
+}
+
+/** Each Jest worker gets one Chromium, which outlives its test files. */
+async function launchWorkerBrowser(workerId) {
+  const port = await getPort({ host: '127.0.0.1' })
+  process.env[`CHROMIUM_URL_${workerId}`] = `http://127.0.0.1:${port}`
+  return launchChromium([`--remote-debugging-port=${port}`])
+}
+
+export default async function startSharedProcesses({ maxWorkers }) {
+  globalThis.sharedServer = await startSharedServer()
+  globalThis.workerBrowsers = await Promise.all(
+    Array.from({ length: maxWorkers }, (_, index) => launchWorkerBrowser(index + 1))
+  )
 }

@@ -1,3 +1,4 @@
-export default async function stopSharedServer() {
+export default async function stopSharedProcesses() {
+  await Promise.all(globalThis.workerBrowsers.map((browser) => browser.close()))
   await globalThis.sharedServer?.stop()
 }

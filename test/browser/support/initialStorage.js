@@ -53,5 +53,5 @@ export function createInitialStorage({
     ]),
     ...(premium ? [['skytiller-dev/entitlement', JSON.stringify(entitlement)]] : []),
     ...Object.entries(storage ?? {}),
-  ].map(([name, value]) => ({ name, value }))
+  ]
 }

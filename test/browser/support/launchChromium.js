@@ -16,10 +16,10 @@ const FLAGS = [
 ]
 
 /** Launches the Chromium at CHROMIUM_PATH, or else the one on PATH, without a window. */
-export function launchChromium() {
+export function launchChromium(extraFlags = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.')
-  return chromium.launch({ executablePath, args: FLAGS })
+  return chromium.launch({ executablePath, args: [...FLAGS, ...extraFlags] })
 }

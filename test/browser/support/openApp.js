@@ -1,22 +1,26 @@
-import { launchChromium } from './launchChromium'
-import { startApp } from './startApp'
+import { loadApp, unloadApp } from './startApp'
 
 export { VIEWPORTS } from './startApp'
 
-const TEST_TIMEOUT_MS = 120_000
+const TEST_TIMEOUT_MS = 180_000
 
 let browser
+// One page serves all tests of a worker: its compiled code makes each load four times cheaper.
+let page
 const openApps = []
 
 jest.setTimeout(TEST_TIMEOUT_MS)
 
 beforeAll(async () => {
-  browser = await launchChromium()
+  const browserUrl = process.env[`CHROMIUM_URL_${process.env.JEST_WORKER_ID}`]
+  browser = await globalThis.chromium.connectOverCDP(browserUrl)
+  const [context] = browser.contexts()
+  page = context.pages()[0] ?? (await context.newPage())
 })
 
 afterEach(async () => {
   const errors = openApps.splice(0).flatMap((app) => app.errors)
-  await Promise.all(browser.contexts().map((context) => context.close()))
+  await unloadApp(page, process.env.DEV_SERVER_URL)
   expect(errors).toEqual([])
 })
 
@@ -24,7 +28,7 @@ afterAll(() => browser?.close())
 
 /** Opens the app for the current test, which then fails on any console error. */
 export async function openApp(options) {
-  const app = await startApp(browser, process.env.DEV_SERVER_URL, options)
+  const app = await loadApp(page, process.env.DEV_SERVER_URL, options)
   openApps.push(app)
   return app
 }

@@ -36,21 +36,36 @@ async function alignTelescope(app) {
   if (refusal) throw new Error(`The alignment shortcut was refused: ${refusal}`)
 }
 
-/** Opens the app at `url` in a new profile of `browser`. docs/simulator.md lists the options. */
-export async function startApp(browser, url, options = {}) {
+const devToolsByPage = new WeakMap()
+
+// Only the DevTools session that set a page's time zone may change it.
+async function setTimeZone(page, timezoneId) {
+  if (!devToolsByPage.has(page)) devToolsByPage.set(page, await page.context().newCDPSession(page))
+  await devToolsByPage.get(page).send('Emulation.setTimezoneOverride', { timezoneId })
+}
+
+/** Runs in the page. */
+function replaceStorage(entries) {
+  localStorage.clear()
+  for (const [key, value] of entries) localStorage.setItem(key, value)
+}
+
+/** Ends the app that runs in `page`, if any. */
+export async function unloadApp(page, url) {
+  for (const eventName of ['console', 'pageerror']) page.removeAllListeners(eventName)
+  await page.context().setOffline(false)
+  await page.goto(`${url}/blank.html`)
+}
+
+/** Loads the app at `url` into `page`, with new storage. docs/simulator.md lists the options. */
+export async function loadApp(page, url, options = {}) {
   const { setup = 'fresh', viewport = VIEWPORTS.landscape, timeZone = 'UTC' } = options
-  const context = await browser.newContext({
-    viewport,
-    locale: 'en-US',
-    timezoneId: timeZone,
-    storageState: {
-      cookies: [],
-      origins: [{ origin: url, localStorage: createInitialStorage({ ...options, setup }) }],
-    },
-  })
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS)
-  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS)
-  const page = await context.newPage()
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS)
+  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS)
+  await unloadApp(page, url)
+  await page.setViewportSize(viewport)
+  await setTimeZone(page, timeZone)
+  await page.evaluate(replaceStorage, createInitialStorage({ ...options, setup }))
   const app = { ...createAppDriver(page), errors: collectErrors(page) }
 
   await page.goto(options.hasPanel ? url : `${url}/?panel=off`)
@@ -58,4 +73,9 @@ export async function startApp(browser, url, options = {}) {
   if (setup === 'telescope' || setup === 'aligned') await app.callDev('shortcuts.addTelescope')
   if (setup === 'aligned') await alignTelescope(app)
   return app
+}
+
+/** Loads the app in a new profile of `browser`, with none of its code compiled yet. */
+export async function startApp(browser, url, options) {
+  return loadApp(await browser.newPage(), url, options)
 }

@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Blank page, on which tests fill the storage of this origin</title>
+<link rel="icon" href="data:," />
