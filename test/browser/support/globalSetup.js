@@ -12,15 +12,18 @@ async function startSharedServer() {
 }
 
 /** Each Jest worker gets one Chromium, which outlives its test files. */
-async function launchWorkerBrowser(workerId) {
-  const port = await getPort({ host: '127.0.0.1' })
-  process.env[`CHROMIUM_URL_${workerId}`] = `http://127.0.0.1:${port}`
-  return launchChromium([`--remote-debugging-port=${port}`])
+async function launchWorkerBrowsers(workerCount) {
+  const browsers = []
+  const ports = []
+  while (browsers.length < workerCount) {
+    ports.push(await getPort({ host: '127.0.0.1' }))
+    browsers.push(await launchChromium([`--remote-debugging-port=${ports.at(-1)}`]))
+  }
+  process.env.CHROMIUM_PORTS = ports.join()
+  return browsers
 }
 
 export default async function startSharedProcesses({ maxWorkers }) {
   globalThis.sharedServer = await startSharedServer()
-  globalThis.workerBrowsers = await Promise.all(
-    Array.from({ length: maxWorkers }, (_, index) => launchWorkerBrowser(index + 1))
-  )
+  globalThis.workerBrowsers = await launchWorkerBrowsers(maxWorkers)
 }

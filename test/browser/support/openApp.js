@@ -12,8 +12,8 @@ const openApps = []
 jest.setTimeout(TEST_TIMEOUT_MS)
 
 beforeAll(async () => {
-  const browserUrl = process.env[`CHROMIUM_URL_${process.env.JEST_WORKER_ID}`]
-  browser = await globalThis.chromium.connectOverCDP(browserUrl)
+  const port = process.env.CHROMIUM_PORTS.split(',')[process.env.JEST_WORKER_ID - 1]
+  browser = await globalThis.chromium.connectOverCDP(`http://127.0.0.1:${port}`)
   const [context] = browser.contexts()
   page = context.pages()[0] ?? (await context.newPage())
 })
