@@ -2,8 +2,8 @@ import { matchStars } from './matchStars'
 import { weighEvidence } from './weighEvidence'
 
 const MIN_CONFIDENCE = 0.9
-// Scales the chance of a false match, so that a confidence of 0.9 admits one in a million frames.
-const CHANCE_SAFETY_FACTOR = 1e5
+// Makes a confidence of 0.9 admit under one false match in a million unsolvable frames.
+const CHANCE_SAFETY_FACTOR = 1e6
 
 // A pattern's hypothesis is weighed only if it matches this many of the brightest detections.
 const SCREENING_DETECTION_COUNT = 24
