@@ -15,7 +15,7 @@ const COMPACT_SCREEN_MARGIN = 4
  * because a native Modal on Android brings the system bars back in night mode.
  * `children` render outside the navigator, so they cannot use navigation hooks.
  */
-export default function Dialog({ title, onClose, actions, children }) {
+export default function Dialog({ title, onClose, actions, isWide = false, children }) {
   const portalName = useId()
   const insets = useSafeAreaInsets()
   const { isCompact } = useKeyboard()
@@ -39,7 +39,7 @@ export default function Dialog({ title, onClose, actions, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className={`w-full max-w-md shrink rounded-[20px] border border-hairline bg-dialog ${isCompact ? 'gap-1 py-2' : 'gap-3 py-5'}`}
+          className={`w-full shrink rounded-[20px] border border-hairline bg-dialog ${isWide ? 'max-w-2xl' : 'max-w-md'} ${isCompact ? 'gap-1 py-2' : 'gap-3 py-5'}`}
         >
           {!isCompact && (
             <AppText role='heading' variant='title' className='px-5'>

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useKeyboard } from '../theme/useKeyboard'
 import { useViewport } from '../theme/useViewport'
 import Button from './Button'
 import ConfirmDialog from './ConfirmDialog'
@@ -9,8 +10,8 @@ import Page from './Page'
 import ScrollArea from './ScrollArea'
 
 /**
- * A form of two columns, stacked in portrait, with Save pinned below. `deletion`, when given, is
- * `{ title, message, onConfirm }` and adds a Delete button that asks first.
+ * A form of one or two columns, stacked in portrait, with Save always in view. `deletion`, when
+ * given, is `{ title, message, onConfirm }` and adds a Delete button that asks first.
  */
 export default function EditorPage({
   title,
@@ -23,6 +24,7 @@ export default function EditorPage({
 }) {
   const { t } = useTranslation()
   const { isLandscape } = useViewport()
+  const { isCompact } = useKeyboard()
   const [isConfirming, setIsConfirming] = useState(false)
 
   function confirmDeletion() {
@@ -31,7 +33,7 @@ export default function EditorPage({
   }
 
   const columnClasses = isLandscape ? 'flex-1 gap-3' : 'gap-3'
-  const footer = (
+  const actions = (
     <>
       {deletion && (
         <Button
@@ -50,11 +52,17 @@ export default function EditorPage({
     </>
   )
 
+  // Landscape has no height to spare for a footer, unless a keyboard has hidden the header.
+  const actionProps =
+    isLandscape && !isCompact
+      ? { headerActions: <View className='w-1/2 flex-row gap-2 pl-2'>{actions}</View> }
+      : { footer: actions }
+
   return (
-    <Page title={title} onBack={onBack} footer={footer}>
+    <Page title={title} onBack={onBack} {...actionProps}>
       <ScrollArea className={`gap-4 p-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
         <View className={columnClasses}>{firstColumn}</View>
-        <View className={columnClasses}>{secondColumn}</View>
+        {secondColumn && <View className={columnClasses}>{secondColumn}</View>}
       </ScrollArea>
       <DiscardDialog {...discardDialogProps} />
       {isConfirming && (

@@ -67,9 +67,11 @@ export default function SkyPage({
       >
         {children}
       </View>
-      <View style={[sharedStyles.touchThrough, { height: statusHeight }]}>
-        <View className='absolute inset-x-0 bottom-0'>{status}</View>
-      </View>
+      {status && (
+        <View style={[sharedStyles.touchThrough, { height: statusHeight }]}>
+          <View className='absolute inset-x-0 bottom-0'>{status}</View>
+        </View>
+      )}
       <View className='gap-2' style={panelStyle}>
         {panel}
       </View>

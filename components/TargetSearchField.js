@@ -14,6 +14,7 @@ export default function TargetSearchField(textFieldProps) {
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize='none'
       autoCorrect={false}
+      selectTextOnFocus
       enterKeyHint='search'
       {...textFieldProps}
     />

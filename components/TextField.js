@@ -100,6 +100,8 @@ export default function TextField({
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          // A number is retyped whole, which spares a gloved finger from erasing it first.
+          selectTextOnFocus={keypad === 'number'}
           selectionHandleColor={colors.accent}
           // iOS draws the caret in this color too, and makes the highlight translucent by itself.
           selectionColor={Platform.OS === 'ios' ? colors.accent : colors.faint}

@@ -81,6 +81,7 @@ export default function BestTonightScreen() {
         <Button
           label={t('tonight.openSettings')}
           variant='primary'
+          isLarge
           onPress={() => openScreen('Settings')}
         />
       </EmptyState>

@@ -14,7 +14,13 @@ export default function LoadFailureScreen({ onRetry }) {
         title={t('storage.loadFailedTitle')}
         message={t('storage.loadFailedMessage')}
       >
-        <Button label={t('general.retry')} icon='refresh' variant='primary' onPress={onRetry} />
+        <Button
+          label={t('general.retry')}
+          icon='refresh'
+          variant='primary'
+          isLarge
+          onPress={onRetry}
+        />
       </EmptyState>
     </Page>
   )

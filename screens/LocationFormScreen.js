@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Button from '../components/Button'
 import CoordinateFields from '../components/CoordinateFields'
-import DiscardDialog from '../components/DiscardDialog'
+import EditorPage from '../components/EditorPage'
 import FormTextField from '../components/FormTextField'
 import IconRow from '../components/IconRow'
-import Page from '../components/Page'
 import Panel from '../components/Panel'
-import ScrollArea from '../components/ScrollArea'
 import { useDiscardGuard } from '../hooks/useDiscardGuard'
 import { useLocationForm } from '../hooks/useLocationForm'
 import { useViewport } from '../theme/useViewport'
@@ -24,20 +21,12 @@ export default function LocationFormScreen({ navigation }) {
   }
 
   return (
-    <Page
+    <EditorPage
       title={t('settings.locationForm.title')}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('general.save')}
-          icon='checkmark'
-          variant='primary'
-          onPress={() => saveLocation(handleSaved)}
-          style={{ flex: 1 }}
-        />
-      }
-    >
-      <ScrollArea className='w-full max-w-4xl self-center p-3'>
+      discardDialogProps={discardGuard.dialogProps}
+      onSave={() => saveLocation(handleSaved)}
+      firstColumn={
         <Panel className='gap-4'>
           <IconRow
             icon='location-outline'
@@ -60,8 +49,7 @@ export default function LocationFormScreen({ navigation }) {
             </View>
           </View>
         </Panel>
-      </ScrollArea>
-      <DiscardDialog {...discardGuard.dialogProps} />
-    </Page>
+      }
+    />
   )
 }

@@ -33,6 +33,7 @@ export default function LogScreen() {
       label={t('log.add')}
       icon='add'
       variant='primary'
+      isLarge={isEmpty}
       onPress={() => openScreen('ObservationForm')}
     />
   )

@@ -41,6 +41,23 @@ export default function TelescopeFormScreen({ navigation, route }) {
       firstColumn={
         <>
           <FormTextField control={control} name='name' label={t('telescopes.name')} />
+          <FormChoiceField
+            control={control}
+            name='type'
+            label={t('telescopes.type')}
+            options={typeOptions}
+          />
+          <FormChoiceField
+            control={control}
+            name='mount'
+            label={t('telescopes.mount')}
+            hint={t('telescopes.mountHint')}
+            options={mountOptions}
+          />
+        </>
+      }
+      secondColumn={
+        <>
           <FormTextField
             control={control}
             name='focalLengthMm'
@@ -69,23 +86,6 @@ export default function TelescopeFormScreen({ navigation, route }) {
               onClose={() => setIsCalculatorOpen(false)}
             />
           )}
-        </>
-      }
-      secondColumn={
-        <>
-          <FormChoiceField
-            control={control}
-            name='type'
-            label={t('telescopes.type')}
-            options={typeOptions}
-          />
-          <FormChoiceField
-            control={control}
-            name='mount'
-            label={t('telescopes.mount')}
-            hint={t('telescopes.mountHint')}
-            options={mountOptions}
-          />
           <Controller
             control={control}
             name='reverseLeftRight'

@@ -26,6 +26,7 @@ export default function AboutSettings({ version }) {
 
       {areCreditsOpen && (
         <Dialog
+          isWide
           title={t('settings.dataCredits')}
           onClose={closeCredits}
           actions={<Button label={t('general.close')} onPress={closeCredits} style={{ flex: 1 }} />}

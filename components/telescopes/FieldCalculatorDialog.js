@@ -1,14 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useViewport } from '../../theme/useViewport'
 import { createEyepieceFormSchema } from '../../utils/telescopeForm'
 import Button from '../Button'
 import Dialog from '../Dialog'
 import FormTextField from '../FormTextField'
 
+const FIELD_UNITS = { eyepieceFocalLengthMm: 'mm', apparentFovDeg: '°', focalLengthMm: 'mm' }
+
 /** Works out the true field from the numbers printed on the telescope and the eyepiece. */
 export default function FieldCalculatorDialog({ focalLengthText, onApply, onClose }) {
   const { t } = useTranslation()
+  const { isLandscape } = useViewport()
   const schema = createEyepieceFormSchema(t)
   const form = useForm({
     resolver: zodResolver(schema),
@@ -24,6 +29,7 @@ export default function FieldCalculatorDialog({ focalLengthText, onApply, onClos
   return (
     <Dialog
       title={t('telescopes.calculator.title')}
+      isWide={isLandscape}
       onClose={onClose}
       actions={
         <>
@@ -41,29 +47,20 @@ export default function FieldCalculatorDialog({ focalLengthText, onApply, onClos
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name='eyepieceFocalLengthMm'
-        label={t('telescopes.calculator.eyepieceFocalLength')}
-        hint={t('telescopes.calculator.eyepieceFocalLengthHint')}
-        unit='mm'
-        keypad='number'
-      />
-      <FormTextField
-        control={control}
-        name='apparentFovDeg'
-        label={t('telescopes.calculator.apparentFov')}
-        hint={t('telescopes.calculator.apparentFovHint')}
-        unit='°'
-        keypad='number'
-      />
-      <FormTextField
-        control={control}
-        name='focalLengthMm'
-        label={t('telescopes.calculator.focalLength')}
-        unit='mm'
-        keypad='number'
-      />
+      <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        {Object.entries(FIELD_UNITS).map(([name, unit]) => (
+          <View key={name} className={isLandscape ? 'flex-1' : 'w-full'}>
+            <FormTextField
+              control={control}
+              name={name}
+              label={t(`telescopes.calculator.labels.${name}`)}
+              hint={t(`telescopes.calculator.hints.${name}`)}
+              unit={unit}
+              keypad='number'
+            />
+          </View>
+        ))}
+      </View>
     </Dialog>
   )
 }

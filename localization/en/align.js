@@ -5,7 +5,7 @@ export default {
   otherStar: 'Other star',
   chooseStar: 'Which star is in the eyepiece?',
   instruction: 'Center it in the eyepiece, then tap Aligned.',
-  otherStarHint: 'Looking at another star? Tap it in the picture.',
+  otherStarHint: 'Wrong star? Tap another.',
   direction: '{{altitudeDeg}}° up in the {{compassPoint}}',
   planet: 'Planet',
   neighbor: 'Take care: {{name}} is close by.',

@@ -29,11 +29,16 @@ export default {
   reverseLeftRightHint: 'For when you stand on the other side of the tube.',
   calculator: {
     title: 'Work out the field',
-    eyepieceFocalLength: 'Eyepiece focal length',
-    eyepieceFocalLengthHint: 'Printed on the eyepiece, such as 25 mm.',
-    apparentFov: 'Apparent field',
-    apparentFovHint: 'If none is printed, 52° suits most.',
-    focalLength: 'Telescope focal length',
+    labels: {
+      eyepieceFocalLengthMm: 'Eyepiece focal length',
+      apparentFovDeg: 'Apparent field',
+      focalLengthMm: 'Telescope focal length',
+    },
+    hints: {
+      eyepieceFocalLengthMm: 'Printed on the eyepiece.',
+      apparentFovDeg: 'If unknown, 52° suits most.',
+      focalLengthMm: 'Printed on the tube.',
+    },
     apply: 'Use',
     applyValue: 'Use {{eyepieceFovArcmin}}′',
   },
