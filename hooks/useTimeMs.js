@@ -12,10 +12,16 @@ export function useTimeMs(intervalMs) {
       let timerId
       function refreshTime() {
         setTimeMs(observer.getTimeMs())
+        services.clock.clearTimeout(timerId)
         timerId = services.clock.setTimeout(refreshTime, intervalMs)
       }
       refreshTime()
-      return () => services.clock.clearTimeout(timerId)
+      // Timers stand still while the phone sleeps.
+      const unsubscribe = services.lifecycle.subscribe(refreshTime)
+      return () => {
+        services.clock.clearTimeout(timerId)
+        unsubscribe()
+      }
     }, [intervalMs, observer, services])
   )
 

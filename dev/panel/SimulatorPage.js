@@ -4,8 +4,10 @@ import './panel.css'
 import { useEffect, useState, useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import App from '../../App'
+import { selectActiveTelescope } from '../../stores/telescopesStore'
 import { dayPalette } from '../../theme/palettes'
 import PanelButton from './controls/PanelButton'
+import { changeMount } from './mountControl'
 import NightModeButton from './NightModeButton'
 import { createPushSmoother } from './pushSmoother'
 import { PHONE_SECTION_TITLE } from './sections'
@@ -36,7 +38,7 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
   const [openTitle, setOpenTitle] = useState(null)
   const [isPortrait, setIsPortrait] = useState(false)
   const [stepDeg, setStepDeg] = useState(DEFAULT_STEP_DEG)
-  const [pushTube] = useState(() => createPushSmoother(simulator.tube, clock))
+  const [pushTube] = useState(() => createPushSmoother(simulator, clock))
   // Remounting after the setup shortcut reopens the app on its home screen.
   const [appKey, setAppKey] = useState(0)
 
@@ -44,6 +46,14 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
   useEffect(() => {
     loadRuntime().then(setRuntime)
   }, [loadRuntime])
+
+  // Guide's arrows match the arrow keys only if the tube is on the mount that the profile names.
+  useEffect(() => {
+    return runtime?.stores.telescopes.subscribe((state, previous) => {
+      const mount = selectActiveTelescope(state)?.mount
+      if (mount && mount !== selectActiveTelescope(previous)?.mount) changeMount(simulator, mount)
+    })
+  }, [runtime, simulator])
 
   // The permissions section stands in for the phone's system settings.
   useEffect(() => {
@@ -75,7 +85,7 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
         {isWide && !isPortrait && (
           <ol className='sim-steps'>
             <li>In the app, allow access and add a telescope.</li>
-            <li>Click the star it names in the sky at the right, then confirm.</li>
+            <li>On Align, click the named star in the sky at the right.</li>
             <li>Choose a target in the catalog.</li>
             <li>Follow the arrows with your arrow keys.</li>
           </ol>

@@ -1,17 +1,20 @@
+import { isSouthUp } from './mountControl'
+
 const PUSH_DURATION_MS = 120
 
 /** Returns `pushTube(rightDeg, upDeg)`, which blends quick repeats into one move and loses none. */
-export function createPushSmoother(tube, clock) {
+export function createPushSmoother(simulator, clock) {
   let lastPush = { rightDeg: 0, upDeg: 0, endMs: 0 }
 
   return function pushTube(rightDeg, upDeg) {
     const nowMs = clock.getMonotonicMs()
     const remainingShare = Math.max(0, lastPush.endMs - nowMs) / PUSH_DURATION_MS
+    const sign = isSouthUp(simulator.getConditions()) ? -1 : 1
     lastPush = {
-      rightDeg: rightDeg + lastPush.rightDeg * remainingShare,
-      upDeg: upDeg + lastPush.upDeg * remainingShare,
+      rightDeg: sign * rightDeg + lastPush.rightDeg * remainingShare,
+      upDeg: sign * upDeg + lastPush.upDeg * remainingShare,
       endMs: nowMs + PUSH_DURATION_MS,
     }
-    tube.push({ ...lastPush, durationMs: PUSH_DURATION_MS })
+    simulator.tube.push({ ...lastPush, durationMs: PUSH_DURATION_MS })
   }
 }

@@ -1,16 +1,10 @@
 import { useEffect } from 'react'
 
 export const PUSH_DIRECTIONS = [
-  { key: 'ArrowUp', icon: 'arrow-up', names: { altaz: 'up', eq: 'north' }, right: 0, up: 1 },
-  { key: 'ArrowLeft', icon: 'arrow-back', names: { altaz: 'left', eq: 'east' }, right: -1, up: 0 },
-  { key: 'ArrowDown', icon: 'arrow-down', names: { altaz: 'down', eq: 'south' }, right: 0, up: -1 },
-  {
-    key: 'ArrowRight',
-    icon: 'arrow-forward',
-    names: { altaz: 'right', eq: 'west' },
-    right: 1,
-    up: 0,
-  },
+  { key: 'ArrowUp', icon: 'arrow-up', name: 'up', right: 0, up: 1 },
+  { key: 'ArrowLeft', icon: 'arrow-back', name: 'left', right: -1, up: 0 },
+  { key: 'ArrowDown', icon: 'arrow-down', name: 'down', right: 0, up: -1 },
+  { key: 'ArrowRight', icon: 'arrow-forward', name: 'right', right: 1, up: 0 },
 ]
 const FINE_STEP_RATIO = 0.1
 

@@ -23,7 +23,7 @@ export default {
   focalLength: 'Focal length',
   focalLengthHint: 'Printed on the tube, often as F or FL.',
   eyepieceFov: 'Eyepiece field of view',
-  eyepieceFovHint: 'The sky that your widest eyepiece shows. The Moon is 30′ across.',
+  eyepieceFovHint: 'Of your widest eyepiece. The Moon spans 30′.',
   arcminutes: 'arcmin',
   reverseLeftRight: 'Reverse left and right',
   reverseLeftRightHint: 'For when you stand on the other side of the tube.',

@@ -19,7 +19,7 @@ function drawSource(context, center, { name, magnitude }, pixelsPerDeg) {
 
 /** Draws what the tube truly shows. */
 export function drawEyepiece(context, size, { simulator, runtime, fovDeg }) {
-  const view = createViewProjection(simulator.tube, { ...size, fovDeg })
+  const view = createViewProjection(simulator, { ...size, fovDeg })
   const sky = simulator.getSky()
   const axis = simulator.tube.getDirection()
   const { cloudCover } = simulator.getConditions()

@@ -13,7 +13,7 @@ const RETICLE_RADIUS_PX = 7
 
 /** Returns the finder's `view`, and the `sources` that the naked eye sees in it, with their pixels. */
 export function getFinderScene(simulator, size) {
-  const view = createViewProjection(simulator.tube, { ...size, fovDeg: FINDER_FOV_DEG })
+  const view = createViewProjection(simulator, { ...size, fovDeg: FINDER_FOV_DEG })
   const sky = simulator.getSky()
   const { cloudCover } = simulator.getConditions()
   const daylight = getDaylight(sky)

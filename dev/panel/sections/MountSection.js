@@ -3,6 +3,7 @@ import ChoiceRow from '../controls/ChoiceRow'
 import InputRow from '../controls/InputRow'
 import PanelButton from '../controls/PanelButton'
 import SwitchRow from '../controls/SwitchRow'
+import { changeMount } from '../mountControl'
 
 const MOUNT_OPTIONS = [
   { value: 'altaz', label: 'Alt/Az' },
@@ -16,12 +17,6 @@ export default function MountSection({ simulator }) {
   const { tube } = simulator
   const updatePhone = (changes) => simulator.setConditions({ phone: changes })
 
-  function changeMount(nextMount) {
-    const direction = tube.getDirection()
-    simulator.setConditions({ mount: nextMount })
-    tube.turnToDirection(direction, { pierSide: 'east' })
-  }
-
   function flipTube() {
     const pierSide = tube.getPierSide() === 'east' ? 'west' : 'east'
     tube.turnToDirection(tube.getDirection(), { pierSide, durationMs: FLIP_DURATION_MS })
@@ -29,7 +24,12 @@ export default function MountSection({ simulator }) {
 
   return (
     <>
-      <ChoiceRow label='Axes' options={MOUNT_OPTIONS} value={mount} onChange={changeMount} />
+      <ChoiceRow
+        label='Axes'
+        options={MOUNT_OPTIONS}
+        value={mount}
+        onChange={(value) => changeMount(simulator, value)}
+      />
       {mount === 'eq' && (
         <PanelButton
           icon='swap-horizontal'
@@ -63,7 +63,7 @@ export default function MountSection({ simulator }) {
         label={`Knock the phone by ${KNOCK_DEG}°`}
         onPress={() => simulator.knockPhone(KNOCK_DEG)}
       />
-      <p>After moving the phone, align again.</p>
+      <p>The axes follow the app’s active telescope. After moving the phone, align again.</p>
     </>
   )
 }

@@ -36,15 +36,16 @@ export default function SkySection({ simulator, services: { clock } }) {
     return () => clearInterval(intervalId)
   }, [clock])
 
-  function changeTime(nextTimeMs) {
+  function changeTime(nextTimeMs, conditionChanges) {
     clock.setTimeMs(nextTimeMs)
+    simulator.setConditionsInBackground(conditionChanges)
     setTimeMs(nextTimeMs)
   }
 
   // The local time of day is kept, so that a night stays a night.
   function moveToSite(name) {
-    simulator.setConditionsInBackground({ site: SITES[name] })
-    changeTime(timeMs + (site.longitude - SITES[name].longitude) * SOLAR_MS_PER_DEG)
+    const shiftMs = (site.longitude - SITES[name].longitude) * SOLAR_MS_PER_DEG
+    changeTime(timeMs + shiftMs, { site: SITES[name] })
   }
 
   return (
