@@ -9,6 +9,8 @@ import DiscardDialog from './DiscardDialog'
 import Page from './Page'
 import ScrollArea from './ScrollArea'
 
+const CORNER_BUTTON_STYLE = { alignSelf: 'flex-start', marginTop: 12, marginRight: 12 }
+
 /**
  * A form of one or two columns, stacked in portrait, with Save always in view. `deletion`, when
  * given, is `{ title, message, onConfirm }` and adds a Delete button that asks first.
@@ -33,6 +35,12 @@ export default function EditorPage({
   }
 
   const columnClasses = isLandscape ? 'flex-1 gap-3' : 'gap-3'
+  const saveProps = {
+    label: t('general.save'),
+    icon: 'checkmark',
+    variant: 'primary',
+    onPress: onSave,
+  }
   const actions = (
     <>
       {deletion && (
@@ -42,28 +50,25 @@ export default function EditorPage({
           onPress={() => setIsConfirming(true)}
         />
       )}
-      <Button
-        label={t('general.save')}
-        icon='checkmark'
-        variant='primary'
-        onPress={onSave}
-        style={{ flex: 1 }}
-      />
+      <Button {...saveProps} style={{ flex: 1 }} />
     </>
   )
 
-  // Landscape has no height to spare for a footer, unless a keyboard has hidden the header.
-  const actionProps =
-    isLandscape && !isCompact
-      ? { headerActions: <View className='w-1/2 flex-row gap-2 pl-2'>{actions}</View> }
-      : { footer: actions }
-
   return (
-    <Page title={title} onBack={onBack} {...actionProps}>
-      <ScrollArea className={`gap-4 p-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        <View className={columnClasses}>{firstColumn}</View>
-        {secondColumn && <View className={columnClasses}>{secondColumn}</View>}
-      </ScrollArea>
+    <Page
+      title={title}
+      onBack={onBack}
+      headerActions={isLandscape && <View className='w-1/2 flex-row gap-2 pl-2'>{actions}</View>}
+      footer={!isLandscape && actions}
+    >
+      <View className='flex-1 flex-row'>
+        <ScrollArea className={`gap-4 p-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+          <View className={columnClasses}>{firstColumn}</View>
+          {secondColumn && <View className={columnClasses}>{secondColumn}</View>}
+        </ScrollArea>
+        {/* A keyboard has hidden the header. */}
+        {isLandscape && isCompact && <Button {...saveProps} style={CORNER_BUTTON_STYLE} />}
+      </View>
       <DiscardDialog {...discardDialogProps} />
       {isConfirming && (
         <ConfirmDialog

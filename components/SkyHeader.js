@@ -11,7 +11,7 @@ export default function SkyHeader({ title, subtitle, onBack, action }) {
   return (
     <View className='flex-row gap-2'>
       <Button label={t('general.back')} icon='chevron-back' isIconOnly isLarge onPress={onBack} />
-      <Plate className='min-w-44 shrink justify-center px-4 py-1'>
+      <Plate className='min-w-36 shrink justify-center px-3 py-1'>
         <AppText role='heading' variant='heading' numberOfLines={1}>
           {title}
         </AppText>

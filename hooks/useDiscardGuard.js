@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 
 /**
  * Asks before a screen with unsaved input closes, by any route: button, gesture or Android's back.
- * Render `<DiscardDialog {...dialogProps} />`, and call `allowLeaving()` once the input is saved.
+ * Render `<DiscardDialog {...dialogProps} />`, and save and close inside `leaveOnce(callback)`.
  */
 export function useDiscardGuard(hasUnsavedInput) {
   const navigation = useNavigation()
@@ -16,8 +16,11 @@ export function useDiscardGuard(hasUnsavedInput) {
   })
 
   return {
-    allowLeaving() {
+    leaveOnce(callback) {
+      // A double tap can submit twice before the screen closes.
+      if (isLeavingAllowedRef.current) return
       isLeavingAllowedRef.current = true
+      callback()
     },
     dialogProps: {
       isOpen: blockedAction !== null,

@@ -46,8 +46,7 @@ export function useObservationForm(params) {
 
   function closeForm() {
     deleteDraft(values.id)
-    guard.allowLeaving()
-    navigation.goBack()
+    guard.leaveOnce(navigation.goBack)
   }
 
   return {

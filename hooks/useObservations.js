@@ -12,3 +12,12 @@ export function useObservations() {
 
   return state
 }
+
+/** Returns the time of the newest entry in memory about `targetId`. It reads nothing from storage. */
+export function useLastObservedAt(targetId) {
+  return useAppStore(
+    'observations',
+    ({ observations }) =>
+      observations.find((observation) => observation.targetId === targetId)?.observedAt
+  )
+}

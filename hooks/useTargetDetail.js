@@ -4,7 +4,7 @@ import { getNightStartMs } from '../utils/observationNights'
 import { useAppStore } from './useAppStore'
 import { useEyepieceView } from './useEyepieceView'
 import { useFavoriteIds } from './useFavoriteIds'
-import { useObservations } from './useObservations'
+import { useLastObservedAt, useObservations } from './useObservations'
 import { useObserverFrame } from './useObserverFrame'
 import { useOpenScreen } from './useOpenScreen'
 import { useRuntime } from './useRuntime'
@@ -18,10 +18,10 @@ export function useTargetDetail(target) {
   const visibility = useVisibility(target, frame)
   const eyepieceView = useEyepieceView(target, timeMs)
   const isFavorite = useFavoriteIds().has(target.id)
-  const { observations } = useObservations()
-  const lastObservedAt = observations.find(({ targetId }) => targetId === target.id)?.observedAt
+  const lastObservedAt = useLastObservedAt(target.id)
   const angleUnit = useAppStore('settings', (settings) => settings.angleUnit)
   const [, refreshRefusal] = useReducer((count) => count + 1, 0)
+  useObservations()
 
   // The target can set between the last refresh and the tap.
   function startGuiding() {

@@ -20,7 +20,6 @@ export function useTelescopeForm(telescopeId) {
   function saveTelescope(fields) {
     if (telescopeId) updateTelescope(telescopeId, fields)
     else addTelescope(fields)
-    discardGuard.allowLeaving()
     navigation.goBack()
   }
 
@@ -34,7 +33,7 @@ export function useTelescopeForm(telescopeId) {
     control: form.control,
     getValues: form.getValues,
     setNumbers,
-    submitForm: form.handleSubmit(saveTelescope),
+    submitForm: form.handleSubmit((fields) => discardGuard.leaveOnce(() => saveTelescope(fields))),
     discardDialogProps: discardGuard.dialogProps,
   }
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createUserObjectFormSchema, createUserObjectValues } from '../sky/userObjectForm'
@@ -32,13 +32,8 @@ export function useUserObjectForm({ userObjectId, name }) {
   })
   const values = useWatch({ control: form.control })
   const guard = useDiscardGuard(form.formState.isDirty)
-  const isStoredRef = useRef(false)
 
   function storeFields(fields) {
-    // A double tap can submit twice before the screen closes.
-    if (isStoredRef.current) return
-    isStoredRef.current = true
-    guard.allowLeaving()
     if (existing) {
       updateUserObject(existing.id, fields)
       navigation.goBack()
@@ -53,7 +48,7 @@ export function useUserObjectForm({ userObjectId, name }) {
     existing,
     isLocked: !existing && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
     discardDialogProps: guard.dialogProps,
-    saveTarget: () => form.handleSubmit(storeFields)(),
+    saveTarget: form.handleSubmit((fields) => guard.leaveOnce(() => storeFields(fields))),
     changeKind(kind) {
       // A failed Save of the other kind must not mark this kind's empty fields.
       form.reset({ ...form.getValues(), kind }, { keepDefaultValues: true })
@@ -67,8 +62,7 @@ export function useUserObjectForm({ userObjectId, name }) {
     deleteTarget() {
       stores.favorites.getState().removeFavorite(existing.id)
       deleteUserObject(existing.id)
-      guard.allowLeaving()
-      navigation.popToTop()
+      guard.leaveOnce(navigation.popToTop)
     },
   }
 }

@@ -66,7 +66,7 @@ export default function CatalogScreen({ route }) {
             search={search}
             selectedId={selectedTarget?.id}
             onSelect={selectTarget}
-            onAddTarget={() => openScreen('UserObjectForm', { name: search.matchedQuery })}
+            onAddTarget={() => openScreen('UserObjectForm', { name: search.query.trim() })}
           />
         </View>
         {hasDetailPane && (

@@ -21,6 +21,7 @@ import { useAppStore } from '../hooks/useAppStore'
 import { useCameraControls } from '../hooks/useCameraControls'
 import { useGuideDisplay, useGuideDisplayStore } from '../hooks/useGuideDisplay'
 import { useGuideTarget } from '../hooks/useGuideTarget'
+import { useLastObservedAt } from '../hooks/useObservations'
 import { useOpenScreen } from '../hooks/useOpenScreen'
 import { useOrientationHold } from '../hooks/useOrientationHold'
 import { usePrerequisite } from '../hooks/usePrerequisite'
@@ -31,9 +32,12 @@ import { useTimeMs } from '../hooks/useTimeMs'
 import { formatTargetSummary } from '../sky/targetSummary'
 import { useTheme } from '../theme/useTheme'
 import { useViewport } from '../theme/useViewport'
+import { formatTime } from '../utils/formatTime'
+import { getNightStartMs } from '../utils/observationNights'
 import { MS_PER_HOUR } from '../utils/units'
 
 const PREREQUISITES = ['location', 'telescope', 'alignment', 'target']
+const STATUS_WITH_ADVICE_HEIGHT = 76
 const STACKED_ARRIVAL_BANNER_HEIGHT = 100
 const MOUNT_AXES = { altaz: ['altitude', 'azimuth'], eq: ['declination', 'rightAscension'] }
 
@@ -44,6 +48,7 @@ function TargetHeader({ target }) {
   const openScreen = useOpenScreen()
   const timeMs = useTimeMs(MS_PER_HOUR)
   const updateSettings = useAppStore('settings', (settings) => settings.updateFields)
+  const lastObservedAt = useLastObservedAt(target.id)
   // One stray tap of a glove must not cost the observer's dark adaptation.
   const [isConfirmingDayMode, setIsConfirmingDayMode] = useState(false)
 
@@ -56,7 +61,11 @@ function TargetHeader({ target }) {
     <>
       <SkyHeader
         title={target.name}
-        subtitle={formatTargetSummary(t, target, timeMs)}
+        subtitle={
+          lastObservedAt >= getNightStartMs(timeMs)
+            ? t('guide.loggedAt', { time: formatTime(lastObservedAt) })
+            : formatTargetSummary(t, target, timeMs)
+        }
         onBack={() => (navigation.canGoBack() ? navigation.goBack() : openScreen('Catalog'))}
         action={{
           label: t(isNight ? 'guide.nightModeOff' : 'guide.nightModeOn'),
@@ -162,7 +171,7 @@ function GuideSession({ target, telescope }) {
         </>
       }
       status={(!message || message === 'noPosition') && <LiveStatus displayStore={displayStore} />}
-      statusHeight={isLandscape ? undefined : STACKED_ARRIVAL_BANNER_HEIGHT}
+      statusHeight={isLandscape ? STATUS_WITH_ADVICE_HEIGHT : STACKED_ARRIVAL_BANNER_HEIGHT}
       panel={
         <>
           <View className={`gap-2 ${isLandscape ? 'flex-1 flex-col' : 'flex-row'}`}>

@@ -15,17 +15,12 @@ export default function LocationFormScreen({ navigation }) {
   const { control, isDirty, elevationUnit, applyCoordinatePair, saveLocation } = useLocationForm()
   const discardGuard = useDiscardGuard(isDirty)
 
-  function handleSaved() {
-    discardGuard.allowLeaving()
-    navigation.goBack()
-  }
-
   return (
     <EditorPage
       title={t('settings.locationForm.title')}
       onBack={navigation.goBack}
       discardDialogProps={discardGuard.dialogProps}
-      onSave={() => saveLocation(handleSaved)}
+      onSave={() => saveLocation(() => discardGuard.leaveOnce(navigation.goBack))}
       firstColumn={
         <Panel className='gap-4'>
           <IconRow

@@ -61,10 +61,10 @@ export default function TelescopesScreen() {
   return (
     <Page>
       <ScrollArea className={`gap-3 p-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        {/* Profiles */}
+        {/* Profiles, newest first so that one just added is in view */}
         <View className={columnClasses}>
           {!activeTelescope && <Notice message={t('telescopes.noneActive')} />}
-          {telescopes.map((telescope) => (
+          {[...telescopes].reverse().map((telescope) => (
             <TelescopePanel
               key={telescope.id}
               telescope={telescope}

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { MAX_LINE_LENGTH, parseMpcLine } from '../../utils/mpcElements'
 import Button from '../Button'
 import CometChoiceDialog from './CometChoiceDialog'
@@ -19,6 +20,12 @@ export default function CometSources({ name, lookup, timeMs }) {
   const [line, setLine] = useState('')
   const { status, matches, lookUpComet, chooseComet, cancelChoice } = lookup
 
+  function startLookup() {
+    // The keyboard would cover the answer.
+    Keyboard.dismiss()
+    lookUpComet(name)
+  }
+
   function changeLine(text) {
     setLine(text)
     const comet = parseMpcLine(text)
@@ -32,7 +39,7 @@ export default function CometSources({ name, lookup, timeMs }) {
         label={t('userObjects.lookUp')}
         icon='cloud-download-outline'
         isBusy={status === 'loading'}
-        onPress={() => lookUpComet(name)}
+        onPress={startLookup}
       />
       {status in NOTICE_SEVERITIES && (
         <Notice severity={NOTICE_SEVERITIES[status]} message={t(`userObjects.lookup.${status}`)} />

@@ -110,7 +110,10 @@
   text-align: center;
 }
 
-/* A phone-sized window: the open panel takes room from the app, and never covers it. */
+/* A phone-sized window: the app is drawn smaller beside the open panel, and is never covered. */
+.sim-compact:has(.sim-panel) .sim-phone {
+  zoom: 0.65;
+}
 .sim-compact .sim-panel {
   width: 320px;
 }

@@ -48,6 +48,7 @@ export default {
     northwest: 'northwest',
   },
   logObservation: 'Log observation',
+  loggedAt: 'Logged at {{time}}',
   refine: 'I have it centered',
   refined: 'Alignment refined on this target.',
   nightModeOn: 'Turn night mode on',
