@@ -48,7 +48,7 @@ export default function StarChoiceDialog({ candidates, selectedTargetId, onSelec
             </Touchable>
           )
         })}
-      </View>{' '}
+      </View>
     </Dialog>
   )
 }
