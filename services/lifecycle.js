@@ -8,8 +8,14 @@ function isForeground() {
 export const lifecycle = {
   isForeground,
 
+  /** Calls `listener(isForeground)` only when that value changes. */
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', () => listener(isForeground()))
+    let wasForeground = isForeground()
+    const subscription = AppState.addEventListener('change', () => {
+      if (isForeground() === wasForeground) return
+      wasForeground = isForeground()
+      listener(isForeground())
+    })
     return () => subscription.remove()
   },
 }
