@@ -47,6 +47,7 @@ module.exports = () => ({
   },
   plugins: [
     './plugins/withBackgroundSolving',
+    './plugins/withStorageLimit',
     // notifee ships its Android core in a local Maven repository, here relative to android/app.
     [
       'expo-build-properties',

@@ -100,6 +100,10 @@ test("Gradle is pointed at notifee's Android core", () => {
   expect(findFiles(path.join(projectDirectory, 'android/app', url), '.aar')).toHaveLength(1)
 })
 
+test("Android's storage is not capped at AsyncStorage's default of 6 MB", () => {
+  expect(readProjectFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m)
+})
+
 test('the iOS app requests exactly the expected permissions', () => {
   const keys = listUsageDescriptions().map(({ key }) => key)
   expect(keys.sort()).toEqual(IOS_USAGE_KEYS)
