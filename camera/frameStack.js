@@ -1,20 +1,19 @@
 import { clampToRange } from '../utils/numbers'
 import { getPixelWords } from '../utils/pixelWords'
+import { sleep } from '../utils/sleep'
 
 // A sum whose sky is brighter than this is scaled down, to leave headroom for stars.
 const MAX_SKY_LEVEL = 64
 // A prime, so that the samples do not line up in columns.
 const SKY_SAMPLE_STRIDE = 251
 const EVEN_BYTES_MASK = 0x00ff00ff
+// The pass over the pixels is split, so that Guide keeps drawing meanwhile.
+const SLICE_COUNT = 12
 
-function measureMeanSum(sums) {
+function measureMeanLevel({ pixels }) {
   let total = 0
-  let sampleCount = 0
-  for (let index = 0; index < sums.length; index += SKY_SAMPLE_STRIDE) {
-    total += sums[index] & 0xffff
-    sampleCount += 1
-  }
-  return total / sampleCount
+  for (let index = 0; index < pixels.length; index += SKY_SAMPLE_STRIDE) total += pixels[index]
+  return total / Math.ceil(pixels.length / SKY_SAMPLE_STRIDE)
 }
 
 /** Maps each possible sum of `frameCount` pixels to an 8-bit level. */
@@ -23,47 +22,42 @@ function createLevelTable(frameCount, meanSum) {
   return Uint8ClampedArray.from({ length: 255 * frameCount + 1 }, (_, sum) => sum * scale)
 }
 
-/**
- * Adds short frames into one. Each `addFrame` does its own share of the work, so that no single
- * call blocks the thread for long. Sums are kept as two 16-bit lanes per word.
- */
-export function createFrameStack(firstFrame) {
-  const wordCount = Math.ceil(firstFrame.pixels.length / 4)
-  const evenSums = new Int32Array(wordCount)
-  const oddSums = new Int32Array(wordCount)
-  let frameCount = 0
-  let endMonotonicMs = 0
-
-  function addFrame(frame) {
-    const words = getPixelWords(frame.pixels)
-    for (let index = 0; index < wordCount; index++) {
-      const word = words[index]
-      evenSums[index] += word & EVEN_BYTES_MASK
-      oddSums[index] += (word >> 8) & EVEN_BYTES_MASK
+/** Sums four pixels at a time, as two 16-bit lanes in each of two words. */
+function sumWords({ frameWords, levels, outputWords }, startIndex, endIndex) {
+  const frameCount = frameWords.length
+  for (let index = startIndex; index < endIndex; index++) {
+    let evenSums = 0
+    let oddSums = 0
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+      const word = frameWords[frameIndex][index]
+      evenSums += word & EVEN_BYTES_MASK
+      oddSums += (word >> 8) & EVEN_BYTES_MASK
     }
-    frameCount += 1
-    endMonotonicMs = frame.startMonotonicMs + frame.exposureMs
+    outputWords[index] =
+      levels[evenSums & 0xffff] |
+      (levels[oddSums & 0xffff] << 8) |
+      (levels[evenSums >> 16] << 16) |
+      (levels[oddSums >> 16] << 24)
   }
+}
 
-  function buildFrame() {
-    const levels = createLevelTable(frameCount, measureMeanSum(evenSums))
-    const words = new Int32Array(wordCount)
-    for (let index = 0; index < wordCount; index++) {
-      const even = evenSums[index]
-      const odd = oddSums[index]
-      words[index] =
-        levels[even & 0xffff] |
-        (levels[odd & 0xffff] << 8) |
-        (levels[even >> 16] << 16) |
-        (levels[odd >> 16] << 24)
-    }
-    return {
-      ...firstFrame,
-      pixels: new Uint8Array(words.buffer, 0, firstFrame.pixels.length),
-      exposureMs: endMonotonicMs - firstFrame.startMonotonicMs,
-    }
+/** Adds consecutive short `frames` into one. Each pixel is read once, which matters on Hermes. */
+export async function stackFrames(frames, clock) {
+  const firstFrame = frames[0]
+  const lastFrame = frames[frames.length - 1]
+  const frameWords = frames.map(({ pixels }) => getPixelWords(pixels))
+  const levels = createLevelTable(frames.length, frames.length * measureMeanLevel(firstFrame))
+  const outputWords = new Int32Array(frameWords[0].length)
+  const sliceLength = Math.ceil(outputWords.length / SLICE_COUNT)
+
+  for (let startIndex = 0; startIndex < outputWords.length; startIndex += sliceLength) {
+    const endIndex = Math.min(startIndex + sliceLength, outputWords.length)
+    sumWords({ frameWords, levels, outputWords }, startIndex, endIndex)
+    await sleep(0, clock)
   }
-
-  addFrame(firstFrame)
-  return { addFrame, buildFrame }
+  return {
+    ...firstFrame,
+    pixels: new Uint8Array(outputWords.buffer, 0, firstFrame.pixels.length),
+    exposureMs: lastFrame.startMonotonicMs + lastFrame.exposureMs - firstFrame.startMonotonicMs,
+  }
 }

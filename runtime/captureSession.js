@@ -1,4 +1,4 @@
-import { createFrameStack } from '../camera/frameStack'
+import { stackFrames } from '../camera/frameStack'
 import { withTimeout } from '../utils/withTimeout'
 
 // A camera needs time to open, then several exposures to fill its pipeline.
@@ -43,7 +43,7 @@ export function createCaptureSession({ adapter, clock, getPauseMs, onFrame, onEr
     )
   }
 
-  function deliverFrame(frame, plan) {
+  function deliverStack(frames, plan) {
     // The next capture is requested first, so that it overlaps the solve.
     const pauseMs = getPauseMs()
     if (pauseMs === 0) {
@@ -52,21 +52,15 @@ export function createCaptureSession({ adapter, clock, getPauseMs, onFrame, onEr
       pausedPlan = plan
       pauseTimerId = clock.setTimeout(endPause, pauseMs)
     }
-    onFrame(frame, plan)
+    if (frames.length === 1) onFrame(frames[0], plan)
+    else watchOperation(stackFrames(frames, clock), plan, (frame) => onFrame(frame, plan))
   }
 
-  function extendStack(stack, missingCount, plan) {
+  function captureStack(plan, earlierFrames = []) {
     watchOperation(adapter.captureFrame(), plan, (frame) => {
-      stack.addFrame(frame)
-      if (missingCount === 1) deliverFrame(stack.buildFrame(), plan)
-      else extendStack(stack, missingCount - 1, plan)
-    })
-  }
-
-  function captureStack(plan) {
-    watchOperation(adapter.captureFrame(), plan, (frame) => {
-      if (plan.stackCount === 1) deliverFrame(frame, plan)
-      else extendStack(createFrameStack(frame), plan.stackCount - 1, plan)
+      const frames = [...earlierFrames, frame]
+      if (frames.length === plan.stackCount) deliverStack(frames, plan)
+      else captureStack(plan, frames)
     })
   }
 

@@ -1,3 +1,4 @@
+import { sleep } from '../../utils/sleep'
 import { findCometsByName } from '../../utils/mpcElements'
 import { SAMPLE_COMETS } from '../samples/comets'
 
@@ -9,7 +10,7 @@ export function createLocalComets({ clock }) {
 
   return {
     async fetchCometElements(name) {
-      await new Promise((resolve) => clock.setTimeout(resolve, RESPONSE_DELAY_MS))
+      await sleep(RESPONSE_DELAY_MS, clock)
       if (outcome === 'timeout') throw new Error('The comet lookup timed out')
       return outcome === 'notFound' ? [] : findCometsByName(SAMPLE_COMETS, name)
     },

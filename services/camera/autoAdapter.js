@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system'
+import { sleep } from '../../utils/sleep'
 import { clampToRange } from '../../utils/numbers'
 import { createAdapter } from './createAdapter'
 import { decodePhoto } from './decodePhoto'
@@ -51,7 +52,7 @@ function openStream(viewController, clock) {
   async function captureFrame() {
     const view = await viewReady
     const delayMs = nextPhotoMonotonicMs - clock.getMonotonicMs()
-    if (delayMs > 0) await new Promise((resolve) => clock.setTimeout(resolve, delayMs))
+    if (delayMs > 0) await sleep(delayMs, clock)
     if (isClosed) throw new Error('The stream is closed')
 
     const requestMonotonicMs = clock.getMonotonicMs()

@@ -1,4 +1,5 @@
 import { Images } from 'react-native-nitro-image'
+import { sleep } from '../../utils/sleep'
 
 const MAX_SHORT_SIDE = 960
 // Converting this many rows takes about one display frame on a phone.
@@ -41,8 +42,7 @@ async function convertToGreyscale(rawImage, rotationDeg, clock) {
   const pixels = new Uint8Array(width * height)
 
   for (let y = 0; y < height; y++) {
-    if (y > 0 && y % ROWS_PER_SLICE === 0)
-      await new Promise((resolve) => clock.setTimeout(resolve, 0))
+    if (y > 0 && y % ROWS_PER_SLICE === 0) await sleep(0, clock)
     const row = pixels.subarray(y * width, (y + 1) * width)
     convertRow(colors, colorShift, firstIndex + y * yStep, xStep, row)
   }
