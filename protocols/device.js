@@ -1,5 +1,8 @@
 export const DEVICE_NAME = 'Skytiller'
 
+// Some clients disconnect unless every read succeeds, even with no location saved.
+export const FALLBACK_SITE = { latitude: 0, longitude: 0 }
+
 /** The text that clients receive for each reason to refuse a slew or a sync. */
 export const REFUSAL_MESSAGES = {
   invalidCoordinates: 'The coordinates are missing or out of range',

@@ -36,7 +36,9 @@ export async function startServer({ sockets, clock, port, protocol, isAllowed, o
     })
     connections.add(connection)
     socket.on('close', () => connections.delete(connection))
-    socket.on('data', (buffer) => connection.isOpen() && session.receive(buffer))
+    socket.on('data', (buffer) => {
+      if (connection.isOpen()) session.receive(buffer)
+    })
 
     if (!isAllowed(connection)) {
       connection.destroy()

@@ -1,3 +1,4 @@
+import { FALLBACK_SITE } from '../protocols/device'
 import {
   convertHorizontalToJ2000,
   convertJ2000ToHorizontal,
@@ -11,8 +12,6 @@ import { createRequestPublisher } from './clientRequests'
 
 // Covers low-precision LX200 coordinates, yet stays inside the narrowest eyepiece field.
 const TARGET_MATCH_RADIUS_DEG = 2 / 60
-// Some clients disconnect unless every position read succeeds, even with no location saved.
-const FALLBACK_SITE = { latitude: 0, longitude: 0 }
 
 /**
  * The one telescope that LX200, Alpaca and INDI expose. Coordinates are `{ raDeg, decDeg }` in an

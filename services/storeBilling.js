@@ -23,10 +23,11 @@ export function createStoreBilling(nativeModule, { premiumProductId, termsUrl, p
     if (!purchase) return FREE_ENTITLEMENT
 
     // Google Play refunds a purchase left unacknowledged for 3 days. The next check tries again.
-    if (!purchase.isFinished)
+    if (!purchase.isFinished) {
       await getModule()
         .finishPurchaseAsync(purchase.token)
         .catch(() => {})
+    }
     return { premium: true, productId: purchase.productId, expiresAt: purchase.expiresAt ?? null }
   }
 

@@ -1,4 +1,4 @@
-import { parseDecimal } from '../parseDecimal'
+import { parsePlainDecimal } from '../../utils/parseNumber'
 import { BadRequestError } from './alpacaErrors'
 
 const MAX_UINT32 = 2 ** 32 - 1
@@ -9,7 +9,7 @@ const PARAMETER_PARSERS = {
   text: (text) => text,
   boolean: (text) => (/^(true|false)$/i.test(text) ? /^t/i.test(text) : undefined),
   integer: (text) => (/^[+-]?\d+$/.test(text) ? Number(text) : undefined),
-  decimal: parseDecimal,
+  decimal: parsePlainDecimal,
   date: (text) => (ISO_DATE_PATTERN.test(text) ? text : undefined),
   id: (text) => (/^\d+$/.test(text) && Number(text) <= MAX_UINT32 ? Number(text) : undefined),
 }

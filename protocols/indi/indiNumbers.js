@@ -1,5 +1,5 @@
+import { parsePlainDecimal } from '../../utils/parseNumber'
 import { sumSexagesimal } from '../../utils/sexagesimal'
-import { parseDecimal } from '../parseDecimal'
 
 /** Parses an INDI number, decimal (`-1e-7`) or sexagesimal (`-0:30`, `5 30 00`). NaN if invalid. */
 export function parseIndiNumber(text) {
@@ -7,7 +7,7 @@ export function parseIndiNumber(text) {
   const parts = trimmedText
     .replace(/^[+-]/, '')
     .split(/[:;]| +/)
-    .map(parseDecimal)
+    .map(parsePlainDecimal)
   if (parts.length > 3 || !parts.every((part) => part >= 0)) return NaN
 
   const [whole, minutes = 0, seconds = 0] = parts

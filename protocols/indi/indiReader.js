@@ -40,8 +40,9 @@ export function createIndiReader(connection, onMessage) {
     messageLength += segment.length
     connection.beginMessage()
     try {
-      if (messageLength > MAX_MESSAGE_LENGTH)
+      if (messageLength > MAX_MESSAGE_LENGTH) {
         parser.fail(`The length exceeds ${MAX_MESSAGE_LENGTH}`)
+      }
       parser.write(segment)
     } catch {
       connection.close()

@@ -1,4 +1,4 @@
-import { DEVICE_NAME, REFUSAL_MESSAGES } from '../device'
+import { DEVICE_NAME, FALLBACK_SITE, REFUSAL_MESSAGES } from '../device'
 import {
   formatLx200Azimuth,
   formatLx200Hours,
@@ -9,7 +9,6 @@ import {
 
 export const ACK = '\x06'
 
-const UNKNOWN_SITE = { latitude: 0, longitude: 0 }
 // SkySafari waits about 30 s, and INDI 10 s, unless the reply has exactly this form.
 const SET_DATE_REPLY = `1Updating${' '.repeat(8)}planetary data. #${' '.repeat(32)}#`
 
@@ -18,7 +17,7 @@ function getMountLetter({ telescope }) {
 }
 
 function getSite({ telescope }) {
-  return telescope.getSite() ?? UNKNOWN_SITE
+  return telescope.getSite() ?? FALLBACK_SITE
 }
 
 // The clock is reported in UTC, with a zero offset in `:GG#`.

@@ -1,5 +1,6 @@
 import { createRuntime } from '../../runtime/createRuntime'
 import { MS_PER_MINUTE } from '../../utils/units'
+import { sleep } from '../../utils/sleep'
 import { startUnalignedNight } from '../support/guidedNight'
 import { createTestServices } from '../support/testServices'
 import { createVirtualClock } from '../support/virtualClock'
@@ -14,7 +15,7 @@ async function startPhone({ permission = 'granted', fixDelayMs = 1000, settings 
     getPermission: async () => permission,
     requestPermission: jest.fn().mockResolvedValue('granted'),
     async getFix() {
-      await new Promise((resolve) => clock.setTimeout(resolve, fixDelayMs))
+      await sleep(fixDelayMs, clock)
       return { ...GPS_SITE, elevationM: 770.4, timeMs: clock.getTimeMs() + 10 * MS_PER_MINUTE }
     },
   }

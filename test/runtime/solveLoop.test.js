@@ -1,4 +1,5 @@
 import { loadBundledSolver } from '../../runtime/solveLoop'
+import { sleep } from '../../utils/sleep'
 import { startAlignedNight, startUnalignedNight } from '../support/guidedNight'
 import { loadTimedSolver } from '../support/simulatedNight'
 
@@ -11,7 +12,7 @@ async function startWithObservedSolver(delayMs = 0) {
       return {
         async solveFrameInSlices(frame, options, clock) {
           solvedFrames.push(frame)
-          await new Promise((resolve) => clock.setTimeout(resolve, delayMs))
+          await sleep(delayMs, clock)
           return solver.solveFrameInSlices(frame, options, clock)
         },
       }

@@ -2,6 +2,7 @@ import { createSimulator } from '../../dev/simulator/createSimulator'
 import { getAngleDeg } from '../../dev/simulator/geometry'
 import { createRuntime } from '../../runtime/createRuntime'
 import { loadBundledSolver } from '../../runtime/solveLoop'
+import { sleep } from '../../utils/sleep'
 import { createMemoryStorage } from './memoryStorage'
 import { createTestServices } from './testServices'
 import { createVirtualClock } from './virtualClock'
@@ -22,7 +23,7 @@ export async function loadTimedSolver(services) {
   return {
     async solveFrameInSlices(frame, options, clock) {
       const result = solver.solveFrame(frame, { ...options, timeLimitMs: Infinity })
-      await new Promise((resolve) => clock.setTimeout(resolve, SOLVE_DURATION_MS))
+      await sleep(SOLVE_DURATION_MS, clock)
       return { ...result, durationMs: SOLVE_DURATION_MS }
     },
   }
