@@ -15,7 +15,8 @@ function parseArgumentsOrExit() {
 async function solveFiles(options) {
   const starIndex = readStarIndex()
   for (const file of options.files) {
-    const record = await solveFile(starIndex, file, options)
+    const { record, warnings } = await solveFile(starIndex, file, options)
+    for (const warning of warnings) console.error(`${file}: ${warning}`)
     if (record.error) {
       console.error(`${file}: cannot be read. ${record.error}`)
       process.exitCode = 1

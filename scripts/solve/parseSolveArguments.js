@@ -47,7 +47,7 @@ function attachNegativeValues(args) {
 }
 
 function parseFovDeg(text) {
-  const { value } = parseDecimal(text)
+  const { value } = parseDecimal(text.replace(/°$/, ''))
   if (value > 0 && value < 180) return value
   throw new Error(`--fov must be a number of degrees between 0 and 180, not "${text}"`)
 }

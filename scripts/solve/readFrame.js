@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs'
 import sharp from 'sharp'
 import { getQuantile } from '../../solver/statistics'
 import { assertFrameSize } from '../../solver/validateInput'
@@ -9,6 +10,7 @@ const HEADROOM_FACTOR = 4
 
 /** Decodes an image file into a greyscale frame. Pixels stay as stored: EXIF rotation is ignored. */
 export async function readFrame(filePath) {
+  assertNonEmptyFile(filePath)
   const image = sharp(filePath, { limitInputPixels: false, failOn: 'truncated' })
   // The header alone gives the size, so an oversized image is refused before it is decoded.
   const metadata = await image.metadata()
@@ -20,6 +22,14 @@ export async function readFrame(filePath) {
 export async function convertImageToFrame(image) {
   const { data, width, height } = await decodeImage(image, 'b-w', 'uchar')
   return { pixels: new Uint8Array(data.buffer, data.byteOffset, data.length), width, height }
+}
+
+// sharp reports a directory or an empty file as an unsupported image format.
+function assertNonEmptyFile(filePath) {
+  const stats = statSync(filePath, { throwIfNoEntry: false })
+  if (!stats) throw new Error(`No such file: ${filePath}`)
+  if (stats.isDirectory()) throw new Error('Path is a directory; name the image files in it')
+  if (stats.size === 0) throw new Error('File is empty')
 }
 
 async function convert16BitImageToFrame(image) {

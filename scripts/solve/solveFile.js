@@ -23,13 +23,17 @@ const NO_SOLUTION = {
 
 let isWarm = false
 
-/** Returns the record that `--json` prints. An unreadable file's record also has an `error`. */
+/**
+ * Returns `{record, warnings}`. The record is what `--json` prints; an unreadable file's also has
+ * an `error`.
+ */
 export async function solveFile(starIndex, file, { fovDeg, points }) {
   let frame
   try {
     frame = await readFrame(resolveUserPath(file))
   } catch (error) {
-    return { file, ...NO_SOLUTION, reason: 'unreadable', error: error.message.split('\n')[0] }
+    const [message] = error.message.split('\n')
+    return { record: { file, ...NO_SOLUTION, reason: 'unreadable', error: message }, warnings: [] }
   }
 
   const solveFromScratch = () => createSolver(starIndex).solveFrame(frame, { fovDeg })
@@ -40,7 +44,17 @@ export async function solveFile(starIndex, file, { fovDeg, points }) {
   if (result.solved) {
     record.at = points.map((point) => convertVectorToRaDec(locatePixel(result, point)))
   }
-  return record
+  return { record, warnings: listPointWarnings(points, frame) }
+}
+
+// The usual cause is a viewer that applied the EXIF orientation.
+function listPointWarnings(points, { width, height }) {
+  return points
+    .filter(({ x, y }) => x < -0.5 || y < -0.5 || x > width - 0.5 || y > height - 0.5)
+    .map(
+      ({ x, y }) =>
+        `pixel ${x},${y} is outside the ${width}×${height} frame, so its position is extrapolated`
+    )
 }
 
 // Without it, a file's `durationMs` would depend on its position in the list.

@@ -1,13 +1,14 @@
 import { spawnSync } from 'node:child_process'
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import sharp from 'sharp'
 import { formatRecord } from '../../scripts/solve/formatRecord'
 import { parseSolveArguments } from '../../scripts/solve/parseSolveArguments'
 import { readFrame } from '../../scripts/solve/readFrame'
+import { solveFile } from '../../scripts/solve/solveFile'
 import { renderField } from './support/renderField'
-import { getPointErrorDeg, solveFrame } from './support/solveScene'
+import { getPointErrorDeg, solveFrame, starIndex } from './support/solveScene'
 
 const SIZE = { width: 640, height: 480 }
 const RAW_OPTIONS = { raw: { ...SIZE, channels: 1 } }
@@ -79,6 +80,8 @@ describe('solve --json on an unreadable file and a star field', () => {
 
 test.each([
   ['rotatedByExif.jpg', (image) => image.withMetadata({ orientation: 6 })],
+  ['progressive.jpg', (image) => image.jpeg({ progressive: true })],
+  ['cmyk.jpg', (image) => image.toColourspace('cmyk')],
   ['greyscale.png', (image) => image.toColourspace('b-w')],
   ['palette.png', (image) => image.png({ palette: true, effort: 1 })],
   ['alpha.png', (image) => image.ensureAlpha(0.8)],
@@ -107,6 +110,31 @@ test.each([
   [['--field', '60', 'a.jpg'], "Unknown option '--field'"],
 ])('the arguments %j are refused', (args, message) => {
   expect(() => parseSolveArguments(args)).toThrow(message)
+})
+
+test.each([
+  ['missing.jpg', 'No such file', () => {}],
+  ['empty.jpg', 'File is empty', (filePath) => writeFileSync(filePath, '')],
+  ['photos', 'Path is a directory', (filePath) => mkdirSync(filePath)],
+])('%s is refused with "%s"', async (name, message, createEntry) => {
+  const filePath = path.join(directory, name)
+  createEntry(filePath)
+  await expect(readFrame(filePath)).rejects.toThrow(message)
+})
+
+test('only an --at pixel outside the frame gets a warning', async () => {
+  const filePath = path.join(directory, 'field.png')
+  await createImage().toFile(filePath)
+  const points = [
+    { x: -0.5, y: 479.5 },
+    { x: 100, y: 600 },
+  ]
+  const { warnings } = await solveFile(starIndex, filePath, { points })
+  expect(warnings).toEqual([expect.stringContaining('pixel 100,600 is outside the 640×480 frame')])
+})
+
+test('--fov takes a degree sign', () => {
+  expect(parseSolveArguments(['--fov', '68.5°', 'a.jpg']).fovDeg).toBe(68.5)
 })
 
 test('--at takes a negative coordinate', () => {
