@@ -4,6 +4,8 @@ import Touchable from './Touchable'
 
 /** One choice among a few `options` of `{ value, label }`. The segments wrap when space is short. */
 export default function SegmentedControl({ label, options, value, onChange }) {
+  const segmentStyle = options.length === 2 ? { flex: 1 } : { flexGrow: 1, flexShrink: 1 }
+
   return (
     <View role='radiogroup' aria-label={label} className='flex-row flex-wrap gap-1.5'>
       {options.map((option) => {
@@ -18,10 +20,12 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={{ flexGrow: 1 }}
+            style={segmentStyle}
             className={`items-center justify-center rounded-xl border-2 px-2 ${fillClasses}`}
           >
-            <AppText variant='label'>{option.label}</AppText>
+            <AppText variant='label' className='text-center'>
+              {option.label}
+            </AppText>
           </Touchable>
         )
       })}

@@ -39,6 +39,7 @@ import { MS_PER_HOUR } from '../utils/units'
 const PREREQUISITES = ['location', 'telescope', 'alignment', 'target']
 const STATUS_WITH_ADVICE_HEIGHT = 76
 const STACKED_ARRIVAL_BANNER_HEIGHT = 100
+const MIN_WIDTH_FOR_ONE_ROW_BANNER = 750
 const MOUNT_AXES = { altaz: ['altitude', 'azimuth'], eq: ['declination', 'rightAscension'] }
 
 function TargetHeader({ target }) {
@@ -128,7 +129,8 @@ function LiveCue({ displayStore, axis }) {
 }
 
 function GuideSession({ target, telescope }) {
-  const { isLandscape } = useViewport()
+  const { isLandscape, width } = useViewport()
+  const isBannerStacked = width < MIN_WIDTH_FOR_ONE_ROW_BANNER
   const openScreen = useOpenScreen()
   const [layout, setLayout] = useState(null)
   const refinement = useAlignmentRequest()
@@ -171,7 +173,7 @@ function GuideSession({ target, telescope }) {
         </>
       }
       status={(!message || message === 'noPosition') && <LiveStatus displayStore={displayStore} />}
-      statusHeight={isLandscape ? STATUS_WITH_ADVICE_HEIGHT : STACKED_ARRIVAL_BANNER_HEIGHT}
+      statusHeight={isBannerStacked ? STACKED_ARRIVAL_BANNER_HEIGHT : STATUS_WITH_ADVICE_HEIGHT}
       panel={
         <>
           <View className={`gap-2 ${isLandscape ? 'flex-1 flex-col' : 'flex-row'}`}>

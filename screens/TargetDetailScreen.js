@@ -36,7 +36,7 @@ function TargetPage({ target, onBack }) {
 
   if (isLandscape) {
     const headerActions = (
-      <View className='w-1/2 pl-1.5'>
+      <View className='min-w-[50%] pl-1.5'>
         <TargetActions detail={detail} />
       </View>
     )

@@ -17,7 +17,7 @@ test('the field of view is worked out from the eyepiece', async () => {
   await getButton(page, 'Save').click()
 
   expect(await page.getByRole('group', { name: '8-inch Dobsonian' }).innerText()).toContain(
-    '50′ field'
+    '50′\u00a0field'
   )
 })
 
