@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react'
 import { Text } from 'react-native'
 import { BRAND_FONT_FAMILY } from '../theme/sizes'
 import { useTheme } from '../theme/useTheme'
@@ -16,6 +17,9 @@ const VARIANT_CLASSES = {
 const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] }
 const BRAND_FONT = { fontFamily: BRAND_FONT_FAMILY }
 
+/** Holds how far the system's font size may enlarge the text below it. */
+export const MaxFontScaleContext = createContext(1.6)
+
 /** All text. `variant` sets size and weight; `color` is a palette role. */
 export default function AppText({
   variant = 'body',
@@ -25,12 +29,13 @@ export default function AppText({
   ...textProps
 }) {
   const { colors } = useTheme()
+  const maxFontScale = useContext(MaxFontScaleContext)
 
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, variant === 'brand' ? BRAND_FONT : TABULAR_FIGURES, style]}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   )

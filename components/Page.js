@@ -24,13 +24,13 @@ export default function Page({ title, onBack, headerActions, footer, children })
         paddingLeft: insets.left,
       }}
     >
-      {/* Header. It overlaps the content's margin, so scrolled content never touches its buttons. */}
+      {/* Header */}
       {title && !isCompact && (
-        <View className='z-10 -mb-2 min-h-[68px] flex-row items-center gap-2 bg-page px-3 pb-2 pt-3'>
+        <View className='min-h-16 flex-row items-center gap-2 px-3 pb-1 pt-3'>
           {onBack && (
             <Button label={t('general.back')} icon='chevron-back' isIconOnly onPress={onBack} />
           )}
-          <AppText role='heading' variant='title' numberOfLines={1} className='flex-1 px-1'>
+          <AppText role='heading' variant='title' numberOfLines={2} className='flex-1 px-1'>
             {title}
           </AppText>
           {headerActions}

@@ -3,11 +3,14 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sharedStyles } from '../theme/sharedStyles'
 import { useViewport } from '../theme/useViewport'
+import { MaxFontScaleContext } from './AppText'
 
 const EDGE_MARGIN = 12
 const SIDE_PANEL_WIDTH = 236
 // The status keeps this much room and grows over the sky, so its changes never move the crosshair.
 const STATUS_HEIGHT = 62
+// Nothing here scrolls, so larger text would crowd out the sky and the figures.
+const MAX_FONT_SCALE = 1.2
 
 /**
  * The layout of Guide and Align: plates floating over a full-bleed `background`. The `panel` is on
@@ -53,28 +56,30 @@ export default function SkyPage({
   const panelStyle = isLandscape && { position: 'absolute', top, right, bottom, width: panelWidth }
 
   return (
-    <View
-      className='flex-1 gap-2 bg-page'
-      style={pageStyle}
-      onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
-    >
-      {background}
-      <View className='gap-2'>{header}</View>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View
-        className='flex-1'
-        style={sharedStyles.touchThrough}
-        onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
+        className='flex-1 gap-2 bg-page'
+        style={pageStyle}
+        onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
       >
-        {children}
-      </View>
-      {status && (
-        <View style={[sharedStyles.touchThrough, { height: statusHeight }]}>
-          <View className='absolute inset-x-0 bottom-0'>{status}</View>
+        {background}
+        <View className='gap-2'>{header}</View>
+        <View
+          className='flex-1'
+          style={sharedStyles.touchThrough}
+          onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
+        >
+          {children}
         </View>
-      )}
-      <View className='gap-2' style={panelStyle}>
-        {panel}
+        {status && (
+          <View style={[sharedStyles.touchThrough, { height: statusHeight }]}>
+            <View className='absolute inset-x-0 bottom-0'>{status}</View>
+          </View>
+        )}
+        <View className='gap-2' style={panelStyle}>
+          {panel}
+        </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   )
 }

@@ -40,7 +40,7 @@ function getBorderClass({ error, isFocused }) {
 // A fixed height makes long text scroll inside the input, which then follows its own caret.
 function getHeightClass({ multiline, isCompact }) {
   if (!multiline) return 'min-h-12'
-  return isCompact ? 'h-16 py-2' : 'h-32 py-3'
+  return isCompact ? 'h-24 py-2' : 'h-32 py-3'
 }
 
 /**

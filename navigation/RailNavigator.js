@@ -26,6 +26,12 @@ export default function RailNavigator(navigatorProps) {
     ? { width: RAIL_THICKNESS + insets.left, paddingLeft: insets.left, paddingTop: insets.top }
     : { height: RAIL_THICKNESS + insets.bottom }
 
+  function openRoute({ key, name }) {
+    // On this event, a stack that is already showing returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: key })
+    navigation.navigate(name)
+  }
+
   return (
     <NavigationContent>
       <View className={`flex-1 ${isLandscape ? 'flex-row-reverse' : 'flex-col'}`}>
@@ -45,7 +51,7 @@ export default function RailNavigator(navigatorProps) {
               icon={descriptors[route.key].options.icon}
               isSelected={index === state.index}
               hasEdgeBar={isLandscape}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => openRoute(route)}
             />
           ))}
         </View>

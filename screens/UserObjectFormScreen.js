@@ -28,7 +28,7 @@ export default function UserObjectFormScreen({ navigation, route }) {
   if (form.isLocked) {
     return (
       <Page title={t('userObjects.add')} onBack={navigation.goBack}>
-        <ScrollArea>
+        <ScrollArea className='w-full max-w-lg grow justify-center self-center p-3'>
           <PremiumPrompt
             feature={PREMIUM_FEATURE}
             onOpenPaywall={() => openScreen('Paywall', { feature: PREMIUM_FEATURE })}

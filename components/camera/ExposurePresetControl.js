@@ -25,7 +25,7 @@ export default function ExposurePresetControl({ value, columnCount = 4, onChange
             aria-checked={isSelected}
             onPress={() => onChange(preset)}
             style={tileStyle}
-            className={`items-center gap-0.5 rounded-xl border-2 py-1.5 ${isSelected ? 'border-primaryBorder bg-primary' : 'border-control bg-control'}`}
+            className={`items-center gap-0.5 rounded-xl border-2 py-1.5 ${isSelected ? 'border-primaryBorder bg-primary' : 'border-controlBorder bg-control'}`}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} />
             <AppText variant='caption' className='text-center font-bold'>

@@ -11,13 +11,7 @@ export default function ArrivalBanner({ detail }) {
       testID='status'
       className='flex-row flex-wrap items-center justify-center gap-x-4 rounded-2xl border-2 border-accent bg-plate px-3 py-1.5'
     >
-      <AppText
-        role='heading'
-        aria-live='assertive'
-        variant='brand'
-        color='accent'
-        maxFontSizeMultiplier={1.2}
-      >
+      <AppText role='heading' aria-live='assertive' variant='brand' color='accent'>
         {t('guide.states.centered')}
       </AppText>
       <View className='items-center'>

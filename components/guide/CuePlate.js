@@ -25,12 +25,8 @@ export default function CuePlate({ axis, direction, arrow, isEstimated, children
           />
         )}
         <View>
-          {direction && (
-            <AppText variant='heading' maxFontSizeMultiplier={1.2}>
-              {t(`guide.directions.${direction}`)}
-            </AppText>
-          )}
-          <AppText variant='caption' color='muted' maxFontSizeMultiplier={1.2}>
+          {direction && <AppText variant='heading'>{t(`guide.directions.${direction}`)}</AppText>}
+          <AppText variant='caption' color='muted'>
             {t(`guide.axes.${axis}`)}
           </AppText>
         </View>

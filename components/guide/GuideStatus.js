@@ -18,6 +18,11 @@ function getAdviceKey({ state, isEstimated, isAtTargetByEstimate, failureReason,
   return failureReason ? `align.failures.${failureReason}` : `guide.advice.${state}`
 }
 
+function formatSolveAge(t, seconds) {
+  const minutes = Math.floor(seconds / 60)
+  return minutes < 2 ? t('guide.solveAge', { seconds }) : t('guide.oldSolveAge', { minutes })
+}
+
 function formatDetail(
   t,
   { state, isAtTargetByEstimate, solveAgeSeconds, confidencePercent, isSteady }
@@ -25,7 +30,7 @@ function formatDetail(
   if (solveAgeSeconds === null) return null
   return [
     state === 'lost' && isAtTargetByEstimate && t('guide.states.lost'),
-    t('guide.solveAge', { seconds: solveAgeSeconds }),
+    formatSolveAge(t, solveAgeSeconds),
     `${confidencePercent}%`,
     isSteady !== null && t(isSteady ? 'guide.steady' : 'guide.moving'),
   ]

@@ -12,6 +12,7 @@ export default {
   lookThroughEyepiece: 'Look through the eyepiece',
   eyepieceField: '{{fovArcmin}}′ field',
   solveAge: 'Solved {{seconds}} s ago',
+  oldSolveAge: 'Solved {{minutes}} min ago',
   steady: 'steady',
   moving: 'moving',
   advice: {

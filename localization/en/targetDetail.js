@@ -4,7 +4,7 @@ export default {
   log: 'Log',
   refusals: {
     belowHorizon: 'Below horizon',
-    nearSun: 'Too close to the Sun. Pointing there could blind you.',
+    nearSun: 'Too close to the Sun. It could blind you.',
     noLocation: 'Guide needs your location.',
   },
   fits: {

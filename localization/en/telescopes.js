@@ -6,7 +6,7 @@ export default {
   active: 'Active',
   activate: 'Make active',
   noneActive: 'No telescope is active. Choose the one that you are using.',
-  summary: '{{type}} · {{mount}} · {{focalLengthMm}}\u00a0mm · {{eyepieceFovArcmin}}′\u00a0field',
+  summary: '{{type}} · {{mount}} · {{focalLengthMm}} mm · {{eyepieceFovArcmin}}′\u00a0field',
   notAligned: 'Not aligned yet',
   alignedAt: 'Aligned at {{time}}',
   alignedLongAgo: 'Last aligned on {{date}}',
