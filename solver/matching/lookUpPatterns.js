@@ -1,5 +1,11 @@
 import { getBucket, getSizeCode, RATIO_BIN_COUNT, RATIO_CHECK_SCALE } from './pattern'
 
+// `getBucket` is a sum of one term for each bin, so the inner loops add tabulated terms instead.
+const BINS = Uint32Array.from({ length: RATIO_BIN_COUNT + 1 }, (_, bin) => bin)
+const BUCKET_TERMS_1 = BINS.map((bin) => getBucket(0, bin, 0, 0))
+const BUCKET_TERMS_2 = BINS.map((bin) => getBucket(0, 0, bin, 0))
+const BUCKET_TERMS_3 = BINS.map((bin) => getBucket(0, 0, 0, bin))
+
 /**
  * Appends to `patternIds` the indexed patterns that resemble `edges` (six, ascending): their
  * ratios agree within `tolerance`, and their size is within the range of the lens `guess`.
@@ -31,7 +37,7 @@ export function lookUpPatterns(starIndex, edges, tolerance, guess, patternIds) {
   for (let bin3 = min3; bin3 <= max3; bin3++) {
     for (let bin2 = min2; bin2 <= max2 && bin2 <= bin3; bin2++) {
       for (let bin1 = min1; bin1 <= max1 && bin1 <= bin2; bin1++) {
-        const firstBucket = getBucket(0, bin1, bin2, bin3)
+        const firstBucket = BUCKET_TERMS_1[bin1] + BUCKET_TERMS_2[bin2] + BUCKET_TERMS_3[bin3]
         for (let bin0 = min0; bin0 <= max0 && bin0 <= bin1; bin0++) {
           const endOffset = 4 * bucketOffsets[firstBucket + bin0 + 1]
           for (
