@@ -16,6 +16,8 @@ const MAIN_CAMERA_TANGENT = 0.83
 const STRETCH_PER_GUESS = 0.026
 // Room for distortion in a pattern's size.
 const SCALE_MARGIN = 1.03
+// Focal lengths beside a hinted one, as multiples of it. They cover a field hint that is 20% off.
+const ADJACENT_FOCAL_LENGTH_FACTORS = [0.8, 1.25]
 // Principal points of a cropped picture, as fractions of its width and height.
 const PRINCIPAL_POINT_OFFSETS = [0, -0.11, 0.11, -0.22, 0.22]
 
@@ -50,11 +52,21 @@ export function createFocalSweep({ width, height }, expectedLens) {
   return guesses.sort((first, second) => getDistance(first) - getDistance(second))
 }
 
+/** Returns the variants of `guess` for an inaccurate field hint. A measured lens has none. */
+export function createAdjacentGuesses(guess) {
+  const { lens } = guess
+  if (isMeasuredLens(lens)) return []
+  return ADJACENT_FOCAL_LENGTH_FACTORS.map((factor) => ({
+    ...guess,
+    lens: { ...lens, focalLengthPx: factor * lens.focalLengthPx },
+  }))
+}
+
 /** Returns the variants of `guess` for a main camera's picture that was cropped off center. */
 export function createOffCenterGuesses(guess) {
   const { lens } = guess
-  const isMeasured = lens.frameCount > 0
-  if (isMeasured || getHalfDiagonalPx(lens) / lens.focalLengthPx > MAIN_CAMERA_TANGENT) return []
+  const isWiderThanMainCamera = getHalfDiagonalPx(lens) / lens.focalLengthPx > MAIN_CAMERA_TANGENT
+  if (isMeasuredLens(lens) || isWiderThanMainCamera) return []
   return PRINCIPAL_POINT_OFFSETS.flatMap((offsetY) =>
     PRINCIPAL_POINT_OFFSETS.map((offsetX) => {
       const principalX = lens.principalX + offsetX * lens.width
@@ -62,6 +74,10 @@ export function createOffCenterGuesses(guess) {
       return { ...guess, lens: { ...lens, principalX, principalY } }
     })
   ).slice(1)
+}
+
+function isMeasuredLens(lens) {
+  return lens.frameCount > 0
 }
 
 // The log of radial / tangential magnification at 0.7 of the half diagonal.

@@ -5,7 +5,12 @@ import {
   REGION_SELECTIONS,
 } from '../detection/selections'
 import { convertFovToFocalLengthPx, createLens } from '../lens'
-import { createFocalSweep, createGuess, createOffCenterGuesses } from './lensGuesses'
+import {
+  createAdjacentGuesses,
+  createFocalSweep,
+  createGuess,
+  createOffCenterGuesses,
+} from './lensGuesses'
 
 // A task is `{selection, guess, startRank, endRank, minClearStarCount}`: one call of
 // `searchPatterns`, which is skipped if the selection has fewer clear stars.
@@ -18,7 +23,7 @@ const HINTED_FOCAL_LENGTH_ERROR = 0.12
 // short searches, which spares the battery under cloud.
 const ONE_LENS = { ranks: [0, 13], minClearStarCount: 0 }
 const ONE_LENS_DEEP = { ranks: [13, 16, 18, 20], minClearStarCount: 2 }
-const ONE_LENS_REGION = { ranks: [0, 12], minClearStarCount: 4 }
+const ONE_LENS_UNLIKELY = { ranks: [0, 12], minClearStarCount: 4 }
 const MANY_LENSES = { ranks: [0, 5, 7, 9], minClearStarCount: 0 }
 const MANY_LENSES_DEEP = { ranks: [9, 12, 14, 16], minClearStarCount: 2 }
 const MANY_LENSES_UNLIKELY = { ranks: [0, 9], minClearStarCount: 4 }
@@ -49,13 +54,16 @@ export function listThoroughTasks(frame, expectedGuess) {
       createTasks(REGION_SELECTIONS, sweep, MANY_LENSES_UNLIKELY),
     ].flat()
   }
+  const adjacentGuesses = createAdjacentGuesses(expectedGuess)
   return [
     createTasks([CROWDED_SKY_SELECTION, FAINT_SELECTION], [expectedGuess], ONE_LENS),
     createTasks([FAINT_SELECTION], [expectedGuess], ONE_LENS_DEEP),
     // The expected lens may be wrong.
     createTasks([PRIMARY_SELECTION, CROWDED_SKY_SELECTION], sweep, MANY_LENSES_UNLIKELY),
     createTasks([FAINT_SELECTION], createOffCenterGuesses(expectedGuess), MANY_LENSES_UNLIKELY),
-    createTasks(REGION_SELECTIONS, [expectedGuess], ONE_LENS_REGION),
+    createTasks(REGION_SELECTIONS, [expectedGuess], ONE_LENS_UNLIKELY),
+    createTasks([FAINT_SELECTION], adjacentGuesses, ONE_LENS_UNLIKELY),
+    createTasks(REGION_SELECTIONS, adjacentGuesses, MANY_LENSES_UNLIKELY),
   ].flat()
 }
 

@@ -70,6 +70,11 @@ test('a frame solves although its field hint is far out', () => {
   expect(solveScene({ fovDeg: 70 }, { fovDeg: 25 }).errorDeg).toBeLessThan(MAX_ERROR_DEG)
 })
 
+test.each([56, 84])('a 70° frame with lamps solves from a field hint of %d°', (fovDeg) => {
+  const scene = { fovDeg: 70, lampCount: 100, faintestFlux: 60 }
+  expect(solveScene(scene, { fovDeg }).errorDeg).toBeLessThan(MAX_ERROR_DEG)
+})
+
 test('a frame that was cropped off center solves', () => {
   const { frame, locateRay } = renderField({})
   const height = 600
