@@ -12,6 +12,7 @@ const DEFAULT_TIME_LIMIT_MS = 1500
  * only how far an unfinished search has come. Options and results are described in docs/solver.md.
  */
 export function createSolver(starIndex) {
+  // After a timeout, the next frame resumes each task list at its cursor.
   const cursors = { quick: { taskIndex: 0 }, thorough: { taskIndex: 0 } }
   const cellBuffers = new Map()
 

@@ -17,21 +17,22 @@ const PRECISE_CENTER_ERROR_DEG = 0.02
  */
 export function* findSolution(attempt, { starIndex, cursors, cellBuffers }) {
   const { frame, options } = attempt
-  const keptLens = isLensForFrame(options.lens, frame) ? options.lens : null
-  const expectedGuess = createExpectedGuess(frame, keptLens, options.fovDeg)
+  const cachedLens = isLensForFrame(options.lens, frame) ? options.lens : null
+  const expectedGuess = createExpectedGuess(frame, cachedLens, options.fovDeg)
   const sky = { starIndex, zenith: options.zenith ?? null }
   const detector = yield* createDetector(frame, cellBuffers)
   const search = {
     sky,
-    keptLens,
+    cachedLens,
     detector,
     verifyHypothesis: createVerifier(sky),
-    trackingHypothesis: keptLens && options.priorAttitude && createTrackingHypothesis(options),
+    trackingHypothesis: cachedLens && options.priorAttitude && createTrackingHypothesis(options),
     trackedSelections: new Set(),
   }
 
   attempt.solution = yield* runTasks(search, listQuickTasks(frame, expectedGuess), cursors.quick)
-  const isFinal = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
+  // A thorough task may have fitted one region only, so its solution is always extended.
+  const isPrecise = attempt.solution?.centerErrorDeg <= PRECISE_CENTER_ERROR_DEG
   if (!attempt.solution) {
     attempt.hasTrails = yield* detectTrails(detector)
     attempt.detections = yield* detectStars(detector, PRIMARY_SELECTION)
@@ -40,11 +41,12 @@ export function* findSolution(attempt, { starIndex, cursors, cellBuffers }) {
   }
   cursors.quick.taskIndex = 0
   cursors.thorough.taskIndex = 0
-  if (attempt.solution && !isFinal)
+  if (attempt.solution && !isPrecise) {
     attempt.solution = yield* extendSolution(search, attempt.solution)
+  }
 }
 
-// Goes once around `tasks`, from where the cursor was left.
+// Runs each task once, starting at `cursor.taskIndex` and wrapping around.
 function* runTasks(search, tasks, cursor) {
   for (let count = 0; count < tasks.length; count++, cursor.taskIndex++) {
     yield
@@ -57,7 +59,7 @@ function* runTasks(search, tasks, cursor) {
 function* runTask(search, task) {
   const { sky, detector, trackingHypothesis, trackedSelections } = search
   const detections = yield* detectStars(detector, task.selection)
-  if (!isWorthSearching(detections, task)) return null
+  if (!hasEnoughDetections(detections, task)) return null
 
   const verify = (hypothesis) => solveHypothesis(search, detections, hypothesis)
   if (trackingHypothesis && !trackedSelections.has(task.selection)) {
@@ -75,7 +77,7 @@ function* solveHypothesis(search, detections, hypothesis) {
   return fit && { ...fit, confidence: verified.confidence }
 }
 
-function isWorthSearching(detections, { minClearStarCount }) {
+function hasEnoughDetections(detections, { minClearStarCount }) {
   const clearStars = detections.filter((detection) => detection.isClearStar)
   return detections.length >= MIN_MATCH_COUNT && clearStars.length >= minClearStarCount
 }

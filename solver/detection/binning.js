@@ -65,6 +65,7 @@ function binWordRowsBy4(words, wordsPerRow, cells, startRow, endRow) {
   for (let row = startRow; row < endRow; row++) {
     const endIndex = (4 * row + 1) * wordsPerRow
     for (let index = endIndex - wordsPerRow; index < endIndex; index++) {
+      // One word from each of the cell's four rows.
       const a = words[index]
       const b = words[index + wordsPerRow]
       const c = words[index + twoRows]

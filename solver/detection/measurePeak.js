@@ -31,10 +31,10 @@ export function measurePeak(image, index, noise) {
   // A star on a cell boundary shares its light with the brighter neighbors.
   const stepX = cells[index + 1] > cells[index - 1] ? 1 : -1
   const stepY = cells[index + width] > cells[index - width] ? 1 : -1
-  const besideX = Math.max(cells[index + stepX] - background, 0)
-  const besideY = Math.max(cells[index + stepY * width] - background, 0)
+  const neighborX = Math.max(cells[index + stepX] - background, 0)
+  const neighborY = Math.max(cells[index + stepY * width] - background, 0)
   const diagonal = Math.max(cells[index + stepY * width + stepX] - background, 0)
-  const blockSum = height + besideX + besideY + diagonal
+  const blockSum = height + neighborX + neighborY + diagonal
   const signal = Math.max(height, blockSum / 2)
   const innerClutter = Math.max(innerRing.clutter, noise)
   if (signal < MIN_SIGNIFICANCE * innerClutter) return null
@@ -46,8 +46,8 @@ export function measurePeak(image, index, noise) {
   if (significance < MIN_SIGNIFICANCE) return null
 
   return {
-    x: (column + 0.5 + (stepX * (besideX + diagonal)) / blockSum) * binSize - 0.5,
-    y: (row + 0.5 + (stepY * (besideY + diagonal)) / blockSum) * binSize - 0.5,
+    x: (column + 0.5 + (stepX * (neighborX + diagonal)) / blockSum) * binSize - 0.5,
+    y: (row + 0.5 + (stepY * (neighborY + diagonal)) / blockSum) * binSize - 0.5,
     binSize,
     background: background / CELL_SCALE,
     flux: (blockSum * binSize * binSize) / CELL_SCALE,

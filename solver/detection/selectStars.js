@@ -24,7 +24,7 @@ const MAX_CLEAR_SIGNIFICANCE = 30
 export function* selectStars(frame, peaks, rankPeaks) {
   const clearSignificance = getClearSignificance(peaks)
   yield
-  const { candidates, getScore } = rankPeaks(peaks, frame)
+  const { candidates, getScore } = rankPeaks(peaks)
   const stars = []
   const hotPixels = []
 
@@ -32,7 +32,7 @@ export function* selectStars(frame, peaks, rankPeaks) {
     const cellDistancePx = 1.5 * peak.binSize
     if (hasPointWithin(stars, peak, cellDistancePx)) return
     if (hasPointWithin(hotPixels, peak, cellDistancePx)) return
-    // Kept on the peak, because selections share most of their peaks.
+    // Cached on the peak, because selections share most of their peaks.
     peak.star ??= measureStar(frame, peak)
     const { star } = peak
     if (!star || hasPointWithin(stars, star, 2 + 2 * star.sigmaPx)) return

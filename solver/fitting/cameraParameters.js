@@ -32,9 +32,9 @@ export function getLensParameters({ focalLengthPx, principalX, principalY, disto
 export function applyStep({ lens, rotation }, step) {
   const { distortion } = lens
   // The step turns the sky, so the camera turns the opposite way.
-  const turn = [-step[0] / 2, -step[1] / 2, -step[2] / 2, 1]
+  const stepRotation = [-step[0] / 2, -step[1] / 2, -step[2] / 2, 1]
   return {
-    rotation: quat.normalize(turn, quat.multiply(turn, rotation, turn)),
+    rotation: quat.normalize(stepRotation, quat.multiply(stepRotation, rotation, stepRotation)),
     lens: {
       width: lens.width,
       height: lens.height,

@@ -36,7 +36,7 @@ export function createGenericPrior(lens, mayBeCropped = false) {
 }
 
 /** What earlier frames have measured of this lens. */
-export function createKeptPrior(lens) {
+export function createCachedLensPrior(lens) {
   const covariance = Float64Array.from(lens.covariance)
   addUncertainty(covariance, lens, DRIFT_SIGMAS)
   return { mean: getLensParameters(lens), covariance }

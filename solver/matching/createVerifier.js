@@ -1,11 +1,11 @@
 import { matchStars } from './matchStars'
-import { weighEvidence } from './weighEvidence'
+import { computeEvidence } from './computeEvidence'
 
 const MIN_CONFIDENCE = 0.9
 // Makes a confidence of 0.9 admit under one false match in a million unsolvable frames.
 const CHANCE_SAFETY_FACTOR = 1e6
 
-// A pattern's hypothesis is weighed only if it matches this many of the brightest detections.
+// A pattern's hypothesis is tested in full only if it matches this many of the brightest detections.
 const SCREENING_DETECTION_COUNT = 24
 const SCREENING_MATCH_COUNT = 7
 
@@ -20,7 +20,7 @@ export function createVerifier(sky) {
     hypothesisCount++
     if (hypothesis.matches.length > 0 && !passesScreening(sky, detections, hypothesis)) return null
 
-    const { camera, evidence } = weighEvidence(sky, detections, hypothesis)
+    const { camera, evidence } = computeEvidence(sky, detections, hypothesis)
     const confidence = 1 - (CHANCE_SAFETY_FACTOR * hypothesisCount) / evidence
     return confidence >= MIN_CONFIDENCE ? { camera, confidence } : null
   }

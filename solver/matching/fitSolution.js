@@ -18,23 +18,23 @@ const CROPPED_QUALITY_RATIO = 1.25
  * Fits a verified camera to all detections. Returns `{camera, matches, centerErrorDeg}`, or null if
  * the matches are too few or leave the center uncertain.
  */
-export function* fitSolution({ sky, detections, keptLens }, camera) {
-  let fit = yield* growMatches({ sky, detections, mayBeCropped: false }, camera)
+export function* fitSolution({ sky, detections, cachedLens }, camera) {
+  let fit = yield* matchAndRefit({ sky, detections, mayBeCropped: false }, camera)
   if (fit.matches.length < MIN_MATCH_COUNT) return null
 
   if (hasManyUnmatchedStars(detections, fit.matches)) {
-    const cropped = yield* growMatches({ sky, detections, mayBeCropped: true }, fit.camera)
+    const cropped = yield* matchAndRefit({ sky, detections, mayBeCropped: true }, fit.camera)
     if (getFitQuality(cropped) > CROPPED_QUALITY_RATIO * getFitQuality(fit)) fit = cropped
   }
 
-  const refined = yield* refineLens(fit, keptLens)
+  const refined = yield* refineLens(fit, cachedLens)
   const centerErrorDeg = getCenterErrorDeg(refined)
   if (!(centerErrorDeg <= MAX_CENTER_ERROR_DEG)) return null
   return { camera: refined.camera, matches: fit.matches, centerErrorDeg }
 }
 
 // Each fit predicts the frame's edges better, and so finds more stars for the next.
-function* growMatches({ sky, detections, mayBeCropped }, camera) {
+function* matchAndRefit({ sky, detections, mayBeCropped }, camera) {
   let fit = { camera, matches: [] }
   let previousMatches = []
   for (let refitCount = 0; refitCount < MAX_REFIT_COUNT; refitCount++) {

@@ -15,7 +15,7 @@ import {
 // A task is `{selection, guess, startRank, endRank, minClearStarCount}`: one call of
 // `searchPatterns`, which is skipped if the selection has fewer clear stars.
 
-const KEPT_FOCAL_LENGTH_ERROR = 0.02
+const CACHED_FOCAL_LENGTH_ERROR = 0.02
 const HINTED_FOCAL_LENGTH_ERROR = 0.12
 
 // Patterns come from the detections up to each of `ranks` in turn. Their number grows as rank⁴, so
@@ -28,9 +28,9 @@ const MANY_LENSES = { ranks: [0, 5, 7, 9], minClearStarCount: 0 }
 const MANY_LENSES_DEEP = { ranks: [9, 12, 14, 16], minClearStarCount: 2 }
 const MANY_LENSES_UNLIKELY = { ranks: [0, 9], minClearStarCount: 4 }
 
-/** Returns the lens guess that a kept lens or a field hint gives, or null for a blind search. */
-export function createExpectedGuess({ width, height }, keptLens, fovDeg) {
-  if (keptLens) return createGuess(keptLens, KEPT_FOCAL_LENGTH_ERROR)
+/** Returns the lens guess that a cached lens or a field hint gives, or null for a blind search. */
+export function createExpectedGuess({ width, height }, cachedLens, fovDeg) {
+  if (cachedLens) return createGuess(cachedLens, CACHED_FOCAL_LENGTH_ERROR)
   if (!(fovDeg > 0 && fovDeg < 180)) return null
   const focalLengthPx = convertFovToFocalLengthPx(fovDeg, width)
   return createGuess(createLens({ width, height, focalLengthPx }), HINTED_FOCAL_LENGTH_ERROR)

@@ -53,7 +53,7 @@ describe('refining a lens over frames', () => {
   })
 })
 
-describe('a kept lens is replaced within one frame', () => {
+describe('a cached lens is replaced within one frame', () => {
   const { lens } = solveScene({})
 
   test.each([
@@ -64,8 +64,8 @@ describe('a kept lens is replaced within one frame', () => {
     ['the frame has another size', { width: 640, height: 480 }, lens],
     ['its record is damaged', {}, { ...lens, distortion: null }],
     ['its covariance is damaged', {}, { ...lens, covariance: [null] }],
-  ])('when %s', (_, scene, keptLens) => {
-    const result = solveScene(scene, { lens: keptLens })
+  ])('when %s', (_, scene, cachedLens) => {
+    const result = solveScene(scene, { lens: cachedLens })
     expect(result.errorDeg).toBeLessThan(0.01)
     expect(result.lens.frameCount).toBe(1)
   })

@@ -15,7 +15,7 @@ const RANK_OFFSET = 4
  * matches, evidence}`. The evidence is a running likelihood ratio: by Ville's inequality, a wrong
  * hypothesis ever reaches E with probability at most 1 / E.
  */
-export function weighEvidence(sky, detections, hypothesis) {
+export function computeEvidence(sky, detections, hypothesis) {
   const filter = createCameraFilter(hypothesis.camera)
   const { lens } = hypothesis.camera
   const limits = getMatchLimits(lens)
