@@ -51,6 +51,7 @@ export default function AltitudeChart({ label, caption, absentText, visibility, 
       >
         <AltitudeCurveSVG
           visibility={visibility}
+          hasThreshold={!isAbsent}
           width={width}
           height={height - AXIS_HEIGHT}
           colors={colors}

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AppText from './AppText'
-import Button from './Button'
 import Chip from './Chip'
 import Dialog from './Dialog'
 
@@ -43,9 +42,9 @@ export default function MagnitudeLimitButton({ magLimit, isOptional = false, onC
             ))}
           </View>
           {isOptional && (
-            <Button
+            <Chip
               label={t('catalog.noMagLimit')}
-              variant={magLimit === null ? 'primary' : 'secondary'}
+              isActive={magLimit === null}
               onPress={() => chooseLimit(null)}
             />
           )}

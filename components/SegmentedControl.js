@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import AppText from './AppText'
+import { getChoiceClasses } from './getChoiceClasses'
 import Touchable from './Touchable'
 
 /** One choice among a few `options` of `{ value, label }`. The segments wrap when space is short. */
@@ -10,9 +11,6 @@ export default function SegmentedControl({ label, options, value, onChange }) {
     <View role='radiogroup' aria-label={label} className='flex-row flex-wrap gap-1.5'>
       {options.map((option) => {
         const isSelected = option.value === value
-        const fillClasses = isSelected
-          ? 'border-primaryBorder bg-primary'
-          : 'border-controlBorder bg-control'
         return (
           <Touchable
             key={option.value}
@@ -21,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={segmentStyle}
-            className={`items-center justify-center rounded-xl border-2 px-2 ${fillClasses}`}
+            className={`items-center justify-center px-2 ${getChoiceClasses(isSelected)}`}
           >
             <AppText variant='label' className='text-center'>
               {option.label}

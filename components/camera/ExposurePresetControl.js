@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AppText from '../AppText'
 import Icon from '../Icon'
+import { getChoiceClasses } from '../getChoiceClasses'
 import Touchable from '../Touchable'
 
 const PRESET_ICONS = { darkSite: 'sparkles', suburb: 'home', city: 'business', auto: 'aperture' }
@@ -25,7 +26,7 @@ export default function ExposurePresetControl({ value, columnCount = 4, onChange
             aria-checked={isSelected}
             onPress={() => onChange(preset)}
             style={tileStyle}
-            className={`items-center gap-0.5 rounded-xl border-2 py-1.5 ${isSelected ? 'border-primaryBorder bg-primary' : 'border-controlBorder bg-control'}`}
+            className={`items-center gap-0.5 py-1.5 ${getChoiceClasses(isSelected)}`}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} />
             <AppText variant='caption' className='text-center font-bold'>

@@ -8,6 +8,7 @@ import Button from '../Button'
 import Chip from '../Chip'
 import Dialog from '../Dialog'
 import TargetGlyphSVG from '../svg/TargetGlyphSVG'
+import { getChoiceClasses } from '../getChoiceClasses'
 import Touchable from '../Touchable'
 
 const TILE_PLACEMENT = { flexGrow: 1, flexBasis: 124 }
@@ -15,7 +16,6 @@ const TILE_PLACEMENT = { flexGrow: 1, flexBasis: 124 }
 function TypeTile({ type, isChecked, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const fillClasses = isChecked ? 'border-primaryBorder bg-primary' : 'border-control bg-control'
 
   return (
     <Touchable
@@ -23,7 +23,7 @@ function TypeTile({ type, isChecked, onPress }) {
       aria-checked={isChecked}
       onPress={onPress}
       style={TILE_PLACEMENT}
-      className={`flex-row items-center gap-2 rounded-xl border-2 px-2.5 ${fillClasses}`}
+      className={`flex-row items-center gap-2 px-2.5 ${getChoiceClasses(isChecked)}`}
     >
       <TargetGlyphSVG type={type} size={24} color={colors.foreground} />
       <AppText variant='label' className='flex-1'>

@@ -11,7 +11,7 @@ const LABEL_CENTER_FRACTION = 0.05
 const BAND_OPACITIES = { day: 0.62, civil: 0.46, nautical: 0.32, astronomical: 0.18, night: 0 }
 
 /** A target's altitude across tonight's twilight and darkness, with a marker at the present. */
-export default function AltitudeCurveSVG({ visibility, width, height, colors }) {
+export default function AltitudeCurveSVG({ visibility, hasThreshold, width, height, colors }) {
   const { night, curve, position, timeMs } = visibility
   const getX = (ms) => ((ms - night.startMs) / (night.endMs - night.startMs)) * width
   const getY = (altitudeDeg) => height * (1 - altitudeDeg / TOP_ALTITUDE_DEG)
@@ -40,19 +40,25 @@ export default function AltitudeCurveSVG({ visibility, width, height, colors }) 
         />
       ))}
 
+      {/* Threshold */}
+      {hasThreshold && (
+        <>
+          <Line x2={width} y1={goodY} y2={goodY} stroke={colors.faint} strokeDasharray={[3, 4]} />
+          <Text
+            x={isLabelLeft ? LABEL_MARGIN : width - LABEL_MARGIN}
+            y={goodY - LABEL_MARGIN / 2}
+            textAnchor={isLabelLeft ? 'start' : 'end'}
+            fontSize={12}
+            fill={colors.muted}
+          >
+            {`${GOOD_ALTITUDE_DEG}°`}
+          </Text>
+        </>
+      )}
+
       {/* Altitude. The bottom edge is the horizon. */}
-      <Line x2={width} y1={goodY} y2={goodY} stroke={colors.faint} strokeDasharray={[3, 4]} />
       <Path d={`${line}V${height}H0z`} fill={colors.accent} fillOpacity={0.18} />
       <Path d={line} fill='none' stroke={colors.accent} strokeWidth={2} strokeLinejoin='round' />
-      <Text
-        x={isLabelLeft ? LABEL_MARGIN : width - LABEL_MARGIN}
-        y={goodY - LABEL_MARGIN / 2}
-        textAnchor={isLabelLeft ? 'start' : 'end'}
-        fontSize={12}
-        fill={colors.muted}
-      >
-        {`${GOOD_ALTITUDE_DEG}°`}
-      </Text>
 
       {/* The present */}
       <Line x1={nowX} x2={nowX} y2={height} stroke={colors.foreground} strokeOpacity={0.5} />

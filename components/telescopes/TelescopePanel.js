@@ -36,7 +36,7 @@ export default function TelescopePanel({
             {name}
           </AppText>
           {isActive && (
-            <View className='rounded-full border border-primaryBorder bg-primary px-3 py-1'>
+            <View className='rounded-full border border-accent bg-accentTint px-3 py-1'>
               <AppText variant='label'>{t('telescopes.active')}</AppText>
             </View>
           )}

@@ -1,6 +1,6 @@
 export default {
   address: {
-    wifi: 'This phone’s address on Wi-Fi',
+    wifi: 'This phone’s address',
     hotspot: 'This phone’s address on its hotspot',
     tethering: 'This phone’s address by cable or Bluetooth',
     none: 'No local network',
