@@ -46,7 +46,7 @@ function getHeightClass({ multiline, isCompact }) {
 /**
  * A labelled input with its hint or error. `keypad` is `text`, `number` (unsigned), `coordinate`
  * (signs and separators too), `latitude` or `longitude`. With `isLabelHidden`, the label is only
- * announced.
+ * announced. With `isRetypedWhole`, a tap selects the text, so that typing replaces it.
  */
 export default function TextField({
   ref,
@@ -57,6 +57,7 @@ export default function TextField({
   icon,
   unit,
   keypad = 'text',
+  isRetypedWhole = keypad === 'number',
   onBlur,
   ...inputProps
 }) {
@@ -67,7 +68,7 @@ export default function TextField({
   const containerRef = useRef(null)
   const inputRef = useRef(null)
   const keypadField = useKeypadField({ inputRef, isFocused, keypad, inputProps })
-  const { multiline } = inputProps
+  const { multiline, value } = inputProps
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current.focus() }), [])
 
@@ -100,8 +101,8 @@ export default function TextField({
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          // A number is retyped whole, which spares a gloved finger from erasing it first.
-          selectTextOnFocus={keypad === 'number'}
+          // If left on while focused, Android would select again at the next layout, mid-word.
+          selectTextOnFocus={isRetypedWhole && !isFocused && value !== ''}
           selectionHandleColor={colors.accent}
           // iOS draws the caret in this color too, and makes the highlight translucent by itself.
           selectionColor={Platform.OS === 'ios' ? colors.accent : colors.faint}
