@@ -47,6 +47,14 @@
     sans-serif;
   letter-spacing: 1px;
 }
+/* An upright phone reaches the top, so the buttons stack beside it. */
+.sim-stage:has(.sim-portrait) > header {
+  display: grid;
+  grid-template-columns: 1fr auto;
+}
+.sim-stage > header button {
+  grid-column: 2;
+}
 .sim-wide .sim-phone {
   flex: 0 1 auto;
   box-sizing: content-box;

@@ -30,15 +30,21 @@ export function getFinderScene(simulator, size) {
   return { view, sources, namedSources, daylight, cloudCover }
 }
 
-function drawNames(context, namedSources) {
+function drawNames(context, namedSources, center) {
+  // A name goes on the side of its star that faces away from the reticle.
+  const labels = namedSources.map(({ name, x, y }) => ({
+    name,
+    x,
+    y: y > center.y + RETICLE_RADIUS_PX ? y + 18 : y - 11,
+  }))
   context.font = '12px Helvetica, Arial, sans-serif'
   context.fillStyle = dayPalette.muted
   context.textAlign = 'center'
-  namedSources.forEach(({ name, x, y }, index) => {
-    const isCovered = namedSources
+  labels.forEach(({ name, x, y }, index) => {
+    const isCovered = labels
       .slice(0, index)
       .some((brighter) => Math.abs(brighter.x - x) < 56 && Math.abs(brighter.y - y) < 12)
-    if (!isCovered) context.fillText(name, x, y - 11)
+    if (!isCovered) context.fillText(name, x, y)
   })
 }
 
@@ -54,5 +60,5 @@ export function drawFinder(context, size, simulator) {
   const center = scene.view.projectDirection(simulator.tube.getDirection())
   context.lineWidth = 1.5
   strokeCircle(context, center, RETICLE_RADIUS_PX, dayPalette.accent)
-  drawNames(context, scene.namedSources)
+  drawNames(context, scene.namedSources, center)
 }
