@@ -76,7 +76,7 @@ test('a star on the equator drifts by 15′ a minute', async () => {
 
 test('key presses in quick succession add up in full', async () => {
   const { clock, simulator } = createWorld()
-  const pushTube = createPushSmoother(simulator.tube, clock)
+  const pushTube = createPushSmoother(simulator, clock)
   for (let pressCount = 0; pressCount < 12; pressCount++) {
     pushTube(1, -0.5)
     await clock.advance(30)
