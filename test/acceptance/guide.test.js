@@ -52,7 +52,10 @@ test('check 6: ten seconds without a solve gives Lost, and one solve returns to 
   await capLensAfterNextFrame(app)
 
   await app.advanceClock(9000)
-  expect(await app.page.getByTestId('status').innerText()).toMatch(/Guiding.*Solved 9/s)
+  await app.page
+    .getByTestId('status')
+    .filter({ hasText: /Guiding.*Solved 9/s })
+    .waitFor()
   await app.advanceClock(1000)
   await getStatus(app.page, 'Lost').waitFor()
 
