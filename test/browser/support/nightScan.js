@@ -1,4 +1,5 @@
 import sharp from 'sharp'
+import { waitForDisplayFrames } from './observerSteps'
 
 /** 10% of a color channel. */
 export const MAX_NIGHT_LEVEL = 25
@@ -20,9 +21,7 @@ export async function measurePeakLevel(png) {
 export async function rotateViewport(page) {
   const { width, height } = page.viewportSize()
   await page.setViewportSize({ width: height, height: width })
-  await page.evaluate(async (frameCount) => {
-    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame)
-  }, LAYOUT_FRAME_COUNT)
+  await waitForDisplayFrames(page, LAYOUT_FRAME_COUNT)
 }
 
 /** Runs in the page. Controls the scroll views of the open dialog, or else those of the screen. */

@@ -2,6 +2,8 @@ const MAX_PUSH_COUNT = 8
 // One whole exposure after the tube has stopped, and its solve.
 const SOLVE_WAIT_MS = 2500
 const CENTERING_TOLERANCE_DEG = 0.1
+// Guide refreshes its figures on every third display frame.
+const REFRESH_FRAME_COUNT = 6
 const CUE_SIGNS = { Up: 1, Down: -1, Right: 1, Left: -1, North: 1, South: -1, West: 1, East: -1 }
 
 export function getButton(page, name) {
@@ -11,6 +13,12 @@ export function getButton(page, name) {
 /** Locates the state that Guide or Align shows, if it is `name`. */
 export function getStatus(page, name) {
   return page.getByTestId('status').getByRole('heading', { name, exact: true })
+}
+
+export function waitForDisplayFrames(page, frameCount) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame)
+  }, frameCount)
 }
 
 /** Fills in the form for a new telescope, from Telescopes, and presses Save. */
@@ -44,6 +52,7 @@ export async function startGuiding(app, query) {
 
 /** Reads Guide's two numbers as the push that they ask for. */
 async function readCues(page) {
+  await waitForDisplayFrames(page, REFRESH_FRAME_COUNT)
   const texts = await page.getByTestId(/^cue-/).allInnerTexts()
   const [upDeg, rightDeg] = texts.map((text) => {
     const [, angleText, direction] = text.match(/([\d.]+)°\s+(\w+)/)
