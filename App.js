@@ -62,21 +62,20 @@ function LoadedApp() {
  * and `cameraHost`, the element that its camera needs behind every screen, if any.
  */
 export default function App({ loadRuntime, cameraHost }) {
-  const [areFontsLoaded] = useFonts(FONTS)
+  const [areFontsLoaded, fontError] = useFonts(FONTS)
   const [runtime, setRuntime] = useState(null)
-  const [hasLoadFailed, setHasLoadFailed] = useState(false)
+  const [loadError, setLoadError] = useState(null)
 
   const startLoading = useCallback(() => {
     loadRuntime().then(setRuntime, (error) => {
-      if (error.name !== 'StorageReadError') throw error
-      setHasLoadFailed(true)
+      setLoadError(error)
       SplashScreen.hide()
     })
   }, [loadRuntime])
 
   useEffect(startLoading, [startLoading])
 
-  if (!areFontsLoaded) return null
+  if (!areFontsLoaded && !fontError) return null
   if (runtime) {
     return (
       <RuntimeContext value={runtime}>
@@ -85,7 +84,9 @@ export default function App({ loadRuntime, cameraHost }) {
       </RuntimeContext>
     )
   }
-  if (!hasLoadFailed) return null
+  if (!loadError) return null
+  // As an unhandled rejection, this would leave a release build on its splash with no report.
+  if (loadError.name !== 'StorageReadError') throw loadError
   // Settings are unreadable, and red is the safe guess.
   return (
     <AppShell isNight>

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useRuntime } from './useRuntime'
 
 /**
@@ -8,8 +8,10 @@ import { useRuntime } from './useRuntime'
 export function useCometLookup(onFound) {
   const { comets } = useRuntime().services
   const [lookup, setLookup] = useState({ status: 'idle' })
+  const pendingRequestRef = useRef(null)
 
   function chooseComet(comet) {
+    pendingRequestRef.current = null
     onFound(comet)
     setLookup({ status: 'found' })
   }
@@ -20,7 +22,11 @@ export function useCometLookup(onFound) {
       return
     }
     setLookup({ status: 'loading' })
-    const matches = await comets.fetchCometElements(name).catch(() => null)
+    const request = comets.fetchCometElements(name).catch(() => null)
+    pendingRequestRef.current = request
+    const matches = await request
+    // A late response must not replace elements that were pasted meanwhile.
+    if (pendingRequestRef.current !== request) return
     if (matches === null) setLookup({ status: 'unavailable' })
     else if (matches.length === 0) setLookup({ status: 'notFound' })
     else if (matches.length === 1) chooseComet(matches[0])

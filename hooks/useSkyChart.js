@@ -6,12 +6,19 @@ import { createObjectFinder } from '../chart/chartObjects'
 import { useAnimationFrames } from './useAnimationFrames'
 import { useRuntime } from './useRuntime'
 
+// On a phone `motion.set` is asynchronous, so the chart's first render can still read this value.
+const INITIAL_MOTION = {
+  layerTransforms: {},
+  marker: { x: 0, y: 0, bearingRad: 0, isOffChart: false, labelX: 0, labelY: 0 },
+  eyepieceRadius: 1,
+}
+
 /** Returns SkyChart's `scene` (null while there is nothing to chart) and `motion`. */
 export function useSkyChart(layout, eyepieceFovArcmin) {
   const { t } = useTranslation()
   const { guide, targets } = useRuntime()
   const [scene, setScene] = useState(null)
-  const motion = useSharedValue(null)
+  const motion = useSharedValue(INITIAL_MOTION)
 
   const sources = useMemo(
     () => ({

@@ -10,6 +10,7 @@ import CameraPanel from '../components/camera/CameraPanel'
 import Dialog from '../components/Dialog'
 import MountingNote from '../components/MountingNote'
 import Notice from '../components/Notice'
+import Page from '../components/Page'
 import PrerequisitePage from '../components/PrerequisitePage'
 import SkyHeader from '../components/SkyHeader'
 import SkyPage from '../components/SkyPage'
@@ -30,7 +31,6 @@ const PREREQUISITES = ['telescope']
 function AlignSession({ telescope }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const isFocused = useIsFocused()
   const openScreen = useOpenScreen()
   const [layout, setLayout] = useState(null)
   const [openDialog, setOpenDialog] = useState(null)
@@ -85,7 +85,7 @@ function AlignSession({ telescope }) {
       }
       status={<AlignStatus result={result} exposure={cameraControls.exposure} />}
       panel={
-        isCameraPanelOpen && isFocused ? (
+        isCameraPanelOpen ? (
           <CameraPanel controls={cameraControls} onClose={() => setIsCameraPanelOpen(false)} />
         ) : (
           <AlignPanel
@@ -120,7 +120,10 @@ function AlignSession({ telescope }) {
 export default function AlignScreen() {
   const missingPrerequisite = usePrerequisite(PREREQUISITES)
   const telescope = useActiveTelescope()
+  const isFocused = useIsFocused()
 
   if (missingPrerequisite) return <PrerequisitePage {...missingPrerequisite} />
+  // Behind another tab, the session would still build a preview of each frame that Guide solves.
+  if (!isFocused) return <Page />
   return <AlignSession telescope={telescope} />
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import CometSources from '../components/userObjects/CometSources'
+import DiscardDialog from '../components/DiscardDialog'
 import EditorPage from '../components/EditorPage'
 import FormTextField from '../components/FormTextField'
 import OrbitFields from '../components/userObjects/OrbitFields'
@@ -34,6 +35,8 @@ export default function UserObjectFormScreen({ navigation, route }) {
             onOpenPaywall={() => openScreen('Paywall', { feature: PREMIUM_FEATURE })}
           />
         </ScrollArea>
+        {/* Premium can lapse while the form has unsaved input. */}
+        <DiscardDialog {...form.discardDialogProps} />
       </Page>
     )
   }

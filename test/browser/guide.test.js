@@ -1,6 +1,8 @@
 import { getButton, getStatus } from './support/observerSteps'
 import { openApp } from './support/openApp'
 import { openGuide, ORION_NEBULA } from './support/openGuide'
+import { openSetupTab } from './support/openSetupTab'
+import { openTab } from './support/targetScreens'
 
 test('Guide leads through each missing prerequisite in turn', async () => {
   const app = await openApp({ setup: 'located', nightMode: 'off' })
@@ -93,4 +95,16 @@ test('night mode goes on with one tap, and off only after a question', async () 
 
   await getButton(page, 'Turn off').click()
   await getButton(page, 'Turn night mode on').waitFor()
+})
+
+test('Align draws no preview while Guide is in front of it', async () => {
+  const app = await openGuide()
+  await openSetupTab(app.page, 'Telescopes')
+  await getButton(app.page, 'Align').click()
+  await app.advanceUntilVisible(getStatus(app.page, 'Solved'))
+
+  await openTab(app.page, 'Guide')
+  await app.advanceUntilVisible(getStatus(app.page, 'Guiding'))
+
+  await app.page.getByLabel('Camera picture').waitFor({ state: 'detached' })
 })

@@ -98,3 +98,29 @@ test('a pasted Minor Planet Center line fills in the name and the elements', asy
   await getTargetRow(page, 'C/2026 Z9 (Pasted)').waitFor()
   await waitForText(page, '20 Jan 2027')
 })
+
+test('a late lookup response does not replace a pasted line', async () => {
+  const { page, pauseClock, advanceClock } = await openCometForm()
+  await pauseClock()
+  await fillFields(page, { Name: 'Encke' })
+  await tapButton(page, 'Look up by name')
+
+  await fillFields(page, { 'Minor Planet Center line': createMpcLine('C/2026 Z9 (Pasted)') })
+  await advanceClock(1000)
+  await tapButton(page, 'Save')
+
+  await getTargetRow(page, 'C/2026 Z9 (Pasted)').waitFor()
+})
+
+test('a form with unsaved input can still be closed after Premium lapses', async () => {
+  const records = Object.fromEntries(['First', 'Second', 'Third'].map(createPositionRecord))
+  const { page, callDev } = await openTargetForm({ records, premium: true })
+  await fillFields(page, { Name: 'Fourth' })
+  await callDev('billing.local.setSubscription', 'expired')
+  await waitForText(page, 'The free version keeps 3')
+
+  await tapButton(page, 'Back')
+  await tapButton(page, 'Discard')
+
+  await getTargetRow(page, 'Third').waitFor()
+})

@@ -211,6 +211,17 @@ if (Platform.OS === 'android') {
     expect(screen.getByText('Focal length')).toBeOnTheScreen()
   })
 
+  test('the back button closes a dialog before the panel behind it', async () => {
+    await startApp()
+    await openTab('Setup')
+    await pressButton(/^Align/)
+    await pressButton('Exposure')
+    await pressButton('Mounting the phone')
+    await pressBackButton()
+    expect(screen.queryByText(/Any firm holder/)).toBeNull()
+    expect(screen.getByText('Focus on stars')).toBeOnTheScreen()
+  })
+
   test('the back button asks before it discards typed text', async () => {
     await startApp()
     await openTelescopeForm()
