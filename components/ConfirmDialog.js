@@ -7,6 +7,7 @@ import Dialog from './Dialog'
 export default function ConfirmDialog({
   title,
   message,
+  cancelLabel,
   confirmLabel,
   confirmVariant = 'danger',
   onConfirm,
@@ -18,16 +19,14 @@ export default function ConfirmDialog({
     <Dialog
       title={title}
       onClose={onCancel}
+      closeLabel={cancelLabel ?? t('general.cancel')}
       actions={
-        <>
-          <Button label={t('general.cancel')} onPress={onCancel} style={{ flex: 1 }} />
-          <Button
-            label={confirmLabel}
-            variant={confirmVariant}
-            onPress={onConfirm}
-            style={{ flex: 1 }}
-          />
-        </>
+        <Button
+          label={confirmLabel}
+          variant={confirmVariant}
+          onPress={onConfirm}
+          style={{ flex: 1 }}
+        />
       }
     >
       <AppText color='muted'>{message}</AppText>

@@ -4,6 +4,7 @@ import { Keyboard, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useKeyboard } from '../theme/useKeyboard'
 import AppText from './AppText'
+import Button from './Button'
 import ScrollArea from './ScrollArea'
 import { useAndroidBackButton } from './useAndroidBackButton'
 
@@ -14,8 +15,9 @@ const COMPACT_SCREEN_MARGIN = 4
  * A modal dialog, shown for as long as it is mounted. It is drawn inside the app's own window
  * because a native Modal on Android brings the system bars back in night mode.
  * `children` render outside the navigator, so they cannot use navigation hooks.
+ * `closeLabel` adds a button that calls `onClose`, before any other `actions`.
  */
-export default function Dialog({ title, onClose, actions, isWide = false, children }) {
+export default function Dialog({ title, closeLabel, onClose, actions, isWide = false, children }) {
   const portalName = useId()
   const insets = useSafeAreaInsets()
   const { isCompact } = useKeyboard()
@@ -47,7 +49,12 @@ export default function Dialog({ title, onClose, actions, isWide = false, childr
             </AppText>
           )}
           <ScrollArea className='gap-3 px-5'>{children}</ScrollArea>
-          {actions && <View className='flex-row gap-2 px-5 pt-1'>{actions}</View>}
+          {(closeLabel || actions) && (
+            <View className='flex-row gap-2 px-5 pt-1'>
+              {closeLabel && <Button label={closeLabel} onPress={onClose} style={{ flex: 1 }} />}
+              {actions}
+            </View>
+          )}
         </View>
       </View>
     </Portal>

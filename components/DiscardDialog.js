@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import AppText from './AppText'
-import Button from './Button'
-import Dialog from './Dialog'
+import ConfirmDialog from './ConfirmDialog'
 
 /** Asks before typed text is thrown away. `useDiscardGuard` supplies the props. */
 export default function DiscardDialog({ isOpen, onKeepEditing, onDiscard }) {
@@ -9,22 +7,13 @@ export default function DiscardDialog({ isOpen, onKeepEditing, onDiscard }) {
 
   if (!isOpen) return null
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('input.discardTitle')}
-      onClose={onKeepEditing}
-      actions={
-        <>
-          <Button label={t('input.keepEditing')} onPress={onKeepEditing} style={{ flex: 1 }} />
-          <Button
-            label={t('input.discard')}
-            variant='danger'
-            onPress={onDiscard}
-            style={{ flex: 1 }}
-          />
-        </>
-      }
-    >
-      <AppText color='muted'>{t('input.discardMessage')}</AppText>
-    </Dialog>
+      message={t('input.discardMessage')}
+      cancelLabel={t('input.keepEditing')}
+      confirmLabel={t('input.discard')}
+      onConfirm={onDiscard}
+      onCancel={onKeepEditing}
+    />
   )
 }

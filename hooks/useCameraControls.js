@@ -1,5 +1,6 @@
 import { useAppStore } from './useAppStore'
 import { useRuntime } from './useRuntime'
+import { useSettings } from './useSettings'
 
 function selectControlState(camera) {
   return {
@@ -18,12 +19,11 @@ function selectControlState(camera) {
 export function useCameraControls() {
   const { frameSource } = useRuntime()
   const controlState = useAppStore('camera', selectControlState)
-  const preset = useAppStore('settings', (settings) => settings.exposurePreset)
-  const updateSettings = useAppStore('settings', (settings) => settings.updateFields)
+  const { settings, updateSettings } = useSettings()
 
   return {
     ...controlState,
-    preset,
+    preset: settings.exposurePreset,
     onPresetChange: (exposurePreset) => updateSettings({ exposurePreset }),
     onStartFocus: frameSource.startFocusSweep,
     onCancelFocus: frameSource.cancelFocusSweep,

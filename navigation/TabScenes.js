@@ -12,7 +12,7 @@ export default function TabScenes({ state, descriptors, insets }) {
   if (!visitedKeys.includes(focusedKey)) setVisitedKeys([...visitedKeys, focusedKey])
 
   return (
-    <SafeAreaInsetsContext.Provider value={insets}>
+    <SafeAreaInsetsContext value={insets}>
       {state.routes
         .filter(({ key }) => visitedKeys.includes(key))
         .map(({ key }) => (
@@ -20,6 +20,6 @@ export default function TabScenes({ state, descriptors, insets }) {
             {descriptors[key].render()}
           </View>
         ))}
-    </SafeAreaInsetsContext.Provider>
+    </SafeAreaInsetsContext>
   )
 }

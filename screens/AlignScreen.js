@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import AlignPanel from '../components/align/AlignPanel'
 import AlignPicture from '../components/align/AlignPicture'
 import AlignStatus from '../components/align/AlignStatus'
-import Button from '../components/Button'
 import CameraNotice from '../components/camera/CameraNotice'
 import CameraPanel from '../components/camera/CameraPanel'
 import Dialog from '../components/Dialog'
@@ -58,8 +57,6 @@ function AlignSession({ telescope }) {
     closeDialog()
   }
 
-  const doneButton = <Button label={t('general.done')} onPress={closeDialog} style={{ flex: 1 }} />
-
   return (
     <SkyPage
       onLayoutChange={setLayout}
@@ -108,7 +105,11 @@ function AlignSession({ telescope }) {
         />
       )}
       {openDialog === 'mounting' && (
-        <Dialog title={t('align.mounting.title')} onClose={closeDialog} actions={doneButton}>
+        <Dialog
+          title={t('align.mounting.title')}
+          onClose={closeDialog}
+          closeLabel={t('general.done')}
+        >
           <MountingNote />
         </Dialog>
       )}

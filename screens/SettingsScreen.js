@@ -9,8 +9,8 @@ import ObservingSettings from '../components/settings/ObservingSettings'
 import SettingsSection from '../components/settings/SettingsSection'
 import SubscriptionSettings from '../components/settings/SubscriptionSettings'
 import ToggleRow from '../components/ToggleRow'
-import { useAppStore } from '../hooks/useAppStore'
 import { useGps } from '../hooks/useGps'
+import { useMayHaveManualControl } from '../hooks/useMayHaveManualControl'
 import { useOpenScreen } from '../hooks/useOpenScreen'
 import { usePurchases } from '../hooks/usePurchases'
 import { useRuntime } from '../hooks/useRuntime'
@@ -21,11 +21,6 @@ import { useTimeMs } from '../hooks/useTimeMs'
 
 const CLOCK_INTERVAL_MS = 5000
 
-// The camera's abilities are unknown until it is allowed.
-function selectHasManualExposure(camera) {
-  return camera.hasManualControl || camera.permission !== 'granted'
-}
-
 export default function SettingsScreen() {
   const { t } = useTranslation()
   const { system } = useRuntime().services
@@ -33,7 +28,7 @@ export default function SettingsScreen() {
   const site = useSite()
   const timeMs = useTimeMs(CLOCK_INTERVAL_MS)
   const gps = useGps()
-  const hasManualExposure = useAppStore('camera', selectHasManualExposure)
+  const hasManualExposure = useMayHaveManualControl()
   const subscription = useSubscription()
   const purchases = usePurchases()
   const openScreen = useOpenScreen()

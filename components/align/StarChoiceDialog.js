@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { formatStarLocation } from '../../utils/formatStarLocation'
 import AppText from '../AppText'
-import Button from '../Button'
 import Dialog from '../Dialog'
 import Icon from '../Icon'
 import Touchable from '../Touchable'
@@ -18,12 +17,7 @@ export default function StarChoiceDialog({ candidates, selectedTargetId, onSelec
   const [listedCandidates] = useState(candidates)
 
   return (
-    <Dialog
-      title={t('align.chooseStar')}
-      isWide
-      onClose={onClose}
-      actions={<Button label={t('general.cancel')} onPress={onClose} style={{ flex: 1 }} />}
-    >
+    <Dialog title={t('align.chooseStar')} isWide onClose={onClose} closeLabel={t('general.cancel')}>
       <View className='flex-row flex-wrap gap-2'>
         {listedCandidates.map((candidate) => {
           const { id, name } = candidate.target

@@ -32,22 +32,17 @@ export default function ClientSetupDialog({
     onChangeEnabled(serverName, true)
   }
 
-  const actions = (
-    <>
-      <Button label={t('general.close')} onPress={onClose} style={{ flex: 1 }} />
-      {(!isOn || epoch !== lx200Epoch) && (
-        <Button
-          label={prepareLabel}
-          variant='primary'
-          onPress={prepareServer}
-          style={{ flex: 2 }}
-        />
-      )}
-    </>
+  const prepareButton = (!isOn || epoch !== lx200Epoch) && (
+    <Button label={prepareLabel} variant='primary' onPress={prepareServer} style={{ flex: 2 }} />
   )
 
   return (
-    <Dialog title={t(`connections.setup.${id}.name`)} actions={actions} onClose={onClose}>
+    <Dialog
+      title={t(`connections.setup.${id}.name`)}
+      closeLabel={t('general.close')}
+      actions={prepareButton}
+      onClose={onClose}
+    >
       {error && <Notice severity='error' message={t(`connections.serverErrors.${error}`)} />}
       {stepNumbers.map((stepNumber) => (
         <View key={stepNumber} className='flex-row items-start gap-3'>

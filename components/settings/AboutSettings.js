@@ -10,7 +10,6 @@ import Wordmark from '../Wordmark'
 export default function AboutSettings({ version }) {
   const { t } = useTranslation()
   const [areCreditsOpen, setAreCreditsOpen] = useState(false)
-  const closeCredits = () => setAreCreditsOpen(false)
 
   return (
     <View className='items-center gap-3 py-4'>
@@ -28,8 +27,8 @@ export default function AboutSettings({ version }) {
         <Dialog
           isWide
           title={t('settings.dataCredits')}
-          onClose={closeCredits}
-          actions={<Button label={t('general.close')} onPress={closeCredits} style={{ flex: 1 }} />}
+          onClose={() => setAreCreditsOpen(false)}
+          closeLabel={t('general.close')}
         >
           {t('settings.credits', { returnObjects: true }).map(({ subject, source }) => (
             <View key={subject}>

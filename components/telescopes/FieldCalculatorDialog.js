@@ -31,20 +31,18 @@ export default function FieldCalculatorDialog({ focalLengthText, onApply, onClos
       title={t('telescopes.calculator.title')}
       isWide={isLandscape}
       onClose={onClose}
+      closeLabel={t('general.cancel')}
       actions={
-        <>
-          <Button label={t('general.cancel')} onPress={onClose} style={{ flex: 1 }} />
-          <Button
-            label={
-              calculation.success
-                ? t('telescopes.calculator.applyValue', calculation.data)
-                : t('telescopes.calculator.apply')
-            }
-            variant='primary'
-            onPress={form.handleSubmit(onApply)}
-            style={{ flex: 1 }}
-          />
-        </>
+        <Button
+          label={
+            calculation.success
+              ? t('telescopes.calculator.applyValue', calculation.data)
+              : t('telescopes.calculator.apply')
+          }
+          variant='primary'
+          onPress={form.handleSubmit(onApply)}
+          style={{ flex: 1 }}
+        />
       }
     >
       <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>

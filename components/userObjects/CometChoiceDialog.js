@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { formatTime } from '../../utils/formatTime'
 import { convertJulianDateToTimeMs } from '../../utils/julianDate'
 import AppText from '../AppText'
-import Button from '../Button'
 import Dialog from '../Dialog'
 import Touchable from '../Touchable'
 
@@ -21,11 +20,7 @@ export default function CometChoiceDialog({ comets, timeMs, onChoose, onCancel }
     .slice(0, MAX_CHOICE_COUNT)
 
   return (
-    <Dialog
-      title={t('userObjects.whichComet')}
-      onClose={onCancel}
-      actions={<Button label={t('general.cancel')} onPress={onCancel} style={{ flex: 1 }} />}
-    >
+    <Dialog title={t('userObjects.whichComet')} onClose={onCancel} closeLabel={t('general.cancel')}>
       {choices.map(({ comet, perihelionMs }) => (
         <Touchable
           key={comet.name}

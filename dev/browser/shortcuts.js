@@ -1,4 +1,5 @@
 import { selectActiveTelescope } from '../../stores/telescopesStore'
+import { sleep } from '../../utils/sleep'
 import { STARS } from '../simulator/stars'
 
 const SAMPLE_TELESCOPES = {
@@ -6,7 +7,7 @@ const SAMPLE_TELESCOPES = {
   eq: { name: '6-inch Newtonian', type: 'reflector', focalLengthMm: 750 },
 }
 export const SAMPLE_EYEPIECE_FOV_ARCMIN = 60
-const SWING_DURATION_MS = 600
+export const SWING_DURATION_MS = 600
 const SETTLE_DURATION_MS = 400
 const ALIGNMENT_ALTITUDE_RANGE_DEG = { min: 35, max: 75 }
 
@@ -48,9 +49,7 @@ export function createShortcuts({ simulator, loadRuntime }) {
       const { services, solveLoop, aligner } = await loadRuntime()
       const star = STARS.find(isWellPlaced)
       simulator.pointAt(star.id, { durationMs: SWING_DURATION_MS })
-      await new Promise((resolve) =>
-        services.clock.setTimeout(resolve, SWING_DURATION_MS + SETTLE_DURATION_MS)
-      )
+      await sleep(SWING_DURATION_MS + SETTLE_DURATION_MS, services.clock)
       const release = solveLoop.acquire()
       return aligner.alignOnTarget(star.id).finally(release)
     },

@@ -1,9 +1,9 @@
+import { SWING_DURATION_MS } from '../browser/shortcuts'
 import { drawFinder, FINDER_FOV_DEG, getFinderScene } from './drawing/drawFinder'
 import SkyCanvas from './SkyCanvas'
 import { useSkyDrag } from './useSkyDrag'
 
 const CLICK_RADIUS_PX = 28
-const SWING_DURATION_MS = 600
 
 /** The naked-eye sky. A drag pushes the tube, and a click on a named star centers that star. */
 export default function FinderView({ simulator, onPush }) {

@@ -9,10 +9,10 @@ const FREE_ENTITLEMENT = { premium: false, productId: null, expiresAt: null }
 export const SUBSCRIPTION_STATES = ['free', 'premium', 'expired']
 export const BILLING_BEHAVIORS = ['succeed', 'cancel', 'pending', 'fail', 'timeout']
 
-/** An app store that sells nothing: it keeps the entitlement in `storage` and does as it is told. */
-export function createLocalBilling({ clock, storage, behavior: initialBehavior = 'succeed' }) {
+/** A billing stand-in that keeps the entitlement in `storage` and replies as `setBehavior` says. */
+export function createLocalBilling({ clock, storage }) {
   const listeners = new Set()
-  let behavior = initialBehavior
+  let behavior = 'succeed'
 
   function saveSubscription(state) {
     const expiresAt = clock.getTimeMs() + (state === 'premium' ? 365 : -1) * MS_PER_DAY

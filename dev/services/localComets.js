@@ -14,7 +14,6 @@ export function createLocalComets({ clock }) {
       if (outcome === 'timeout') throw new Error('The comet lookup timed out')
       return outcome === 'notFound' ? [] : findCometsByName(SAMPLE_COMETS, name)
     },
-    getOutcome: () => outcome,
     setOutcome(value) {
       outcome = value
     },

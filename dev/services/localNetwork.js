@@ -1,6 +1,6 @@
 /** An online check that can be switched off, as airplane mode would. */
-export function createLocalNetwork(isInitiallyOnline = true) {
-  let isOnline = isInitiallyOnline
+export function createLocalNetwork() {
+  let isOnline = true
 
   return {
     isOnline: async () => isOnline,
