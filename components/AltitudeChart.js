@@ -26,15 +26,15 @@ function listHourLabels({ startMs, endMs }, width) {
 
 /**
  * The altitude curve above its hours, at the full width of its parent. `label` is only announced.
- * The optional `caption` names the curve. `absentText` shows if the target is down all night.
+ * The optional `caption` names the curve. `neverVisibleText` shows if the target is down all night.
  */
-export default function AltitudeChart({ label, caption, absentText, visibility, height }) {
+export default function AltitudeChart({ label, caption, neverVisibleText, visibility, height }) {
   const { colors } = useTheme()
   const [width, setWidth] = useState(0)
   const { night, curve } = visibility
   const duskMs = night.civilDuskMs ?? night.startMs
   const dawnMs = night.civilDawnMs ?? night.endMs
-  const isAbsent = curve.every(
+  const isNeverVisible = curve.every(
     ({ timeMs, altitudeDeg }) => altitudeDeg < 0 || timeMs < duskMs || timeMs > dawnMs
   )
 
@@ -42,7 +42,7 @@ export default function AltitudeChart({ label, caption, absentText, visibility, 
     <View
       accessible
       role='img'
-      aria-label={isAbsent ? absentText : label}
+      aria-label={isNeverVisible ? neverVisibleText : label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View
@@ -51,19 +51,19 @@ export default function AltitudeChart({ label, caption, absentText, visibility, 
       >
         <AltitudeCurveSVG
           visibility={visibility}
-          hasThreshold={!isAbsent}
+          hasThreshold={!isNeverVisible}
           width={width}
           height={height - AXIS_HEIGHT}
           colors={colors}
         />
-        {caption && !isAbsent && (
+        {caption && !isNeverVisible && (
           <AppText variant='caption' className='absolute left-2 top-1'>
             {caption}
           </AppText>
         )}
-        {isAbsent && (
+        {isNeverVisible && (
           <AppText variant='label' color='muted' className='bg-frame px-1'>
-            {absentText}
+            {neverVisibleText}
           </AppText>
         )}
       </View>

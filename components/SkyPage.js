@@ -28,20 +28,20 @@ export default function SkyPage({
 }) {
   const { isLandscape, width } = useViewport()
   const insets = useSafeAreaInsets()
-  const [page, setPage] = useState(null)
-  const [clear, setClear] = useState(null)
+  const [pageLayout, setPageLayout] = useState(null)
+  const [clearLayout, setClearLayout] = useState(null)
 
   useEffect(() => {
     // A hidden tab reports an empty layout.
-    if (!page?.width || !clear?.width || !clear.height) return
+    if (!pageLayout?.width || !clearLayout?.width || !clearLayout.height) return
     const clearArea = {
-      left: clear.x,
-      top: clear.y,
-      right: clear.x + clear.width,
-      bottom: clear.y + clear.height,
+      left: clearLayout.x,
+      top: clearLayout.y,
+      right: clearLayout.x + clearLayout.width,
+      bottom: clearLayout.y + clearLayout.height,
     }
-    onLayoutChange({ pageWidth: page.width, pageHeight: page.height, clearArea })
-  }, [page, clear, onLayoutChange])
+    onLayoutChange({ pageWidth: pageLayout.width, pageHeight: pageLayout.height, clearArea })
+  }, [pageLayout, clearLayout, onLayoutChange])
 
   const top = insets.top + EDGE_MARGIN
   const right = insets.right + EDGE_MARGIN
@@ -60,14 +60,14 @@ export default function SkyPage({
       <View
         className='flex-1 gap-2 bg-page'
         style={pageStyle}
-        onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => setPageLayout(nativeEvent.layout)}
       >
         {background}
         <View className='gap-2'>{header}</View>
         <View
           className='flex-1'
           style={sharedStyles.touchThrough}
-          onLayout={({ nativeEvent }) => setClear(nativeEvent.layout)}
+          onLayout={({ nativeEvent }) => setClearLayout(nativeEvent.layout)}
         >
           {children}
         </View>

@@ -14,7 +14,7 @@ export default function TargetSearchField(textFieldProps) {
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize='none'
       autoCorrect={false}
-      isRetypedWhole
+      shouldSelectOnFocus
       enterKeyHint='search'
       {...textFieldProps}
     />

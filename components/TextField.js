@@ -46,7 +46,7 @@ function getHeightClass({ multiline, isCompact }) {
 /**
  * A labelled input with its hint or error. `keypad` is `text`, `number` (unsigned), `coordinate`
  * (signs and separators too), `latitude` or `longitude`. With `isLabelHidden`, the label is only
- * announced. With `isRetypedWhole`, a tap selects the text, so that typing replaces it.
+ * announced. With `shouldSelectOnFocus`, a tap selects the text, so that typing replaces it.
  */
 export default function TextField({
   ref,
@@ -57,7 +57,7 @@ export default function TextField({
   icon,
   unit,
   keypad = 'text',
-  isRetypedWhole = keypad === 'number',
+  shouldSelectOnFocus = keypad === 'number',
   onBlur,
   ...inputProps
 }) {
@@ -102,7 +102,7 @@ export default function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           // If left on while focused, Android would select again at the next layout, mid-word.
-          selectTextOnFocus={isRetypedWhole && !isFocused && value !== ''}
+          selectTextOnFocus={shouldSelectOnFocus && !isFocused && value !== ''}
           selectionHandleColor={colors.accent}
           // iOS draws the caret in this color too, and makes the highlight translucent by itself.
           selectionColor={Platform.OS === 'ios' ? colors.accent : colors.faint}

@@ -5,7 +5,7 @@ const PRESSED_SCALE = 0.95
 const PRESS_SPRING = { duration: 120, dampingRatio: 0.8 }
 
 /**
- * The base of every control: at least 48 points square, and it dips while pressed.
+ * The base of every control: at least 48 points square, and it scales down while pressed.
  * `className` styles the control; `style` places it in its parent, for example `{ flex: 1 }`.
  */
 export default function Touchable({ className = '', style, role = 'button', ...pressableProps }) {

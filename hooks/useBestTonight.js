@@ -10,7 +10,7 @@ const RANKING_INTERVAL_MS = 10 * MS_PER_MINUTE
 
 /**
  * Returns the ranked `suggestions` for the observer `frame`, and the time of that ranking. It is
- * redone every ten minutes, so rows do not swap places under a finger.
+ * recomputed every ten minutes, so that rows seldom reorder during a tap.
  */
 export function useBestTonight(frame, magLimit) {
   const { rankBestTonight } = useRuntime().targets

@@ -3,23 +3,23 @@ import { useRef, useState } from 'react'
 
 /**
  * Asks before a screen with unsaved input closes, by any route: button, gesture or Android's back.
- * Render `<DiscardDialog {...dialogProps} />`, and save and close inside `leaveOnce(callback)`.
+ * Render `<DiscardDialog {...dialogProps} />`, and save and close inside `closeScreenOnce(callback)`.
  */
 export function useDiscardGuard(hasUnsavedInput) {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState(null)
-  const isLeavingAllowedRef = useRef(false)
+  const isClosingRef = useRef(false)
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (isLeavingAllowedRef.current) navigation.dispatch(data.action)
+    if (isClosingRef.current) navigation.dispatch(data.action)
     else setBlockedAction(data.action)
   })
 
   return {
-    leaveOnce(callback) {
+    closeScreenOnce(callback) {
       // A double tap can submit twice before the screen closes.
-      if (isLeavingAllowedRef.current) return
-      isLeavingAllowedRef.current = true
+      if (isClosingRef.current) return
+      isClosingRef.current = true
       callback()
     },
     dialogProps: {

@@ -9,7 +9,7 @@ import { useRuntime } from './useRuntime'
 
 // The drawing widens for a large target, but only until the field circle is a third of it.
 const MAX_SPAN_IN_FIELDS = 3
-// Drawn to scale, a target below this share of the field would be a featureless dot.
+// Drawn to scale, a target below this fraction of the field would be a featureless dot.
 const MIN_FIELD_FRACTION_TO_SCALE = 0.07
 
 /**

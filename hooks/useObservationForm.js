@@ -46,7 +46,7 @@ export function useObservationForm(params) {
 
   function closeForm() {
     deleteDraft(values.id)
-    guard.leaveOnce(navigation.goBack)
+    guard.closeScreenOnce(navigation.goBack)
   }
 
   return {

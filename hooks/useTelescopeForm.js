@@ -33,7 +33,9 @@ export function useTelescopeForm(telescopeId) {
     control: form.control,
     getValues: form.getValues,
     setNumbers,
-    submitForm: form.handleSubmit((fields) => discardGuard.leaveOnce(() => saveTelescope(fields))),
+    submitForm: form.handleSubmit((fields) =>
+      discardGuard.closeScreenOnce(() => saveTelescope(fields))
+    ),
     discardDialogProps: discardGuard.dialogProps,
   }
 }

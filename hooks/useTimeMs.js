@@ -16,7 +16,7 @@ export function useTimeMs(intervalMs) {
         timerId = services.clock.setTimeout(refreshTime, intervalMs)
       }
       refreshTime()
-      // Timers stand still while the phone sleeps.
+      // Timers are suspended while the phone sleeps.
       const unsubscribe = services.lifecycle.subscribe(refreshTime)
       return () => {
         services.clock.clearTimeout(timerId)

@@ -25,17 +25,17 @@ export function useUserObjectForm({ userObjectId, name }) {
   const [{ userObjects, addUserObject, updateUserObject, deleteUserObject }] = useState(
     stores.userObjects.getState
   )
-  const existing = userObjects.find(({ id }) => id === userObjectId)
+  const savedUserObject = userObjects.find(({ id }) => id === userObjectId)
   const form = useForm({
-    defaultValues: createUserObjectValues(existing ?? { kind: 'custom', name }),
+    defaultValues: createUserObjectValues(savedUserObject ?? { kind: 'custom', name }),
     resolver: zodResolver(createUserObjectFormSchema(t)),
   })
   const values = useWatch({ control: form.control })
   const guard = useDiscardGuard(form.formState.isDirty)
 
   function storeFields(fields) {
-    if (existing) {
-      updateUserObject(existing.id, fields)
+    if (savedUserObject) {
+      updateUserObject(savedUserObject.id, fields)
       navigation.goBack()
     } else {
       openScreen('Catalog', { addedTargetId: addUserObject(fields).id })
@@ -45,10 +45,10 @@ export function useUserObjectForm({ userObjectId, name }) {
   return {
     control: form.control,
     values,
-    existing,
-    isLocked: !existing && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
+    savedUserObject,
+    isLocked: !savedUserObject && !hasNoLimit && userObjects.length >= FREE_USER_OBJECT_COUNT,
     discardDialogProps: guard.dialogProps,
-    saveTarget: form.handleSubmit((fields) => guard.leaveOnce(() => storeFields(fields))),
+    saveTarget: form.handleSubmit((fields) => guard.closeScreenOnce(() => storeFields(fields))),
     changeKind(kind) {
       // A failed Save of the other kind must not mark this kind's empty fields.
       form.reset({ ...form.getValues(), kind }, { keepDefaultValues: true })
@@ -60,9 +60,9 @@ export function useUserObjectForm({ userObjectId, name }) {
       form.setValues(cometValues, { shouldDirty: true, shouldValidate: true })
     },
     deleteTarget() {
-      stores.favorites.getState().removeFavorite(existing.id)
-      deleteUserObject(existing.id)
-      guard.leaveOnce(navigation.popToTop)
+      stores.favorites.getState().removeFavorite(savedUserObject.id)
+      deleteUserObject(savedUserObject.id)
+      guard.closeScreenOnce(navigation.popToTop)
     },
   }
 }

@@ -2,7 +2,7 @@ import { TabRouter, useNavigationBuilder } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import RailStop from '../components/RailStop'
+import RailTab from '../components/RailTab'
 import { useKeyboard } from '../theme/useKeyboard'
 import { useViewport } from '../theme/useViewport'
 import TabScenes from './TabScenes'
@@ -45,7 +45,7 @@ export default function RailNavigator(navigatorProps) {
           ]}
         >
           {state.routes.map((route, index) => (
-            <RailStop
+            <RailTab
               key={route.key}
               label={descriptors[route.key].options.title}
               icon={descriptors[route.key].options.icon}

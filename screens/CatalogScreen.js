@@ -31,12 +31,12 @@ export default function CatalogScreen({ route }) {
   const openScreen = useOpenScreen()
   const search = useCatalogSearch()
   const [tappedId, setTappedId] = useState(null)
-  const [revealedId, setRevealedId] = useState()
+  const [handledTargetId, setHandledTargetId] = useState()
 
   // UserObjectForm returns here with the id of the target that it has added.
   const addedTargetId = route.params?.addedTargetId
-  if (addedTargetId && addedTargetId !== revealedId) {
-    setRevealedId(addedTargetId)
+  if (addedTargetId && addedTargetId !== handledTargetId) {
+    setHandledTargetId(addedTargetId)
     setTappedId(addedTargetId)
     search.changeCollection('own')
   }

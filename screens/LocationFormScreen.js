@@ -20,7 +20,7 @@ export default function LocationFormScreen({ navigation }) {
       title={t('settings.locationForm.title')}
       onBack={navigation.goBack}
       discardDialogProps={discardGuard.dialogProps}
-      onSave={() => saveLocation(() => discardGuard.leaveOnce(navigation.goBack))}
+      onSave={() => saveLocation(() => discardGuard.closeScreenOnce(navigation.goBack))}
       firstColumn={
         <Panel className='gap-4'>
           <IconRow

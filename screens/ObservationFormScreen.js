@@ -30,7 +30,7 @@ export default function ObservationFormScreen({ navigation, route }) {
     message: t('log.deleteMessage'),
     onConfirm: form.deleteObservation,
   }
-  const sightingFields = (
+  const targetAndNotesFields = (
     <>
       {form.isDraft && <Notice severity='info' message={t('log.draftRestored')} />}
       <TargetPicker
@@ -72,7 +72,7 @@ export default function ObservationFormScreen({ navigation, route }) {
   return (
     <EditorPage
       title={t(form.isSaved ? 'log.edit' : 'log.new')}
-      firstColumn={sightingFields}
+      firstColumn={targetAndNotesFields}
       secondColumn={conditionFields}
       deletion={deletion}
       discardDialogProps={form.discardDialogProps}

@@ -13,7 +13,7 @@ import { useTarget } from '../hooks/useTarget'
 import { useTargetDetail } from '../hooks/useTargetDetail'
 import { useViewport } from '../theme/useViewport'
 
-// Shares of the viewport's shorter side, so that the pictures grow on a tablet.
+// Fractions of the viewport's shorter side, so that the pictures grow on a tablet.
 const DRAWING_SIZE_RATIO = 0.32
 const CHART_HEIGHT_RATIO = 0.42
 

@@ -24,7 +24,7 @@ export default function UserObjectFormScreen({ navigation, route }) {
   const { observer } = useRuntime()
   const form = useUserObjectForm(route.params ?? {})
   const lookup = useCometLookup(form.fillComet)
-  const { control, values, existing } = form
+  const { control, values, savedUserObject } = form
 
   if (form.isLocked) {
     return (
@@ -42,14 +42,14 @@ export default function UserObjectFormScreen({ navigation, route }) {
   }
 
   const isComet = values.kind === 'comet'
-  const deletion = existing && {
-    title: t('userObjects.deleteTitle', { name: existing.name }),
+  const deletion = savedUserObject && {
+    title: t('userObjects.deleteTitle', { name: savedUserObject.name }),
     message: t('userObjects.deleteMessage'),
     onConfirm: form.deleteTarget,
   }
   const identityFields = (
     <>
-      {!existing && (
+      {!savedUserObject && (
         <SegmentedControl
           label={t('userObjects.kind')}
           options={KINDS.map((value) => ({ value, label: t(`userObjects.kinds.${value}`) }))}
@@ -70,7 +70,7 @@ export default function UserObjectFormScreen({ navigation, route }) {
 
   return (
     <EditorPage
-      title={t(existing ? 'userObjects.edit' : 'userObjects.add')}
+      title={t(savedUserObject ? 'userObjects.edit' : 'userObjects.add')}
       firstColumn={identityFields}
       secondColumn={
         isComet ? (

@@ -27,7 +27,7 @@ export default function ServerRow({ server, onChangeEnabled, onChangePort, child
     form.formState.errors.port?.message ?? (error && t(`connections.serverErrors.${error}`))
 
   const savePort = form.handleSubmit((fields) => onChangePort(name, fields.port))
-  const turnOn = form.handleSubmit(async (fields) => {
+  const enableServer = form.handleSubmit(async (fields) => {
     await onChangePort(name, fields.port)
     await onChangeEnabled(name, true)
   })
@@ -40,7 +40,7 @@ export default function ServerRow({ server, onChangeEnabled, onChangePort, child
             label={t(`connections.servers.${name}.label`)}
             hint={t(`connections.servers.${name}.hint`)}
             value={isOn}
-            onChange={() => (isOn ? onChangeEnabled(name, false) : turnOn())}
+            onChange={() => (isOn ? onChangeEnabled(name, false) : enableServer())}
           />
         </View>
         <View style={{ width: PORT_FIELD_WIDTH * Math.min(fontScale, MAX_PORT_FIELD_SCALE) }}>

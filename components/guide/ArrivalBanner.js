@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import AppText from '../AppText'
 
-/** Takes the status plate's place once the target is in the eyepiece. */
+/** Replaces the status plate once the target is in the eyepiece. */
 export default function ArrivalBanner({ detail }) {
   const { t } = useTranslation()
 

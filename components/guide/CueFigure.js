@@ -1,7 +1,7 @@
 import { useCueSizes } from './useCueSizes'
 import AppText from '../AppText'
 
-/** How far to push. It stands apart from CuePlate because it changes 20 times a second. */
+/** How far to push. It is separate from CuePlate because it changes 20 times a second. */
 export default function CueFigure({ angleText }) {
   const { figureStyle } = useCueSizes()
 

@@ -12,7 +12,7 @@ const MESSAGES = {
   tubeNearSun: { icon: 'sunny', color: 'warning' },
 }
 
-/** Takes the chart's place while there is no position, or while guiding would be unsafe. */
+/** Replaces the chart while there is no position, or while guiding would be unsafe. */
 export default function GuideMessage({ kind, onChooseTarget }) {
   const { t } = useTranslation()
   const { icon, color, needsNewTarget } = MESSAGES[kind]

@@ -7,10 +7,10 @@ import SegmentedControl from '../SegmentedControl'
 /** Chooses among `telescopes`. The entry's own `telescope` stays on offer even if it was deleted. */
 export default function ObservationTelescopeControl({ telescope, telescopes, onChange }) {
   const { t } = useTranslation()
-  const [original] = useState(telescope)
-  const choices = telescopes.some(({ id }) => id === original.id)
+  const [initialTelescope] = useState(telescope)
+  const choices = telescopes.some(({ id }) => id === initialTelescope.id)
     ? telescopes
-    : [...telescopes, original]
+    : [...telescopes, initialTelescope]
 
   return (
     <View className='gap-1'>

@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg'
 // Slightly past the zenith, so that the marker of an overhead target is not cut off.
 const TOP_ALTITUDE_DEG = 97
 // Best Tonight's threshold: below it, the air blurs and dims a target noticeably.
-const GOOD_ALTITUDE_DEG = 25
+const THRESHOLD_ALTITUDE_DEG = 25
 const LABEL_MARGIN = 8
 const LABEL_CENTER_FRACTION = 0.05
 // The sky's brightness in each band of `night.bands`.
@@ -18,10 +18,10 @@ export default function AltitudeCurveSVG({ visibility, hasThreshold, width, heig
 
   const points = curve.map((point) => `${getX(point.timeMs)} ${getY(point.altitudeDeg)}`)
   const line = `M${points.join('L')}`
-  const goodY = getY(GOOD_ALTITUDE_DEG)
+  const thresholdY = getY(THRESHOLD_ALTITUDE_DEG)
   const nowX = getX(timeMs)
   // The threshold's label goes at the end where the curve is farther from it.
-  const getLabelGap = ({ altitudeDeg }) => Math.abs(getY(altitudeDeg) - goodY + LABEL_MARGIN)
+  const getLabelGap = ({ altitudeDeg }) => Math.abs(getY(altitudeDeg) - thresholdY + LABEL_MARGIN)
   const labelIndex = Math.floor(curve.length * LABEL_CENTER_FRACTION)
   const isLabelLeft =
     getLabelGap(curve[labelIndex]) > getLabelGap(curve[curve.length - 1 - labelIndex])
@@ -43,15 +43,21 @@ export default function AltitudeCurveSVG({ visibility, hasThreshold, width, heig
       {/* Threshold */}
       {hasThreshold && (
         <>
-          <Line x2={width} y1={goodY} y2={goodY} stroke={colors.faint} strokeDasharray={[3, 4]} />
+          <Line
+            x2={width}
+            y1={thresholdY}
+            y2={thresholdY}
+            stroke={colors.faint}
+            strokeDasharray={[3, 4]}
+          />
           <Text
             x={isLabelLeft ? LABEL_MARGIN : width - LABEL_MARGIN}
-            y={goodY - LABEL_MARGIN / 2}
+            y={thresholdY - LABEL_MARGIN / 2}
             textAnchor={isLabelLeft ? 'start' : 'end'}
             fontSize={12}
             fill={colors.muted}
           >
-            {`${GOOD_ALTITUDE_DEG}°`}
+            {`${THRESHOLD_ALTITUDE_DEG}°`}
           </Text>
         </>
       )}

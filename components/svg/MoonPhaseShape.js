@@ -1,5 +1,5 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg'
-import { describeLitSide } from './describeLitSide'
+import { getLitSidePath } from './getLitSidePath'
 
 // The large maria as ellipses on a disk of radius 100.
 const MARIA = [
@@ -15,7 +15,7 @@ const MARIA = [
 /** The Moon's disk in its `phase`, centered on the origin of the enclosing Svg, north up. */
 export default function MoonPhaseShape({ phase, radius, colors }) {
   const { illuminatedFraction, isWaxing } = phase
-  const litSide = describeLitSide({ illuminatedFraction, isLitFromWest: isWaxing })
+  const litSide = getLitSidePath({ illuminatedFraction, isLitFromWest: isWaxing })
 
   return (
     <G transform={`scale(${radius / 100})`}>

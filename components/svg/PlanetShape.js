@@ -1,6 +1,6 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg'
 import { RADIANS_PER_DEGREE } from '../../sky/angles'
-import { describeLitSide } from './describeLitSide'
+import { getLitSidePath } from './getLitSidePath'
 
 // Lengths are on a disk of radius 100.
 const RING_RADIUS = 227
@@ -12,7 +12,7 @@ const MARKINGS = {
   Saturn: 'M-87 -50H87L93 -36H-93z',
 }
 
-function describeRingHalf(halfHeight, sweep) {
+function getRingHalfPath(halfHeight, sweep) {
   const [gapWidth, gapHeight] = [RING_RADIUS * RING_GAP_RATIO, halfHeight * RING_GAP_RATIO]
   const outerEdge = `A${RING_RADIUS} ${halfHeight} 0 0 ${sweep} ${RING_RADIUS} 0`
   const innerEdge = `A${gapWidth} ${gapHeight} 0 0 ${1 - sweep} ${-gapWidth} 0`
@@ -23,7 +23,7 @@ function Globe({ id, aspect, colors }) {
   return (
     <>
       <Circle r={100} fill={colors.frame} />
-      <Path d={describeLitSide(aspect)} fill={colors.foreground} fillOpacity={0.85} />
+      <Path d={getLitSidePath(aspect)} fill={colors.foreground} fillOpacity={0.85} />
       {id in MARKINGS && <Path d={MARKINGS[id]} fill={colors.frame} fillOpacity={0.35} />}
     </>
   )
@@ -35,15 +35,15 @@ export default function PlanetShape({ id, aspect, radius, colors }) {
   const { ringTiltDeg } = aspect
   if (ringTiltDeg === null) return <G transform={`scale(${radius / 100})`}>{globe}</G>
 
-  const openness = Math.abs(Math.sin(ringTiltDeg * RADIANS_PER_DEGREE))
-  const halfHeight = Math.max(MIN_RING_HALF_HEIGHT, RING_RADIUS * openness)
+  const axisRatio = Math.abs(Math.sin(ringTiltDeg * RADIANS_PER_DEGREE))
+  const halfHeight = Math.max(MIN_RING_HALF_HEIGHT, RING_RADIUS * axisRatio)
   return (
     <G transform={`scale(${(2 * radius) / RING_RADIUS})`}>
-      <Path d={describeRingHalf(halfHeight, 1)} fill={colors.foreground} />
+      <Path d={getRingHalfPath(halfHeight, 1)} fill={colors.foreground} />
       {globe}
       {/* The rings' shadow sets them off from the globe. */}
       <Ellipse cy={halfHeight / 2} rx={100} ry={9} fill={colors.frame} fillOpacity={0.7} />
-      <Path d={describeRingHalf(halfHeight, 0)} fill={colors.foreground} />
+      <Path d={getRingHalfPath(halfHeight, 0)} fill={colors.foreground} />
     </G>
   )
 }

@@ -4,16 +4,16 @@ import Svg, { Circle } from 'react-native-svg'
 const FIELD_SIZE = 900
 const STAR_COUNT = 260
 
-// A fixed scatter from 0 to 1, so that the picture is the same at every launch.
-function getScatter(seed) {
+// Deterministic, so that the picture is the same at every launch.
+function getPseudorandomFraction(seed) {
   return Math.abs(Math.sin(seed) * 10000) % 1
 }
 
 const STARS = Array.from({ length: STAR_COUNT }, (_value, index) => {
-  const brightness = getScatter(3 * index + 3) ** 4
+  const brightness = getPseudorandomFraction(3 * index + 3) ** 4
   return {
-    cx: getScatter(3 * index + 1) * FIELD_SIZE,
-    cy: getScatter(3 * index + 2) * FIELD_SIZE,
+    cx: getPseudorandomFraction(3 * index + 1) * FIELD_SIZE,
+    cy: getPseudorandomFraction(3 * index + 2) * FIELD_SIZE,
     r: 1.2 + 1.6 * brightness,
     fillOpacity: 0.3 + 0.4 * brightness,
   }

@@ -6,7 +6,7 @@ import { formatDeclination, formatRightAscension } from '../../utils/formatAngle
 import { clampToRange } from '../../utils/numbers'
 import AppText from '../AppText'
 import ScrollArea from '../ScrollArea'
-import { describeEyepieceFit } from './describeEyepieceFit'
+import { formatEyepieceFit } from './formatEyepieceFit'
 import EyepieceDrawing from './EyepieceDrawing'
 import GuideRefusalNotice from './GuideRefusalNotice'
 import TargetActions from './TargetActions'
@@ -44,10 +44,7 @@ export default function TargetDetailPane({ detail }) {
               {joinDetails([formatRightAscension(raDec.raDeg), formatDeclination(raDec.decDeg)])}
             </AppText>
             <AppText variant='detail'>
-              {joinDetails([
-                formatTargetSize(target, timeMs),
-                describeEyepieceFit(t, eyepieceView),
-              ])}
+              {joinDetails([formatTargetSize(target, timeMs), formatEyepieceFit(t, eyepieceView)])}
             </AppText>
           </View>
           <EyepieceDrawing detail={detail} size={drawingSize} />

@@ -8,7 +8,7 @@ import {
 import AppText from '../AppText'
 import Fact from '../Fact'
 import Panel from '../Panel'
-import { describeEyepieceFit } from './describeEyepieceFit'
+import { formatEyepieceFit } from './formatEyepieceFit'
 import EyepieceDrawing from './EyepieceDrawing'
 
 /** What the target is, how bright and how large, beside its eyepiece drawing. */
@@ -29,7 +29,7 @@ export default function TargetOverview({ detail, drawingSize }) {
           />
           {size && <Fact label={t(sizeKey)} value={size} />}
         </View>
-        <AppText variant='detail'>{describeEyepieceFit(t, eyepieceView)}</AppText>
+        <AppText variant='detail'>{formatEyepieceFit(t, eyepieceView)}</AppText>
       </View>
       <EyepieceDrawing detail={detail} size={drawingSize} />
     </Panel>

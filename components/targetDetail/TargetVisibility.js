@@ -16,7 +16,7 @@ export default function TargetVisibility({ detail, chartHeight }) {
         <>
           <AltitudeChart
             label={t('targetDetail.curve')}
-            absentText={t('targetDetail.notUpTonight')}
+            neverVisibleText={t('targetDetail.notUpTonight')}
             visibility={visibility}
             height={chartHeight}
           />

@@ -13,7 +13,7 @@ import MoonPhaseSVG from '../svg/MoonPhaseSVG'
 // Beside the ranking in a narrower window, the Moon's picture would make every line wrap.
 const MIN_LANDSCAPE_WIDTH_FOR_MOON = 760
 
-function describeDarkness(t, { darkness, darkStartMs, darkEndMs }, timeMs) {
+function formatDarkness(t, { darkness, darkStartMs, darkEndMs }, timeMs) {
   if (darkness !== 'normal') return t(`tonight.darkness.${darkness}`)
   if (darkEndMs === null) return t('tonight.darkFrom', { start: formatTime(darkStartMs) })
   const end = formatTime(darkEndMs)
@@ -22,7 +22,7 @@ function describeDarkness(t, { darkness, darkStartMs, darkEndMs }, timeMs) {
   return t('tonight.darkBetween', { start: formatTime(darkStartMs), end })
 }
 
-function describeNextMoonEvent(t, { pass, position }) {
+function formatNextMoonEvent(t, { pass, position }) {
   const isUp = position.altitudeDeg >= 0
   const eventMs = isUp ? pass.setMs : pass.riseMs
   if (eventMs === null) return t(isUp ? 'tonight.moonStaysUp' : 'tonight.moonStaysDown')
@@ -42,7 +42,7 @@ export default function NightSummary({ moonVisibility, site, chartHeight }) {
     <Panel className='gap-3 pb-3'>
       <View className='flex-row items-center gap-3'>
         <View className='flex-1'>
-          <AppText variant='title'>{describeDarkness(t, night, timeMs)}</AppText>
+          <AppText variant='title'>{formatDarkness(t, night, timeMs)}</AppText>
           <AppText variant='detail' color='muted'>
             {joinDetails([
               t(`tonight.phases.${phase.phaseName}`),
@@ -50,7 +50,7 @@ export default function NightSummary({ moonVisibility, site, chartHeight }) {
             ])}
           </AppText>
           <AppText variant='detail' color='muted'>
-            {describeNextMoonEvent(t, moonVisibility)}
+            {formatNextMoonEvent(t, moonVisibility)}
           </AppText>
         </View>
         {!isNarrow && (
@@ -60,7 +60,7 @@ export default function NightSummary({ moonVisibility, site, chartHeight }) {
       <AltitudeChart
         label={t('tonight.moonCurve')}
         caption={t('catalog.types.moon')}
-        absentText={t('tonight.moonAbsent')}
+        neverVisibleText={t('tonight.moonAbsent')}
         visibility={moonVisibility}
         height={chartHeight}
       />

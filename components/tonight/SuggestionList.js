@@ -12,7 +12,7 @@ import TargetRow from '../TargetRow'
 import VirtualList from '../VirtualList'
 
 /** Says why the ranking made at `timeMs` is empty, and when it gets dark. */
-function explainEmptyRanking(t, night, timeMs) {
+function formatEmptyReason(t, night, timeMs) {
   const { darkness, darkStartMs, darkEndMs } = night
   if (darkness === 'neverDark' || darkness === 'twilightOnly') return t('tonight.empty.tooLight')
   if (darkStartMs !== null && timeMs < darkStartMs) {
@@ -37,7 +37,7 @@ export default function SuggestionList({ ranking, frame, night, header, openScre
   const count = suggestions.length
   const icon = count === 0 ? 'time-outline' : 'telescope-outline'
   const title = t('tonight.suggestionCount', { count })
-  const message = count === 0 ? explainEmptyRanking(t, night, rankedAtMs) : t('tonight.criteria')
+  const message = count === 0 ? formatEmptyReason(t, night, rankedAtMs) : t('tonight.criteria')
 
   function renderRow({ item: { target, isNearBrightMoon, moonSeparationDeg } }) {
     return (

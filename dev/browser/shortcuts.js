@@ -7,13 +7,13 @@ const SAMPLE_TELESCOPES = {
   eq: { name: '6-inch Newtonian', type: 'reflector', focalLengthMm: 750 },
 }
 export const SAMPLE_EYEPIECE_FOV_ARCMIN = 60
-export const SWING_DURATION_MS = 600
+export const SLEW_DURATION_MS = 600
 const SETTLE_DURATION_MS = 400
 const ALIGNMENT_ALTITUDE_RANGE_DEG = { min: 35, max: 75 }
 
 /** The steps that a user would take before guiding, done without the screens. */
 export function createShortcuts({ simulator, loadRuntime }) {
-  function isWellPlaced(star) {
+  function isInAltitudeRange(star) {
     const { altitudeDeg } = simulator.getObjectAltAz(star.id)
     const { min, max } = ALIGNMENT_ALTITUDE_RANGE_DEG
     return altitudeDeg > min && altitudeDeg < max
@@ -47,9 +47,9 @@ export function createShortcuts({ simulator, loadRuntime }) {
      */
     async alignTelescope() {
       const { services, solveLoop, aligner } = await loadRuntime()
-      const star = STARS.find(isWellPlaced)
-      simulator.pointAt(star.id, { durationMs: SWING_DURATION_MS })
-      await sleep(SWING_DURATION_MS + SETTLE_DURATION_MS, services.clock)
+      const star = STARS.find(isInAltitudeRange)
+      simulator.pointAt(star.id, { durationMs: SLEW_DURATION_MS })
+      await sleep(SLEW_DURATION_MS + SETTLE_DURATION_MS, services.clock)
       const release = solveLoop.acquire()
       return aligner.alignOnTarget(star.id).finally(release)
     },

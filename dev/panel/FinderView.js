@@ -1,4 +1,4 @@
-import { SWING_DURATION_MS } from '../browser/shortcuts'
+import { SLEW_DURATION_MS } from '../browser/shortcuts'
 import { drawFinder, FINDER_FOV_DEG, getFinderScene } from './drawing/drawFinder'
 import SkyCanvas from './SkyCanvas'
 import { useSkyDrag } from './useSkyDrag'
@@ -13,7 +13,7 @@ export default function FinderView({ simulator, onPush }) {
     const [nearest] = getFinderScene(simulator, size)
       .namedSources.filter((source) => getDistancePx(source) < CLICK_RADIUS_PX)
       .sort((first, second) => getDistancePx(first) - getDistancePx(second))
-    if (nearest) simulator.pointAt(nearest.name, { durationMs: SWING_DURATION_MS })
+    if (nearest) simulator.pointAt(nearest.name, { durationMs: SLEW_DURATION_MS })
   }
 
   const { tube } = simulator

@@ -29,12 +29,12 @@ function isWindowWide() {
   return innerWidth >= MIN_WIDE_SIZE.width && innerHeight >= MIN_WIDE_SIZE.height
 }
 
-/** The app in a phone's frame beside the panel. In a phone-sized window the panel folds away. */
+/** The app in a phone's frame beside the panel. In a phone-sized window the panel collapses. */
 export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime }) {
   const isWide = useSyncExternalStore(subscribeToResize, isWindowWide)
   const hapticCount = useStore(simulator.outputStore, (outputs) => outputs.hapticCount)
   const [runtime, setRuntime] = useState(null)
-  const [isUnfolded, setIsUnfolded] = useState(false)
+  const [isExpanded, setIsExpanded] = useState(false)
   const [openTitle, setOpenTitle] = useState(null)
   const [isPortrait, setIsPortrait] = useState(false)
   const [stepDeg, setStepDeg] = useState(DEFAULT_STEP_DEG)
@@ -59,7 +59,7 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
   useEffect(() => {
     return simulator.outputStore.subscribe((outputs, previous) => {
       if (outputs.systemSettingsOpenCount === previous.systemSettingsOpenCount) return
-      setIsUnfolded(true)
+      setIsExpanded(true)
       setOpenTitle(PHONE_SECTION_TITLE)
     })
   }, [simulator])
@@ -92,7 +92,7 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
         )}
       </main>
 
-      {runtime && (isWide || isUnfolded) && (
+      {runtime && (isWide || isExpanded) && (
         <SimulatorPanel
           simulator={simulator}
           runtime={runtime}
@@ -101,15 +101,15 @@ export default function SimulatorPage({ simulator, clock, shortcuts, loadRuntime
           openTitle={openTitle}
           onOpenSection={setOpenTitle}
           onSetUp={() => setAppKey(appKey + 1)}
-          onFold={isWide ? null : () => setIsUnfolded(false)}
+          onCollapse={isWide ? null : () => setIsExpanded(false)}
         />
       )}
-      {!isWide && !isUnfolded && (
+      {!isWide && !isExpanded && (
         <button
           type='button'
           className='sim-handle'
           aria-label='Show simulator'
-          onClick={() => setIsUnfolded(true)}
+          onClick={() => setIsExpanded(true)}
         >
           SIMULATOR
         </button>

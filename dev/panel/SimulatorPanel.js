@@ -18,13 +18,15 @@ export default function SimulatorPanel({
   openTitle,
   onOpenSection,
   onSetUp,
-  onFold,
+  onCollapse,
 }) {
   return (
     <aside className='sim-panel' aria-label='Simulator'>
       <header>
         <h2>Simulated telescope</h2>
-        {onFold && <PanelButton isIconOnly icon='close' label='Hide simulator' onPress={onFold} />}
+        {onCollapse && (
+          <PanelButton isIconOnly icon='close' label='Hide simulator' onPress={onCollapse} />
+        )}
       </header>
 
       <FinderView simulator={simulator} onPush={pushProps.onPush} />

@@ -25,11 +25,11 @@ function listUserTargets({ stores, targets, observer }) {
  * because only the eyepiece shows them; the camera sees none.
  */
 export function listDeepSkyObjects(runtime, center, radiusDeg) {
-  const reachDeg = radiusDeg + MAX_OBJECT_RADIUS_DEG
+  const searchRadiusDeg = radiusDeg + MAX_OBJECT_RADIUS_DEG
   const centerDecDeg = getLatitudeDeg(center)
   const isNear = ({ raDeg, decDeg }) =>
-    Math.abs(decDeg - centerDecDeg) < reachDeg &&
-    getAngleDeg(center, createDirection(raDeg, decDeg)) < reachDeg
+    Math.abs(decDeg - centerDecDeg) < searchRadiusDeg &&
+    getAngleDeg(center, createDirection(raDeg, decDeg)) < searchRadiusDeg
 
   return [
     ...runtime.targets

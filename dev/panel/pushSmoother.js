@@ -8,11 +8,11 @@ export function createPushSmoother(simulator, clock) {
 
   return function pushTube(rightDeg, upDeg) {
     const nowMs = clock.getMonotonicMs()
-    const remainingShare = Math.max(0, lastPush.endMs - nowMs) / PUSH_DURATION_MS
+    const remainingFraction = Math.max(0, lastPush.endMs - nowMs) / PUSH_DURATION_MS
     const sign = isSouthUp(simulator.getConditions()) ? -1 : 1
     lastPush = {
-      rightDeg: sign * rightDeg + lastPush.rightDeg * remainingShare,
-      upDeg: sign * upDeg + lastPush.upDeg * remainingShare,
+      rightDeg: sign * rightDeg + lastPush.rightDeg * remainingFraction,
+      upDeg: sign * upDeg + lastPush.upDeg * remainingFraction,
       endMs: nowMs + PUSH_DURATION_MS,
     }
     simulator.tube.push({ ...lastPush, durationMs: PUSH_DURATION_MS })

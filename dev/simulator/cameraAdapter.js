@@ -1,4 +1,4 @@
-import { limitToRange } from './geometry'
+import { clampToRange } from './geometry'
 
 export const CAMERA_ID = 'simulated'
 const ISO_RANGE = { min: 50, max: 6400 }
@@ -40,10 +40,10 @@ export function createCameraAdapter({ isManual, clock, store, createFrame }) {
   function resolveSettings(requested) {
     const { maxExposureMs, infinityFocusPosition } = store.getState().phone
     if (!isManual) return { ...AUTO_SETTINGS, focusPosition: infinityFocusPosition }
-    const exposureMs = limitToRange(requested.exposureMs, MIN_EXPOSURE_MS, maxExposureMs)
+    const exposureMs = clampToRange(requested.exposureMs, MIN_EXPOSURE_MS, maxExposureMs)
     return {
       exposureMs,
-      iso: limitToRange(requested.iso, ISO_RANGE.min, ISO_RANGE.max),
+      iso: clampToRange(requested.iso, ISO_RANGE.min, ISO_RANGE.max),
       focusPosition: requested.focusPosition,
       frameIntervalMs: Math.max(Math.ceil(exposureMs), MIN_FRAME_INTERVAL_MS),
     }

@@ -54,6 +54,6 @@ export function getBodyTurn(fromAttitude, toAttitude) {
   return vec3.scale([], [x, y, z], (2 * Math.atan(sine / w)) / sine)
 }
 
-export function limitToRange(value, min, max) {
+export function clampToRange(value, min, max) {
   return Math.min(max, Math.max(min, value))
 }

@@ -1,4 +1,4 @@
-import { getAngleDeg, getLatitudeDeg, limitToRange } from './geometry'
+import { getAngleDeg, getLatitudeDeg, clampToRange } from './geometry'
 
 // Levels are pixel values in an exposure of 1 s at ISO 1600.
 const SUBURB_ZENITH_LEVEL = 18
@@ -26,7 +26,7 @@ export function convertMagnitudeToFlux(magnitude) {
 export function getCloudOpacity([x, y, z], cloudCover) {
   if (cloudCover === 0) return 0
   const pattern = Math.sin(7 * x + 3 * z) + Math.sin(6 * y - 4 * x + 1) + Math.sin(9 * z + 5 * y)
-  return limitToRange(pattern - 3 + 7 * cloudCover, 0, 1)
+  return clampToRange(pattern - 3 + 7 * cloudCover, 0, 1)
 }
 
 /** Returns the fraction of a source's light that passes the air and the cloud. */
@@ -67,6 +67,6 @@ export function createDiffuseLight(sky, opticalAxis, { skyGlow, cloudCover }) {
     const cloudGain = 1 + CLOUD_GLOW_GAIN * getCloudOpacity(direction, cloudCover)
     const glowLevel = skyGlow * SUBURB_ZENITH_LEVEL * cloudGain
     const skyLevel = (glowLevel + twilightLevel) * horizonGain + getMoonLevel(direction)
-    return skyLevel * limitToRange(1 + direction[2] / HORIZON_FADE_RADIANS, GROUND_REFLECTANCE, 1)
+    return skyLevel * clampToRange(1 + direction[2] / HORIZON_FADE_RADIANS, GROUND_REFLECTANCE, 1)
   }
 }

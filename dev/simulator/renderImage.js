@@ -22,10 +22,10 @@ function drawSources(image, { sources, poses, lens, sigmaPx }) {
   const spotAreaPx = 2 * Math.PI * sigmaPx * sigmaPx
   const cameraVector = []
 
-  for (const { attitude, share } of poses) {
+  for (const { attitude, exposureFraction } of poses) {
     const horizontalToCamera = quat.conjugate([], attitude)
     for (const { direction, signal } of sources) {
-      const peakLevel = (signal * share) / spotAreaPx
+      const peakLevel = (signal * exposureFraction) / spotAreaPx
       if (peakLevel <= MIN_VISIBLE_LEVEL) continue
       const pixel = lens.projectVector(
         vec3.transformQuat(cameraVector, direction, horizontalToCamera)

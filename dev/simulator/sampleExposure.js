@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix'
-import { getBodyTurn, limitToRange } from './geometry'
+import { getBodyTurn, clampToRange } from './geometry'
 
 const MIN_SAMPLE_COUNT = 24
 const MAX_SAMPLE_COUNT = 480
@@ -8,8 +8,8 @@ const TRAIL_STEP_PX = 2
 const MERGE_DISTANCE_PX = 1
 
 /**
- * Splits an exposure into poses of `{ attitude, share }`, where `share` is the fraction of the
- * exposure spent at that attitude. A still camera gives one pose.
+ * Splits an exposure into poses of `{ attitude, exposureFraction }`, whose fractions sum to 1.
+ * A still camera gives one pose.
  */
 export function sampleExposure({ startMonotonicMs, exposureMs }, getAttitude, focalLengthPx) {
   function sampleAttitudes(count) {
@@ -25,7 +25,7 @@ export function sampleExposure({ startMonotonicMs, exposureMs }, getAttitude, fo
   const probes = sampleAttitudes(MIN_SAMPLE_COUNT)
   const shiftsPx = probes.slice(1).map((attitude, index) => getShiftPx(probes[index], attitude))
   const idealCount = Math.ceil((MIN_SAMPLE_COUNT * Math.max(...shiftsPx)) / TRAIL_STEP_PX)
-  const attitudes = sampleAttitudes(limitToRange(idealCount, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT))
+  const attitudes = sampleAttitudes(clampToRange(idealCount, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT))
 
   const groups = []
   for (const attitude of attitudes) {
@@ -35,6 +35,6 @@ export function sampleExposure({ startMonotonicMs, exposureMs }, getAttitude, fo
   }
   return groups.map((group) => ({
     attitude: group[Math.floor(group.length / 2)],
-    share: group.length / attitudes.length,
+    exposureFraction: group.length / attitudes.length,
   }))
 }

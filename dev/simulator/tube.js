@@ -5,7 +5,7 @@ import {
   getLatitudeDeg,
   getLongitudeDeg,
   getShortestTurnDeg,
-  limitToRange,
+  clampToRange,
 } from './geometry'
 
 const Y_AXIS = [0, 1, 0]
@@ -32,9 +32,9 @@ export function createTube({ clock, getConditions }) {
 
   function getAxisAngles(monotonicMs = clock.getMonotonicMs()) {
     const move = moves.findLast(({ startMs }) => startMs <= monotonicMs) ?? moves[0]
-    const elapsedMs = limitToRange(monotonicMs - move.startMs, 0, move.durationMs)
+    const elapsedMs = clampToRange(monotonicMs - move.startMs, 0, move.durationMs)
     const [mainDeg, crossDeg] = vec2.scaleAndAdd([], move.startAngles, move.rates, elapsedMs / 1000)
-    return [mainDeg, getConditions().mount === 'altaz' ? limitToRange(crossDeg, -90, 90) : crossDeg]
+    return [mainDeg, getConditions().mount === 'altaz' ? clampToRange(crossDeg, -90, 90) : crossDeg]
   }
 
   function getShakeDeg(monotonicMs) {

@@ -7,12 +7,12 @@ import { exchangeMessage, LOOPBACK_ADDRESS } from '../support/tcpClient'
 test('check 9: an LX200 client reads the current RA and sets the guide target', async () => {
   // Another port is used only if this machine already has a server on 10001.
   const port = await getPort({ host: LOOPBACK_ADDRESS, port: 10001 })
-  const { app, page, turnOn } = await openConnections({
+  const { app, page, enableServer } = await openConnections({
     setup: 'aligned',
     time: '2027-01-07T20:00:00Z',
     serverPorts: { lx200: port },
   })
-  await turnOn('LX200 server')
+  await enableServer('LX200 server')
   await app.pauseClock()
   await app.pointAt(M31_J2000)
   await app.advanceClock(4000)

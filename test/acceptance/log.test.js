@@ -2,13 +2,13 @@ import { openApp } from '../browser/support/openApp'
 import { openTab, openTarget, tapButton, waitForText } from '../browser/support/targetScreens'
 
 test('check 11: a deleted observation leaves the Log, and is still gone after a restart', async () => {
-  const { page, restart } = await openApp({ setup: 'telescope' })
+  const { page, restartApp } = await openApp({ setup: 'telescope' })
   const entry = page.getByTestId('observation-tile').filter({ hasText: 'Crab Nebula' })
   await openTarget(page, 'Crab Nebula')
   await tapButton(page, 'Log')
   await tapButton(page, 'Save')
   await waitForText(page, 'Last logged')
-  await restart()
+  await restartApp()
   await openTab(page, 'Log')
 
   await entry.click()
@@ -16,7 +16,7 @@ test('check 11: a deleted observation leaves the Log, and is still gone after a 
   await tapButton(page.getByRole('dialog'), 'Delete')
   await waitForText(page, 'No observations yet')
 
-  await restart()
+  await restartApp()
   await openTab(page, 'Log')
   await waitForText(page, 'No observations yet')
   expect(await entry.count()).toBe(0)

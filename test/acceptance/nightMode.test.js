@@ -29,17 +29,17 @@ describe('check 10: in night mode no pixel has green or blue above 10%', () => {
   test('in Guide, Connections and Align, with a color photo in the preview', runObservingTour)
 
   test('in any frame from launch through typing, a dialog, a switch and transitions', async () => {
-    const { page, restart, tap } = await startTour({ setup: 'located' })
+    const { page, restartApp, tapControl } = await startTour({ setup: 'located' })
     const frames = await recordFrames(page)
 
-    await restart()
-    await tap('Settings', 'tab')
-    await tap('Share diagnostics', 'switch')
-    await tap('Type it in', 'radio')
-    await tap('Latitude', 'textbox')
-    await tap('Erase')
-    await tap('Use the phone’s keyboard')
-    await tap('Cancel')
+    await restartApp()
+    await tapControl('Settings', 'tab')
+    await tapControl('Share diagnostics', 'switch')
+    await tapControl('Type it in', 'radio')
+    await tapControl('Latitude', 'textbox')
+    await tapControl('Erase')
+    await tapControl('Use the phone’s keyboard')
+    await tapControl('Cancel')
 
     const peakLevels = await Promise.all(frames.map(measurePeakLevel))
     expect(peakLevels.length).toBeGreaterThan(8)
@@ -61,5 +61,5 @@ test('every screen and dialog file has a scan named after it in a night tour', (
     .filter((file) => /\w(Screen|Dialog)\.js$/.test(file))
     .map((file) => path.basename(file).replace(/(Screen)?\.js$/, ''))
 
-  expect(names.filter((name) => !tourSource.includes(`scan('${name}`))).toEqual([])
+  expect(names.filter((name) => !tourSource.includes(`scanScreen('${name}`))).toEqual([])
 })

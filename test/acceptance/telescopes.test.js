@@ -22,6 +22,6 @@ test('check 2: a focal length of 50 blocks Save with a range message', async () 
   await submitTelescope(page, { ...DOBSONIAN, focalLengthMm: 50 })
 
   expect(await page.getByRole('alert').innerText()).toMatch('Enter a value from 100 to 5000 mm.')
-  await app.restart()
+  await app.restartApp()
   await page.getByText('No telescopes yet').waitFor()
 })

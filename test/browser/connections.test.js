@@ -8,8 +8,8 @@ const M31_TARGET_COMMANDS = ':Sr00:44:14#:Sd+41*25:05#'
 /** Opens Connections at night, with the LX200 server on and the tube solved on M31. */
 async function serveM31() {
   const connections = await openConnections({ setup: 'aligned', nightMode: 'on' })
-  const { app, turnOn } = connections
-  await turnOn('LX200 server')
+  const { app, enableServer } = connections
+  await enableServer('LX200 server')
   await app.pauseClock()
   await app.pointAt(M31_J2000)
   await app.advanceClock(3000)
@@ -24,8 +24,8 @@ test('a free user sees the Premium offer instead of the servers', async () => {
 })
 
 test('a busy or invalid port leaves the switch off until a usable one is typed', async () => {
-  const { page, ports, getSwitch, turnOn } = await openConnections({ nightMode: 'off' })
-  const freePort = await occupyPort(ports.lx200)
+  const { page, ports, getSwitch, enableServer } = await openConnections({ nightMode: 'off' })
+  const releasePort = await occupyPort(ports.lx200)
 
   await getSwitch('LX200 server').click()
   await page.getByText('Port in use').waitFor()
@@ -38,9 +38,9 @@ test('a busy or invalid port leaves the switch off until a usable one is typed',
 
   const { lx200: usablePort } = await findServerPorts()
   await page.getByLabel('LX200 port').fill(` ${usablePort} `)
-  await turnOn('LX200 server')
+  await enableServer('LX200 server')
   expect(await exchangeMessage(usablePort, ':GVP#')).toBe('Skytiller#')
-  await freePort()
+  await releasePort()
 })
 
 test("a client's address, command, refusal and sync are shown, all in red at night", async () => {

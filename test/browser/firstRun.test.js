@@ -11,11 +11,11 @@ function waitForTab(page, name) {
 }
 
 test('one tap leads to Telescopes, and a user with a telescope returns to Guide', async () => {
-  const { page, callDev, restart } = await requestPermissions()
+  const { page, callDev, restartApp } = await requestPermissions()
   await waitForTab(page, 'Telescopes')
 
   await callDev('shortcuts.addTelescope')
-  await restart()
+  await restartApp()
   await waitForTab(page, 'Guide')
 })
 

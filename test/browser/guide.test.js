@@ -71,7 +71,7 @@ test('the arrows give way to a warning when the tube nears the Sun', async () =>
 test('the next night, the session is restored and its old alignment only warns', async () => {
   const app = await openGuide()
   await app.setTime('2027-01-08T21:00:00Z')
-  await app.restart()
+  await app.restartApp()
 
   await app.advanceUntilVisible(getStatus(app.page, 'Guiding'))
   expect(await app.page.getByRole('alert').innerText()).toContain('Aligned over 12 hours ago.')

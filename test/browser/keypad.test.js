@@ -58,7 +58,7 @@ test('on a small phone the keypad never covers the focused field', async () => {
   async function expectUsableInBothOrientations(field) {
     await field.click()
     await page.getByRole('toolbar', { name: 'Keypad' }).waitFor()
-    for (let turn = 0; turn < 2; turn += 1) {
+    for (let rotationCount = 0; rotationCount < 2; rotationCount += 1) {
       await waitUntilUncovered(page, field)
       expect(await listUnusableControls(page)).toEqual([])
       await rotateViewport(page)

@@ -28,14 +28,14 @@ test('from Guide, two taps log the target with the time and the telescope', asyn
 
 test('a half-written entry survives a restart, and is saved above older ones', async () => {
   const records = { 'observations/observation-1': createObservation() }
-  const { page, restart } = await openApp({ setup: 'located', nightMode: 'off', records })
+  const { page, restartApp } = await openApp({ setup: 'located', nightMode: 'off', records })
   await openTab(page, 'Log')
   await tapButton(page, 'Add observation')
   await getField(page, 'Target').fill('m45')
   await getTargetRow(page, 'Pleiades').click()
   await getField(page, 'Notes').fill('Haze around Mero')
 
-  await restart()
+  await restartApp()
   await openTab(page, 'Log')
   await tapButton(page, 'Continue')
   await tapButton(page, 'Save')

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from '../../utils/units'
-import { breakStorage } from './support/breakStorage'
+import { injectStorageFailure } from './support/injectStorageFailure'
 import { expectNightScreen } from './support/nightScan'
 import { openApp } from './support/openApp'
 import { openSetupTab } from './support/openSetupTab'
@@ -19,7 +19,7 @@ function waitForDisplay(page, key, expected) {
 
 test('choices take effect and outlast a restart', async () => {
   const site = { latitude: -35.5, longitude: 149.25, elevationM: 1000 }
-  const { page, restart } = await openSettings({ site })
+  const { page, restartApp } = await openSettings({ site })
   for (const name of ['Landscape', 'Minutes', 'Feet']) {
     await page.getByRole('radio', { name }).click()
   }
@@ -27,7 +27,7 @@ test('choices take effect and outlast a restart', async () => {
   await page.getByRole('radio', { name: '11' }).click()
   await page.getByRole('switch', { name: 'Share diagnostics' }).click()
 
-  await restart()
+  await restartApp()
   await openSetupTab(page, 'Settings')
   await page.getByText('35° 30′ S, 149° 15′ E · 3281 ft').waitFor()
   await page.getByText('Mag ≤ 11').waitFor()
@@ -60,17 +60,17 @@ test('a half-typed location is not lost without a question', async () => {
 })
 
 test('a failed write is shown, and a retry stores it', async () => {
-  const { page, restart, pauseClock } = await openSettings()
+  const { page, restartApp, pauseClock } = await openSettings()
   // Any later write, such as that of the GPS fix, would also retry.
   await pauseClock()
-  const repairHandle = await page.evaluateHandle(breakStorage, 'setItem')
+  const restoreHandle = await page.evaluateHandle(injectStorageFailure, 'setItem')
   await page.getByRole('radio', { name: 'Feet' }).click()
   await page.getByText('not saved yet').waitFor()
-  await repairHandle.evaluate((repairStorage) => repairStorage())
+  await restoreHandle.evaluate((restoreStorage) => restoreStorage())
   await page.getByRole('button', { name: 'Try again' }).click()
   await page.getByText('not saved yet').waitFor({ state: 'hidden' })
 
-  await restart()
+  await restartApp()
   await openSetupTab(page, 'Settings')
   await page.getByRole('radio', { name: 'Feet', checked: true }).waitFor()
 })

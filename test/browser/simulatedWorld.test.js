@@ -6,7 +6,7 @@ test('the clock, the tube and the conditions survive a restart', async () => {
   await app.setConditions({ cloudCover: 0.5, isOnline: false })
   await app.pointAt({ altitudeDeg: 30, azimuthDeg: 250 })
 
-  await app.restart()
+  await app.restartApp()
 
   const pointing = await app.callDev('simulator.getTruePointing')
   expect(pointing.altitudeDeg).toBeCloseTo(30)

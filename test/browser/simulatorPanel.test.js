@@ -9,10 +9,10 @@ async function openPanel(options) {
   return app
 }
 
-/** Resolves to the change in altitude and azimuth that `act` causes. */
-async function measurePush(app, act) {
+/** Resolves to the change in altitude and azimuth that `performPush` causes. */
+async function measurePush(app, performPush) {
   const before = await app.callDev('simulator.getTruePointing')
-  await act()
+  await performPush()
   await app.advanceClock(PUSH_SETTLE_MS)
   const after = await app.callDev('simulator.getTruePointing')
   return {
@@ -40,7 +40,7 @@ test('arrow keys, Shift and dragging push the tube by their steps', async () => 
   expect(dragPush).toEqual({ upDeg: expect.closeTo(0.25), rightDeg: expect.closeTo(0) })
 })
 
-test('the folded panel leaves the whole screen to the app, and red at night', async () => {
+test('the collapsed panel leaves the whole screen to the app, and red at night', async () => {
   const { page } = await openPanel({ viewport: VIEWPORTS.small, nightMode: 'on' })
   await page.getByRole('button', { name: 'Show simulator' }).click()
   await page.getByRole('button', { name: 'Hide simulator' }).click()

@@ -27,9 +27,9 @@ export function drawEyepiece(context, size, { simulator, runtime, fovDeg }) {
   drawSkyColor(context, view, { daylight, cloudCover })
   if (axis[2] < 0) return
 
-  const clearness = 1 - getCloudOpacity(axis, cloudCover)
+  const cloudTransmission = 1 - getCloudOpacity(axis, cloudCover)
   const j2000Axis = sky.convertToJ2000(axis)
-  context.globalAlpha = clearness * (1 - daylight)
+  context.globalAlpha = cloudTransmission * (1 - daylight)
   for (const { vector, radiusPx } of listFaintStars(j2000Axis, view.radiusDeg)) {
     fillCircle(
       context,
@@ -42,7 +42,7 @@ export function drawEyepiece(context, size, { simulator, runtime, fovDeg }) {
     const center = view.projectDirection(sky.getDirection(object))
     drawDeepSkyObject(context, center, object, view.pixelsPerDeg)
   }
-  context.globalAlpha = clearness
+  context.globalAlpha = cloudTransmission
   for (const source of sky.listSources(axis, view.radiusDeg)) {
     drawSource(context, view.projectDirection(source.direction), source, view.pixelsPerDeg)
   }

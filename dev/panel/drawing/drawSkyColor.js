@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix'
-import { getLatitudeDeg, limitToRange } from '../../simulator/geometry'
+import { getLatitudeDeg, clampToRange } from '../../simulator/geometry'
 import { getCloudOpacity } from '../../simulator/lighting'
 
 const NIGHT_COLORS = {
@@ -21,7 +21,7 @@ const HORIZON_FADE_RADIANS = 0.04
 /** Returns 0 at night, rising through twilight to 1 by day. */
 export function getDaylight(sky) {
   return (
-    limitToRange(1 - getLatitudeDeg(sky.getDirection('Sun')) / DARK_SUN_ALTITUDE_DEG, 0, 1) ** 2
+    clampToRange(1 - getLatitudeDeg(sky.getDirection('Sun')) / DARK_SUN_ALTITUDE_DEG, 0, 1) ** 2
   )
 }
 
@@ -39,7 +39,7 @@ export function drawSkyColor(context, view, { daylight, cloudCover }) {
       const direction = view.getDirection((column + 0.5) * CELL_SIZE_PX, (row + 0.5) * CELL_SIZE_PX)
       const color = vec3.lerp([], zenith, horizon, (1 - Math.abs(direction[2])) ** 2)
       vec3.lerp(color, color, cloud, getCloudOpacity(direction, cloudCover))
-      vec3.lerp(color, color, ground, limitToRange(-direction[2] / HORIZON_FADE_RADIANS, 0, 1))
+      vec3.lerp(color, color, ground, clampToRange(-direction[2] / HORIZON_FADE_RADIANS, 0, 1))
       image.data.set([...color, 255], (row * columnCount + column) * 4)
     }
   }

@@ -16,33 +16,36 @@ const MIN_PHOTO_MEAN_RED = 40
 const MAX_FRAME_COUNT = 20
 const FRAME_INTERVAL_MS = 1000
 
-async function visitGuide({ page, tap, scan, pointAt, setConditions, advanceClock }) {
+async function visitGuide({ page, tapControl, scanScreen, pointAt, setConditions, advanceClock }) {
   await openTarget(page, 'M42')
   await setConditions({ isLensCapped: true })
-  await tap('Guide')
-  await scan('Guide-searching', /^(Searching|Solving|Lost)$/)
+  await tapControl('Guide')
+  await scanScreen('Guide-searching', /^(Searching|Solving|Lost)$/)
   await setConditions({ isLensCapped: false })
-  await scan('Guide-guiding', /^Guiding$/)
+  await scanScreen('Guide-guiding', /^Guiding$/)
   await pointAt(ORION_NEBULA)
-  await scan('Guide-centered', 'Look through the eyepiece')
+  await scanScreen('Guide-centered', 'Look through the eyepiece')
   await setConditions({ isCameraInterrupted: true })
   await advanceClock(10_000)
-  await scan('Guide-lost-with-camera-notice', /^Lost|About there/)
+  await scanScreen('Guide-lost-with-camera-notice', /^Lost|About there/)
   await setConditions({ isCameraInterrupted: false })
 }
 
-async function visitConnections({ page, tap, fill, scan, waitForText }, serverPorts) {
+async function visitConnections(
+  { page, tapControl, fillField, scanScreen, waitForText },
+  serverPorts
+) {
   await openSetupTab(page, 'Connections')
-  await tap('SkySafari')
-  await scan('ClientSetupDialog', 'Meade LX200 Classic')
-  await tap('Turn on LX200')
-  await tap('Close')
+  await tapControl('SkySafari')
+  await scanScreen('ClientSetupDialog', 'Meade LX200 Classic')
+  await tapControl('Turn on LX200')
+  await tapControl('Close')
   await page.getByRole('switch', { name: 'LX200 server', checked: true }).waitFor()
   await exchangeMessage(serverPorts.lx200, ':Sr00:00:00#:Sd-80*00:00#:MS#')
   await waitForText(':MS#')
-  await fill('INDI port', '80')
-  await tap('INDI server', 'switch')
-  await scan('Connections', 'It is below the horizon.')
+  await fillField('INDI port', '80')
+  await tapControl('INDI server', 'switch')
+  await scanScreen('Connections', 'It is below the horizon.')
 }
 
 async function measureMeanRed(page) {
@@ -51,13 +54,13 @@ async function measureMeanRed(page) {
 }
 
 /** Resolves once the photo is drawn, so that a black preview cannot pass the scan. */
-async function showColorPhoto({ page, tap, advanceClock }) {
+async function showColorPhoto({ page, tapControl, advanceClock }) {
   const buffer = await sharp(Buffer.from(COLOR_PHOTO_SVG)).png().toBuffer()
-  await tap('Show simulator')
-  await tap('Camera')
+  await tapControl('Show simulator')
+  await tapControl('Camera')
   await page.locator('[type=file]').setInputFiles({ name: 'a.png', mimeType: 'image/png', buffer })
   await page.getByText('Remove the photo').waitFor()
-  await tap('Hide simulator')
+  await tapControl('Hide simulator')
 
   for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     await advanceClock(FRAME_INTERVAL_MS)
@@ -67,27 +70,27 @@ async function showColorPhoto({ page, tap, advanceClock }) {
 }
 
 async function visitAlign(tour) {
-  const { page, tap, scan } = tour
-  await tap('Telescopes', 'tab')
-  await tap('Align')
-  await scan('Align-solved', 'then tap Aligned')
-  await tap('Other star')
-  await scan('StarChoiceDialog', 'Which star')
+  const { page, tapControl, scanScreen } = tour
+  await tapControl('Telescopes', 'tab')
+  await tapControl('Align')
+  await scanScreen('Align-solved', 'then tap Aligned')
+  await tapControl('Other star')
+  await scanScreen('StarChoiceDialog', 'Which star')
   await page.getByRole('dialog').getByRole('radio').first().click()
-  await tap('Mounting the phone')
-  await scan('Align-mounting', 'Any firm holder')
-  await tap('Done')
+  await tapControl('Mounting the phone')
+  await scanScreen('Align-mounting', 'Any firm holder')
+  await tapControl('Done')
 
   await showColorPhoto(tour)
-  await scan('Align-color-photo', 'Not solved')
-  await tap('Exposure')
-  await scan('Align-exposure', 'Dark site')
+  await scanScreen('Align-color-photo', 'Not solved')
+  await tapControl('Exposure')
+  await scanScreen('Align-exposure', 'Dark site')
 }
 
-async function visitGuideNextMorning({ tap, scan, setTime }) {
+async function visitGuideNextMorning({ tapControl, scanScreen, setTime }) {
   await setTime('2027-01-08T10:00Z')
-  await tap('Guide', 'tab')
-  await scan('Guide-warning', 'This target has set')
+  await tapControl('Guide', 'tab')
+  await scanScreen('Guide-warning', 'This target has set')
 }
 
 /** A subscriber at the telescope. The simulator's panel supplies the photo. */

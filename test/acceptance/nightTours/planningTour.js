@@ -2,70 +2,70 @@ import { MS_PER_MINUTE } from '../../../utils/units'
 import { getTargetRow } from '../../browser/support/targetScreens'
 import { startTour } from './tourDriver'
 
-async function visitFilterDialogs({ tap, scanOrientation }) {
-  await tap('Type')
+async function visitFilterDialogs({ tapControl, scanOrientation }) {
+  await tapControl('Type')
   await scanOrientation('Catalog-type-filter', 'Show only')
-  await tap('Done')
-  await tap(/^Mag ≤|^Any mag/)
+  await tapControl('Done')
+  await tapControl(/^Mag ≤|^Any mag/)
   await scanOrientation('Catalog-magnitude-filter', 'Faintest magnitude')
-  await tap('No limit')
+  await tapControl('No limit')
 }
 
 async function visitCatalog(tour) {
-  const { page, tap, fill, scan, rotateToPortrait } = tour
-  await tap('Catalog', 'tab')
+  const { page, tapControl, fillField, scanScreen, rotateToPortrait } = tour
+  await tapControl('Catalog', 'tab')
   // The scan between these visits rotates, so the dialogs are seen in each orientation.
   await visitFilterDialogs(tour)
-  await scan('Catalog', 'Alt ')
+  await scanScreen('Catalog', 'Alt ')
   await visitFilterDialogs(tour)
-  await fill('Search', 'no such object')
-  await tap('123')
-  await scan('Catalog-no-match', 'No match')
+  await fillField('Search', 'no such object')
+  await tapControl('123')
+  await scanScreen('Catalog-no-match', 'No match')
 
   await rotateToPortrait()
-  await fill('Search', 'M42')
+  await fillField('Search', 'M42')
   await getTargetRow(page, 'M42').first().click()
-  await tap('Favorite', 'checkbox')
-  await scan('TargetDetail', 'Transits')
+  await tapControl('Favorite', 'checkbox')
+  await scanScreen('TargetDetail', 'Transits')
 }
 
-async function visitLog({ page, tap, fill, scan }) {
-  await tap('Log')
+async function visitLog({ page, tapControl, fillField, scanScreen }) {
+  await tapControl('Log')
   // The misspelling would draw a spelling mark.
-  await fill('Notes', 'Four stars in the Trapezium.\nGreenish wngs.')
-  await scan('ObservationForm', 'Seeing')
-  await tap('Save')
-  await tap('Back')
-  await tap('Log', 'tab')
-  await scan('Log', 'Trapezium')
+  await fillField('Notes', 'Four stars in the Trapezium.\nGreenish wngs.')
+  await scanScreen('ObservationForm', 'Seeing')
+  await tapControl('Save')
+  await tapControl('Back')
+  await tapControl('Log', 'tab')
+  await scanScreen('Log', 'Trapezium')
   await page.getByTestId('observation-tile').click()
-  await tap('Delete')
-  await scan('ObservationForm-delete', 'Delete this observation?')
-  await tap('Delete')
+  await tapControl('Delete')
+  await scanScreen('ObservationForm-delete', 'Delete this observation?')
+  await tapControl('Delete')
 }
 
-async function visitOwnTargets({ page, tap, fill, scan }) {
-  await tap('Catalog', 'tab')
-  await tap('Clear search')
-  await tap('My targets', 'tab')
-  await tap('Add target')
-  await scan('UserObjectForm', 'Right ascension')
-  await tap('Comet', 'radio')
-  await fill('Name', 'ATLAS')
-  await tap('Look up by name')
-  await scan('CometChoiceDialog', 'Which comet?')
+async function visitOwnTargets({ page, tapControl, fillField, scanScreen }) {
+  await tapControl('Catalog', 'tab')
+  await tapControl('Clear search')
+  await tapControl('My targets', 'tab')
+  await tapControl('Add target')
+  await scanScreen('UserObjectForm', 'Right ascension')
+  await tapControl('Comet', 'radio')
+  await fillField('Name', 'ATLAS')
+  await tapControl('Look up by name')
+  await scanScreen('CometChoiceDialog', 'Which comet?')
   await page.getByRole('dialog').getByText('ATLAS').first().click()
-  await scan('UserObjectForm-comet', 'The elements are filled in')
-  await tap('Back')
-  await tap('Discard')
+  await scanScreen('UserObjectForm-comet', 'The elements are filled in')
+  await tapControl('Back')
+  await tapControl('Discard')
 }
 
-async function visitBestTonight({ tap, scan, setTime, advanceClock }) {
-  await tap('Tonight', 'tab')
-  await scan('BestTonight', 'Pleiades')
+async function visitBestTonight({ tapControl, scanScreen, setTime, advanceClock }) {
+  await tapControl('Tonight', 'tab')
+  await scanScreen('BestTonight', 'Pleiades')
   await setTime('2027-01-08T12:00Z')
   await advanceClock(10 * MS_PER_MINUTE)
-  await scan('BestTonight-daylight', 'Nothing suitable now')
+  await scanScreen('BestTonight-daylight', 'Nothing suitable now')
 }
 
 /** A subscriber who browses, logs and adds a comet. */

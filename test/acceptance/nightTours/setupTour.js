@@ -1,85 +1,93 @@
-import { breakStorage } from '../../browser/support/breakStorage'
+import { injectStorageFailure } from '../../browser/support/injectStorageFailure'
 import { openSetupTab } from '../../browser/support/openSetupTab'
 import { startTour } from './tourDriver'
 
-async function visitFirstRun({ page, tap, scan, findControl }) {
+async function visitFirstRun({ page, tapControl, scanScreen, findControl }) {
   await findControl('button', 'Allow camera and location').hover()
   await page.mouse.down()
-  await scan('FirstRun-pressed-with-damaged-record', 'set aside')
+  await scanScreen('FirstRun-pressed-with-damaged-record', 'set aside')
   await page.mouse.move(0, 0)
   await page.mouse.up()
-  await tap('Dismiss')
-  await tap('Allow camera and location')
-  await scan('BrightScreenDialog', 'Bright screen ahead')
-  await tap('Continue')
-  await tap('Latitude', 'textbox')
-  await tap('Continue')
-  await scan('FirstRun-typing', 'Enter a value')
-  await tap('Later')
+  await tapControl('Dismiss')
+  await tapControl('Allow camera and location')
+  await scanScreen('BrightScreenDialog', 'Bright screen ahead')
+  await tapControl('Continue')
+  await tapControl('Latitude', 'textbox')
+  await tapControl('Continue')
+  await scanScreen('FirstRun-typing', 'Enter a value')
+  await tapControl('Later')
 }
 
-async function visitEmptyScreens({ tap, scan }) {
-  await scan('Telescopes-empty', 'No telescopes yet')
-  await tap('Connections', 'tab')
-  await scan('Connections-locked', 'part of Premium')
-  await tap('Guide', 'tab')
-  await scan('Guide-camera-denied', 'Open settings')
-  await tap('Log', 'tab')
-  await scan('Log-empty', 'No observations yet')
-  await tap('Tonight', 'tab')
-  await scan('BestTonight-blocked', /part of Premium|needs your location/)
+async function visitEmptyScreens({ tapControl, scanScreen }) {
+  await scanScreen('Telescopes-empty', 'No telescopes yet')
+  await tapControl('Connections', 'tab')
+  await scanScreen('Connections-locked', 'part of Premium')
+  await tapControl('Guide', 'tab')
+  await scanScreen('Guide-camera-denied', 'Open settings')
+  await tapControl('Log', 'tab')
+  await scanScreen('Log-empty', 'No observations yet')
+  await tapControl('Tonight', 'tab')
+  await scanScreen('BestTonight-blocked', /part of Premium|needs your location/)
 }
 
-async function visitSettings({ page, tap, fill, scan, findControl, callDev, waitForText }) {
+async function visitSettings({
+  page,
+  tapControl,
+  fillField,
+  scanScreen,
+  findControl,
+  callDev,
+  waitForText,
+}) {
   await openSetupTab(page, 'Settings')
-  await tap('Share diagnostics', 'switch')
+  await tapControl('Share diagnostics', 'switch')
   await page.keyboard.press('Tab')
-  await scan('Settings-with-focus-ring', 'No location yet')
-  await tap('Type it in', 'radio')
-  await fill('Latitude', '45')
+  await scanScreen('Settings-with-focus-ring', 'No location yet')
+  await tapControl('Type it in', 'radio')
+  await fillField('Latitude', '45')
   await findControl('textbox', 'Latitude').selectText()
-  await scan('LocationForm-selection', '45.00° N')
-  await tap('Back')
-  await scan('DiscardDialog', 'Discard changes?')
-  await tap('Discard')
+  await scanScreen('LocationForm-selection', '45.00° N')
+  await tapControl('Back')
+  await scanScreen('DiscardDialog', 'Discard changes?')
+  await tapControl('Discard')
 
-  await tap('Data credits')
-  await scan('Settings-credits', 'Close')
-  await tap('Close')
+  await tapControl('Data credits')
+  await scanScreen('Settings-credits', 'Close')
+  await tapControl('Close')
 
-  await tap('See Premium')
+  await tapControl('See Premium')
   await waitForText('a year')
-  await scan('Paywall', 'Background solving')
+  await scanScreen('Paywall', 'Background solving')
   await callDev('billing.local.setBehavior', 'fail')
-  await tap('Buy Premium')
-  await tap('Continue')
-  await scan('Paywall-failed', 'could not be reached')
-  await tap('Back')
+  await tapControl('Buy Premium')
+  await tapControl('Continue')
+  await scanScreen('Paywall-failed', 'could not be reached')
+  await tapControl('Back')
 }
 
-async function visitTelescopes({ page, tap, fill, scan }) {
-  await tap('Telescopes', 'tab')
-  await tap('Add telescope')
-  await tap('Save')
-  await scan('TelescopeForm-errors', 'Enter a name')
-  await fill('Name', 'Dobsonian')
-  await fill('Focal length', '1200')
-  await tap('Work out the field')
-  await fill('Eyepiece focal length', '25')
-  await scan('FieldCalculatorDialog', 'Apparent field')
-  await tap(/^Use \d/)
-  await page.evaluate(breakStorage, 'setItem')
-  await tap('Save')
-  await scan('Telescopes-with-failed-write', 'not saved yet')
-  await tap(/^Delete/)
-  await scan('ConfirmDialog', 'Delete Dobsonian?')
+async function visitTelescopes({ page, tapControl, fillField, scanScreen }) {
+  await tapControl('Telescopes', 'tab')
+  await tapControl('Add telescope')
+  await tapControl('Save')
+  await scanScreen('TelescopeForm-errors', 'Enter a name')
+  await fillField('Name', 'Dobsonian')
+  await fillField('Focal length', '1200')
+  await tapControl('Work out the field')
+  await fillField('Eyepiece focal length', '25')
+  await scanScreen('FieldCalculatorDialog', 'Apparent field')
+  await tapControl(/^Use \d/)
+  await page.evaluate(injectStorageFailure, 'setItem')
+  await tapControl('Save')
+  await scanScreen('Telescopes-with-failed-write', 'not saved yet')
+  await tapControl(/^Delete/)
+  await scanScreen('ConfirmDialog', 'Delete Dobsonian?')
 }
 
-async function visitLoadFailure({ page, restart, scan }) {
-  const initScript = await page.addInitScript(breakStorage, 'getItem')
-  await restart()
+async function visitLoadFailure({ page, restartApp, scanScreen }) {
+  const initScript = await page.addInitScript(injectStorageFailure, 'getItem')
+  await restartApp()
   await initScript.dispose()
-  await scan('LoadFailure', 'Your data could not be read')
+  await scanScreen('LoadFailure', 'Your data could not be read')
 }
 
 /** A new user who refuses both permissions. */

@@ -26,11 +26,11 @@ export async function startTour(options) {
     findControl,
     waitForText,
     scanOrientation,
-    tap: (name, role = 'button') => findControl(role, name).click(),
-    fill: (name, text) => findControl('textbox', name).fill(text),
+    tapControl: (name, role = 'button') => findControl(role, name).click(),
+    fillField: (name, text) => findControl('textbox', name).fill(text),
 
     /** Scans both orientations. A rotation is costly, so the tour goes on in the second one. */
-    async scan(name, text) {
+    async scanScreen(name, text) {
       await scanOrientation(name, text)
       await rotateViewport(page)
       await scanOrientation(name, text)

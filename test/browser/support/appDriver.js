@@ -64,7 +64,7 @@ export function createAppDriver(page) {
     },
 
     /** Ends and reopens the app. Storage, the clock, the tube and the conditions are kept. */
-    async restart() {
+    async restartApp() {
       await page.reload()
       await waitForStart()
     },

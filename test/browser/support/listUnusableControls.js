@@ -17,8 +17,8 @@ export async function listUnusableControls(page) {
         }))
     )
   // An icon's glyph is a private-use character, which a screen reader cannot say.
-  const isSpoken = (label) => /[^\p{Private_Use}\s]/u.test(label)
+  const hasAccessibleText = (label) => /[^\p{Private_Use}\s]/u.test(label)
   return controls.filter(
-    ({ label, role, size }) => !isSpoken(label) || !role || size < MIN_TOUCH_SIZE
+    ({ label, role, size }) => !hasAccessibleText(label) || !role || size < MIN_TOUCH_SIZE
   )
 }

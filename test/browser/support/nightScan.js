@@ -71,7 +71,7 @@ export async function expectNightScreen(app, name) {
 
 /** Runs `expectNightScreen` in both orientations, and ends in the one that it started in. */
 export async function expectNightColors(app, name) {
-  for (let turn = 0; turn < 2; turn += 1) {
+  for (let rotationCount = 0; rotationCount < 2; rotationCount += 1) {
     await expectNightScreen(app, name)
     await rotateViewport(app.page)
   }

@@ -13,12 +13,12 @@ export async function openConnections({ serverPorts, ...options } = {}) {
   const { page } = app
   const getSwitch = (name, checked) => page.getByRole('switch', { name, checked })
 
-  async function turnOn(name) {
+  async function enableServer(name) {
     await getSwitch(name).click()
     await getSwitch(name, true).waitFor()
   }
 
   await page.getByRole('tab', { name: 'Setup' }).click()
   await page.getByRole('tab', { name: 'Connections' }).click()
-  return { app, page, ports, getSwitch, turnOn }
+  return { app, page, ports, getSwitch, enableServer }
 }

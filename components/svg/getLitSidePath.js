@@ -2,7 +2,7 @@
  * Returns the SVG path of the sunlit part of a disk of radius 100 at the origin, north up.
  * The terminator is half an ellipse whose width follows the illuminated fraction.
  */
-export function describeLitSide({ illuminatedFraction, isLitFromWest }) {
+export function getLitSidePath({ illuminatedFraction, isLitFromWest }) {
   const terminatorRadius = 100 * Math.abs(2 * illuminatedFraction - 1)
   const limbSweep = isLitFromWest ? 1 : 0
   const terminatorSweep = illuminatedFraction > 0.5 ? limbSweep : 1 - limbSweep

@@ -17,7 +17,7 @@ const EDGE_BAR_SHAPE = {
 }
 
 /** One labelled destination of the side rail or bottom bar. */
-export default function RailStop({ label, icon, isSelected, hasEdgeBar, onPress }) {
+export default function RailTab({ label, icon, isSelected, hasEdgeBar, onPress }) {
   const { colors } = useTheme()
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isSelected ? 1 : 0, FADE) }))
   const color = isSelected ? 'foreground' : 'muted'
