@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../../utils/units'
 
-const STORAGE_KEY = 'skytiller-dev/entitlement'
+export const BILLING_STORAGE_KEY = 'skytiller-dev/entitlement'
 const REPLY_DELAY_MS = 300
 const TIMEOUT_MS = 10000
 const OFFER = { productId: 'local.premium', price: '$14.99', period: 'P1Y', legalLinks: [] }
@@ -20,11 +20,11 @@ export function createLocalBilling({ clock, storage }) {
       state === 'free'
         ? FREE_ENTITLEMENT
         : { premium: state === 'premium', productId: OFFER.productId, expiresAt }
-    return storage.setItem(STORAGE_KEY, JSON.stringify(entitlement))
+    return storage.setItem(BILLING_STORAGE_KEY, JSON.stringify(entitlement))
   }
 
   async function loadEntitlement() {
-    const [[, text]] = await storage.multiGet([STORAGE_KEY])
+    const [[, text]] = await storage.multiGet([BILLING_STORAGE_KEY])
     return text === null ? FREE_ENTITLEMENT : JSON.parse(text)
   }
 

@@ -1,9 +1,15 @@
 import { openApp } from '../browser/support/openApp'
-import { openTab, openTarget, tapButton, waitForText } from '../browser/support/targetScreens'
+import {
+  getLogEntry,
+  openTab,
+  openTarget,
+  tapButton,
+  waitForText,
+} from '../browser/support/targetScreens'
 
 test('check 11: a deleted observation leaves the Log, and is still gone after a restart', async () => {
   const { page, restartApp } = await openApp({ setup: 'telescope' })
-  const entry = page.getByTestId('observation-tile').filter({ hasText: 'Crab Nebula' })
+  const entry = getLogEntry(page, 'Crab Nebula')
   await openTarget(page, 'Crab Nebula')
   await tapButton(page, 'Log')
   await tapButton(page, 'Save')

@@ -1,5 +1,6 @@
 import { getButton, getStatus } from './support/observerSteps'
 import { openApp } from './support/openApp'
+import { retryAssertion } from './support/retryAssertion'
 
 async function openAlign(conditions) {
   const app = await openApp({ setup: 'telescope', nightMode: 'off', conditions })
@@ -36,5 +37,7 @@ test('a star chosen from the list is brought into view', async () => {
   await getButton(app.page, 'Other star').click()
   await app.page.getByRole('dialog').getByRole('radio', { name: 'Aldebaran' }).click()
 
-  expect(await app.page.getByRole('radio', { name: 'Aldebaran' }).isChecked()).toBe(true)
+  await retryAssertion(async () =>
+    expect(await app.page.getByRole('radio', { name: 'Aldebaran' }).isChecked()).toBe(true)
+  )
 })

@@ -1,4 +1,5 @@
 import { openApp, VIEWPORTS } from './support/openApp'
+import { retryAssertion } from './support/retryAssertion'
 import {
   getField,
   getTargetRow,
@@ -25,15 +26,17 @@ test('the type, magnitude and horizon filters each narrow the rows', async () =>
   await tapButton(page, 'Mag ≤ 10')
   await page.getByRole('radio', { name: '5', exact: true }).click()
   await getTargetRow(page, 'M81').waitFor({ state: 'hidden' })
-  expect(await readNames()).toEqual(['Andromeda Galaxy'])
+  await retryAssertion(async () => expect(await readNames()).toEqual(['Andromeda Galaxy']))
 
   await page.getByRole('checkbox', { name: 'Above horizon' }).click()
   await getTargetRow(page, 'Small Magellanic Cloud').waitFor()
-  expect(await readNames()).toEqual([
-    'Andromeda Galaxy',
-    'Large Magellanic Cloud',
-    'Small Magellanic Cloud',
-  ])
+  await retryAssertion(async () =>
+    expect(await readNames()).toEqual([
+      'Andromeda Galaxy',
+      'Large Magellanic Cloud',
+      'Small Magellanic Cloud',
+    ])
+  )
 })
 
 test('a search offers the matches that the filters hide', async () => {
@@ -56,7 +59,7 @@ test('Back from Target detail returns to the same scroll position', async () => 
   await tapButton(page, 'Back')
 
   await row.waitFor()
-  expect((await row.boundingBox()).y).toBeCloseTo(expectedY, -1)
+  await retryAssertion(async () => expect((await row.boundingBox()).y).toBeCloseTo(expectedY, -1))
 })
 
 test('Target detail shows coordinates, size, times and the eyepiece fit', async () => {
@@ -75,7 +78,9 @@ test('a circumpolar target shows "Never sets" with its transit', async () => {
   await getField(page, 'Search').fill('m 31')
 
   await waitForText(page, 'Never sets')
-  expect(await page.getByTestId('viewport').innerText()).toMatch(/Never sets\sTransits\s17:0\d/)
+  await retryAssertion(async () =>
+    expect(await page.getByTestId('viewport').innerText()).toMatch(/Never sets\sTransits\s17:0\d/)
+  )
 })
 
 test('Guide is disabled for a target below the horizon', async () => {

@@ -2,6 +2,7 @@ import { getButton, getStatus } from './support/observerSteps'
 import { openApp } from './support/openApp'
 import { openGuide, ORION_NEBULA } from './support/openGuide'
 import { openSetupTab } from './support/openSetupTab'
+import { retryAssertion } from './support/retryAssertion'
 import { openTab } from './support/targetScreens'
 
 test('Guide leads through each missing prerequisite in turn', async () => {
@@ -31,7 +32,7 @@ test('"I have it centered" corrects a knocked phone, and Undo takes that back', 
   await getButton(app.page, 'Undo').click()
 
   await app.advanceUntilVisible(getStatus(app.page, 'Guiding'))
-  expect(await getButton(app.page, 'Undo').count()).toBe(0)
+  await retryAssertion(async () => expect(await getButton(app.page, 'Undo').count()).toBe(0))
 })
 
 test('under cloud, an arrival on the gyroscope is shown as an estimate', async () => {
@@ -46,7 +47,9 @@ test('under cloud, an arrival on the gyroscope is shown as an estimate', async (
   await app.pointAt(ORION_NEBULA)
 
   await app.advanceUntilVisible(getStatus(app.page, 'About there (estimated)'))
-  expect(await app.page.getByTestId('crosshair-estimated').count()).toBe(1)
+  await retryAssertion(async () =>
+    expect(await app.page.getByTestId('crosshair-estimated').count()).toBe(1)
+  )
 })
 
 test('a target that sets gives way to "Below horizon"', async () => {
@@ -54,7 +57,9 @@ test('a target that sets gives way to "Below horizon"', async () => {
   await app.setTime('2027-01-08T04:30:00Z')
 
   await app.advanceUntilVisible(app.page.getByText('This target has set'))
-  expect(await app.page.getByTestId('cue-altitude').innerText()).not.toContain('°')
+  await retryAssertion(async () =>
+    expect(await app.page.getByTestId('cue-altitude').innerText()).not.toContain('°')
+  )
 })
 
 test('the arrows give way to a warning when the tube nears the Sun', async () => {
@@ -65,7 +70,9 @@ test('the arrows give way to a warning when the tube nears the Sun', async () =>
   await app.setTime('2027-06-21T11:30:00Z')
 
   await app.advanceUntilVisible(app.page.getByText('Stop: the Sun is near'))
-  expect(await app.page.getByTestId('cue-azimuth').innerText()).not.toContain('°')
+  await retryAssertion(async () =>
+    expect(await app.page.getByTestId('cue-azimuth').innerText()).not.toContain('°')
+  )
 })
 
 test('the next night, the session is restored and its old alignment only warns', async () => {

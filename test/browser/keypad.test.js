@@ -1,6 +1,7 @@
 import { listUnusableControls } from './support/listUnusableControls'
 import { rotateViewport } from './support/nightScan'
 import { openApp, VIEWPORTS } from './support/openApp'
+import { retryAssertion } from './support/retryAssertion'
 
 async function openNotes(viewport) {
   const { page } = await openApp({ setup: 'located', nightMode: 'on', viewport })
@@ -30,14 +31,14 @@ async function waitUntilUncovered(page, field) {
 test('the red keypad and a hardware keyboard edit at the same caret', async () => {
   const { page, notes, pressKeys } = await openNotes(VIEWPORTS.small)
   await pressKeys('D', 'u', 't', '123', 'Cursor left', 'ABC', 's')
-  expect(await notes.inputValue()).toBe('Dust')
+  await retryAssertion(async () => expect(await notes.inputValue()).toBe('Dust'))
 
   await page.keyboard.press('End')
   await page.keyboard.type(' lanes')
   await pressKeys('Erase', '.', 'New line', 'M', '123', '3')
   await notes.click({ position: { x: 0, y: 20 } })
   await pressKeys('(')
-  expect(await notes.inputValue()).toBe('(Dust lane.\nM3')
+  await retryAssertion(async () => expect(await notes.inputValue()).toBe('(Dust lane.\nM3'))
 })
 
 test('the phone’s keyboard replaces the keypad after a warning, for one edit', async () => {
@@ -45,7 +46,7 @@ test('the phone’s keyboard replaces the keypad after a warning, for one edit',
   await pressKeys('Use the phone’s keyboard')
   await page.getByRole('dialog').getByRole('button', { name: 'Continue' }).click()
   await page.locator('textarea:focus[virtualkeyboardpolicy=auto]').waitFor()
-  expect(await keypad.count()).toBe(0)
+  await retryAssertion(async () => expect(await keypad.count()).toBe(0))
 
   await notes.blur()
   await notes.click()

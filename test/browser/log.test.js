@@ -2,6 +2,7 @@ import { createObservation } from '../support/createObservation'
 import { openApp } from './support/openApp'
 import {
   getField,
+  getLogEntry,
   getTargetRow,
   openTab,
   openTarget,
@@ -9,10 +10,6 @@ import {
   tapButton,
   waitForText,
 } from './support/targetScreens'
-
-function getEntry(page, text) {
-  return page.getByTestId('observation-tile').filter({ hasText: text })
-}
 
 test('from Guide, two taps log the target with the time and the telescope', async () => {
   const { page } = await openApp({ setup: 'aligned', nightMode: 'off' })
@@ -23,7 +20,7 @@ test('from Guide, two taps log the target with the time and the telescope', asyn
   await tapButton(page, 'Save')
 
   await openTab(page, 'Log')
-  expect(await getEntry(page, 'Crab Nebula').innerText()).toMatch(/M1 · .*Dobsonian\s21:0\d/)
+  expect(await getLogEntry(page, 'Crab Nebula').innerText()).toMatch(/M1 · .*Dobsonian\s21:0\d/)
 })
 
 test('a half-written entry survives a restart, and is saved above older ones', async () => {
@@ -40,7 +37,7 @@ test('a half-written entry survives a restart, and is saved above older ones', a
   await tapButton(page, 'Continue')
   await tapButton(page, 'Save')
 
-  await getEntry(page, 'Haze around Mero').waitFor()
+  await getLogEntry(page, 'Haze around Mero').waitFor()
   expect(await readRows(page, 'observation-tile')).toEqual([
     expect.stringContaining('Pleiades'),
     expect.stringContaining('Orion Nebula'),
@@ -61,10 +58,10 @@ test('an entry outlives its target and its telescope, and can still be edited', 
   await tapButton(page.getByRole('dialog'), 'Delete')
 
   await openTab(page, 'Log')
-  await getEntry(page, 'Nova').click()
+  await getLogEntry(page, 'Nova').click()
   await waitForText(page, 'Deleted target')
   await page.getByRole('radio', { name: '2', exact: true }).click()
   await tapButton(page, 'Save')
 
-  expect(await getEntry(page, 'Seeing 2/5').innerText()).toMatch(/^Nova\sOld refractor/)
+  expect(await getLogEntry(page, 'Seeing 2/5').innerText()).toMatch(/^Nova\sOld refractor/)
 })

@@ -1,7 +1,6 @@
 import { openApp } from './support/openApp'
+import { ORION_NEBULA } from './support/openGuide'
 import { openTab, openTarget, tapButton, waitForText } from './support/targetScreens'
-
-const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
 
 test('with the network cut, a target can be planned, reached and logged', async () => {
   const app = await openApp({ setup: 'aligned', premium: true, conditions: { isOnline: false } })

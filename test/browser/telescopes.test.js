@@ -1,5 +1,6 @@
 import { getButton, submitTelescope } from './support/observerSteps'
 import { openApp } from './support/openApp'
+import { retryAssertion } from './support/retryAssertion'
 
 async function openTelescopes() {
   const app = await openApp({ setup: 'telescope', nightMode: 'off' })
@@ -16,8 +17,10 @@ test('the field of view is worked out from the eyepiece', async () => {
   await getButton(page, 'Use 50′').click()
   await getButton(page, 'Save').click()
 
-  expect(await page.getByRole('group', { name: '8-inch Dobsonian' }).innerText()).toContain(
-    '50′\u00a0field'
+  await retryAssertion(async () =>
+    expect(await page.getByRole('group', { name: '8-inch Dobsonian' }).innerText()).toContain(
+      '50′\u00a0field'
+    )
   )
 })
 

@@ -1,10 +1,10 @@
 import sharp from 'sharp'
+import { ORION_NEBULA } from '../../browser/support/openGuide'
 import { openSetupTab } from '../../browser/support/openSetupTab'
 import { openTarget } from '../../browser/support/targetScreens'
 import { exchangeMessage, findServerPorts } from '../../support/tcpClient'
 import { startTour } from './tourDriver'
 
-const ORION_NEBULA = { raDeg: 83.82, decDeg: -5.39 }
 const COLOR_PHOTO_SVG = `
   <svg xmlns="http://www.w3.org/2000/svg" width="1280" height="960" viewBox="0 0 640 480">
     <rect width="640" height="480" fill="#40c0ff"/>

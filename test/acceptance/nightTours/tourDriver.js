@@ -1,6 +1,7 @@
 import { listUnusableControls } from '../../browser/support/listUnusableControls'
 import { expectNightScreen, rotateViewport } from '../../browser/support/nightScan'
 import { openApp } from '../../browser/support/openApp'
+import { getVisibleText } from '../../browser/support/targetScreens'
 
 /** Opens the app in night mode, and adds the few steps that a tour is written in. */
 export async function startTour(options) {
@@ -11,8 +12,7 @@ export async function startTour(options) {
 
   // The last match is the topmost: a dialog's button rather than the one behind it.
   const findControl = (role, name) => page.getByRole(role, { name, exact: true }).last()
-  const waitForText = (text) =>
-    app.advanceUntilVisible(page.getByText(text).filter({ visible: true }).first())
+  const waitForText = (text) => app.advanceUntilVisible(getVisibleText(page, text))
 
   /** Waits for `text`, which proves that the state is on screen, and then scans it. */
   async function scanOrientation(name, text) {

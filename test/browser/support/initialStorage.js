@@ -1,5 +1,6 @@
 import { addYears } from 'date-fns/addYears'
 import { FRESH_WORLD, WORLD_STORAGE_KEY } from '../../../dev/browser/savedWorld'
+import { BILLING_STORAGE_KEY } from '../../../dev/services/localBilling'
 import { DEFAULT_CONDITIONS } from '../../../dev/simulator/conditions'
 import { STORAGE_FORMAT } from '../../../stores/repository'
 
@@ -51,7 +52,7 @@ export function createInitialStorage({
       `skytiller/${path}`,
       JSON.stringify({ format: STORAGE_FORMAT, data }),
     ]),
-    ...(premium ? [['skytiller-dev/entitlement', JSON.stringify(entitlement)]] : []),
+    ...(premium ? [[BILLING_STORAGE_KEY, JSON.stringify(entitlement)]] : []),
     ...Object.entries(storage ?? {}),
   ]
 }

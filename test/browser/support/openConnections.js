@@ -1,5 +1,6 @@
 import { findServerPorts } from '../../support/tcpClient'
 import { openApp } from './openApp'
+import { openSetupTab } from './openSetupTab'
 
 /** Opens Connections as a subscriber, with the servers set to free ports. */
 export async function openConnections({ serverPorts, ...options } = {}) {
@@ -18,7 +19,6 @@ export async function openConnections({ serverPorts, ...options } = {}) {
     await getSwitch(name, true).waitFor()
   }
 
-  await page.getByRole('tab', { name: 'Setup' }).click()
-  await page.getByRole('tab', { name: 'Connections' }).click()
+  await openSetupTab(page, 'Connections')
   return { app, page, ports, getSwitch, enableServer }
 }

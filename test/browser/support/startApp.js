@@ -8,7 +8,7 @@ export const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
   desktop: { width: 1366, height: 768 },
 }
-const ACTION_TIMEOUT_MS = 20_000
+export const ACTION_TIMEOUT_MS = 20_000
 const NAVIGATION_TIMEOUT_MS = 60_000
 const ALIGNMENT_STEP_MS = 500
 

@@ -13,9 +13,17 @@ export function getField(page, name) {
   return page.getByRole('textbox', { name })
 }
 
-/** Waits for visible `text`. Screens below the current one keep theirs, hidden. */
+/** Locates visible `text`. Screens below the current one keep theirs, hidden. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first()
+}
+
 export function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor()
+  return getVisibleText(page, text).waitFor()
+}
+
+export function getLogEntry(page, text) {
+  return page.getByTestId('observation-tile').filter({ hasText: text })
 }
 
 export function getTargetRow(page, text) {
