@@ -11,7 +11,9 @@ import { getTargetMagnitude, getTargetVector } from './targetPosition'
 import { isPlanetOrMoon } from './targetTypes'
 import { convertVectorToAltAz, getSeparationDeg } from './vectors'
 
-const MIN_ALTITUDE_SINE = Math.sin(25 * RADIANS_PER_DEGREE)
+/** Below this, the air blurs and dims a target noticeably. */
+export const MIN_GOOD_ALTITUDE_DEG = 25
+const MIN_ALTITUDE_SINE = Math.sin(MIN_GOOD_ALTITUDE_DEG * RADIANS_PER_DEGREE)
 // A circumpolar target can be lowest in mid-hour. Between these samples it dips by under 0.02°,
 // which is less than refraction lifts it.
 const SAMPLE_OFFSETS_MINUTES = [0, 60, 30, 15, 45]

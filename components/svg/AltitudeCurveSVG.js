@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native'
 import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg'
+import { MIN_GOOD_ALTITUDE_DEG } from '../../sky/bestTonight'
 
 // Slightly past the zenith, so that the marker of an overhead target is not cut off.
 const TOP_ALTITUDE_DEG = 97
-// Best Tonight's threshold: below it, the air blurs and dims a target noticeably.
-const THRESHOLD_ALTITUDE_DEG = 25
 const LABEL_MARGIN = 8
 const LABEL_CENTER_FRACTION = 0.05
 // The sky's brightness in each band of `night.bands`.
@@ -18,7 +17,7 @@ export default function AltitudeCurveSVG({ visibility, hasThreshold, width, heig
 
   const points = curve.map((point) => `${getX(point.timeMs)} ${getY(point.altitudeDeg)}`)
   const line = `M${points.join('L')}`
-  const thresholdY = getY(THRESHOLD_ALTITUDE_DEG)
+  const thresholdY = getY(MIN_GOOD_ALTITUDE_DEG)
   const nowX = getX(timeMs)
   // The threshold's label goes at the end where the curve is farther from it.
   const getLabelGap = ({ altitudeDeg }) => Math.abs(getY(altitudeDeg) - thresholdY + LABEL_MARGIN)
@@ -57,7 +56,7 @@ export default function AltitudeCurveSVG({ visibility, hasThreshold, width, heig
             fontSize={12}
             fill={colors.muted}
           >
-            {`${THRESHOLD_ALTITUDE_DEG}°`}
+            {`${MIN_GOOD_ALTITUDE_DEG}°`}
           </Text>
         </>
       )}
