@@ -33,8 +33,11 @@ describe('exposure', () => {
     expect(await collectFrames(1000)).toMatchObject([{ startMonotonicMs: 1400 }])
   })
 
-  test('keeps delivering while wind stops and starts the tube', async () => {
-    const { collectFrames, frameSource } = await startFrameSource()
+  test.each([
+    ['single frames', {}],
+    ['stacks', { phone: { maxExposureMs: 250 } }],
+  ])('keeps delivering %s while wind stops and starts the tube', async (_name, conditions) => {
+    const { collectFrames, frameSource } = await startFrameSource(conditions)
     const frames = []
     for (let step = 0; step < 30; step++) {
       frameSource.reportMotion(step % 2 === 0)
