@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import getPort from 'get-port'
-import { fetchBundle } from './fetchBundle'
 import { startRelayServer } from './relay/relayServer'
 
 const DEFAULT_PORT = 8081
@@ -41,7 +40,14 @@ function startExpo(expoArguments) {
 /** Requests the page's script once, so that the printed address opens without a wait. */
 async function buildBundle(url) {
   while (!(await fetch(url).catch(() => null))?.ok) await sleep(POLL_INTERVAL_MS)
-  await fetchBundle(url)
+  const html = await (await fetch(url)).text()
+  const [, scriptPath] = html.match(/<script src="([^"]+)"/)
+  // Compressing the bundle takes far longer than sending it over loopback.
+  const response = await fetch(new URL(scriptPath, url), {
+    headers: { 'Accept-Encoding': 'identity' },
+  })
+  const body = await response.text()
+  if (!response.ok) throw new Error(`Bundling failed: ${body}`)
 }
 
 async function serveApp() {

@@ -1,3 +1,5 @@
+import { sleep } from '../utils/sleep'
+
 // The solver is a generator that yields after each step of at most about a millisecond on Hermes.
 // Its generator functions are declared at module level: V8 keeps a nested one, with all that it
 // closes over, until a full collection.
@@ -30,7 +32,7 @@ export async function runStepsInSlices(steps, timeLimitMs, clock) {
     const pauseMs = getMonotonicMs()
     if (isFinished || pauseMs >= deadlineMs) return isFinished
 
-    await new Promise((resolve) => clock.setTimeout(resolve, 0))
+    await sleep(0, clock)
     const resumeMs = getMonotonicMs()
     if (resumeMs >= deadlineMs) return false
     // On React Native a zero timeout can last a whole display frame, so short slices would spend

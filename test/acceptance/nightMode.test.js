@@ -6,8 +6,8 @@ import { runObservingTour } from './nightTours/observingTour'
 import { runPlanningTour } from './nightTours/planningTour'
 import { runSetupTour } from './nightTours/setupTour'
 import { startTour } from './nightTours/tourDriver'
+import { ROOT_DIRECTORY } from '../support/rootDirectory'
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..')
 const TOUR_DIRECTORY = path.join(__dirname, 'nightTours')
 
 /** Collects the frames that Chromium presents, as PNGs. Unlike screenshots, they show the caret. */

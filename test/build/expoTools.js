@@ -2,8 +2,7 @@ import { execFileSync } from 'node:child_process'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
-
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..')
+import { ROOT_DIRECTORY } from '../support/rootDirectory'
 
 const TOOL_ENVIRONMENT = {
   CI: '1',

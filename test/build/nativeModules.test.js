@@ -3,7 +3,8 @@ import path from 'node:path'
 import kotlin from '@ast-grep/lang-kotlin'
 import swift from '@ast-grep/lang-swift'
 import { parse, registerDynamicLanguage } from '@ast-grep/napi'
-import { findFiles, ROOT_DIRECTORY, runTool } from './expoTools'
+import { findFiles, runTool } from './expoTools'
+import { ROOT_DIRECTORY } from '../support/rootDirectory'
 
 registerDynamicLanguage({ kotlin, swift })
 

@@ -1,6 +1,7 @@
 import fs from 'node:fs'
 import path from 'node:path'
-import { createTemporaryDirectory, findFiles, ROOT_DIRECTORY, runTool } from './expoTools'
+import { createTemporaryDirectory, findFiles, runTool } from './expoTools'
+import { ROOT_DIRECTORY } from '../support/rootDirectory'
 
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins']
 

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { parseSync, traverse } from '@babel/core'
 import common from '../../localization/en/common'
+import { ROOT_DIRECTORY } from '../support/rootDirectory'
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..')
 const SOURCE_DIRECTORIES = 'components hooks navigation runtime screens services sky utils'.split(
   ' '
 )

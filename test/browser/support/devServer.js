@@ -1,8 +1,6 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
-import path from 'node:path'
-
-const ROOT_DIRECTORY = path.join(__dirname, '../../..')
+import { ROOT_DIRECTORY } from '../../support/rootDirectory'
 
 /** Runs `npm run dev` on a free port. Resolves to `{ url, stop }` once the bundle is built. */
 export function startDevServer() {
